@@ -11,3 +11,8 @@ export * from './src/validation/account.js';
 export * from './src/validation/coach.js';
 export * from './src/validation/journal.js';
 export * from './src/validation/routine.js';
+export { createLinearClassifier } from './src/classifier/linearClassifier.js';
+export { extractWordFeatures } from './src/classifier/wordFeatures.js';
+export { classifySafetyRisk } from './src/safety/classifySafetyRisk.js';
+export { getSafetyReplyId } from './src/safety/replyId.js';
+export { screenCoachMessage } from './src/safety/screenCoachMessage.js';

@@ -1,0 +1,2 @@
+export { readJsonLines, splitIntoFolds } from './dataset.js';
+export { trainLinearClassifier } from './trainLinearClassifier.js';
