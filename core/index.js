@@ -5,6 +5,7 @@ export * from './src/entitlement.js';
 export * from './src/level.js';
 export * from './src/pacing.js';
 export * from './src/sparks.js';
+export * from './src/sparkSummary.js';
 export * from './src/streak.js';
 export * from './src/text.js';
 export * from './src/validation/account.js';
