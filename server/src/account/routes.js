@@ -1,0 +1,62 @@
+import { z } from 'zod';
+
+import {
+  emailField,
+  focusAreasField,
+  passwordField,
+  reminderTimeField,
+  timeZoneField,
+  tokenField,
+} from '../http/fields.js';
+import { serializeAccount } from './serializers.js';
+
+const onboardingBody = z.object({ focusAreas: focusAreasField, reminderTime: reminderTimeField });
+const changesBody = onboardingBody
+  .extend({
+    timezone: timeZoneField,
+    email: emailField,
+    password: passwordField,
+    guardianEmail: emailField,
+  })
+  .partial();
+const tokenBody = z.object({ token: tokenField });
+const linkBody = z.object({ email: emailField });
+
+export async function accountRoutes(app, { accountService, dataRightsService, clock }) {
+  app.get('/account', async (request) => serializeAccount(request.account, clock.now()));
+
+  app.patch('/account', { schema: { body: changesBody } }, async (request) =>
+    accountService.updateAccount(request.account, request.body),
+  );
+
+  app.post('/account/verify-email', { schema: { body: tokenBody } }, async (request) =>
+    accountService.verifyEmail(request.account, request.body.token),
+  );
+
+  app.get('/account/backup-key', async ({ account }) => ({ backupKey: account.user.backupKey }));
+
+  app.get('/export', async (request) => dataRightsService.exportData(request.account.user));
+
+  app.delete('/account', async (request, reply) => {
+    await dataRightsService.deleteAccount(request.account.user.id);
+    return reply.code(204).send();
+  });
+}
+
+export async function onboardingRoutes(app, { accountService }) {
+  app.post('/account/onboarding', { schema: { body: onboardingBody } }, async (request) =>
+    accountService.completeOnboarding(request.account.user.id, request.body),
+  );
+}
+
+export async function deletionLinkRoutes(app, { dataRightsService }) {
+  app.post('/account/deletion/link', { schema: { body: linkBody } }, async (request, reply) => {
+    await dataRightsService.requestDeletionLink(request.body.email);
+    return reply.code(202).send({});
+  });
+
+  app.post('/account/deletion/confirm', { schema: { body: tokenBody } }, async (request) => {
+    await dataRightsService.deleteAccountByLink(request.body.token);
+    return {};
+  });
+}

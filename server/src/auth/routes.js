@@ -1,0 +1,53 @@
+import { z } from 'zod';
+
+import { emailField, passwordField, textField, timeZoneField, tokenField } from '../http/fields.js';
+
+const signUpBody = z.object({
+  email: emailField,
+  password: passwordField.nullish(),
+  birthYear: z.int(),
+  hasHadBirthday: z.boolean().nullish(),
+  country: z
+    .string()
+    .trim()
+    .regex(/^[a-z]{2}$/i, 'expected a two-letter country code')
+    .toUpperCase(),
+  timezone: timeZoneField,
+  guardianEmail: emailField.nullish(),
+  hasAcceptedPrivacyNotice: z.literal(true),
+});
+
+const signInBody = z
+  .object({ email: emailField, password: textField.optional(), linkToken: tokenField.optional() })
+  .refine(({ password, linkToken }) => (password === undefined) !== (linkToken === undefined), {
+    path: ['password'],
+    message: 'expected exactly one of password and linkToken',
+  });
+
+const linkBody = z.object({ email: emailField });
+
+export async function publicAuthRoutes(app, { rateLimits, signInService, signUpService }) {
+  app.post('/auth/signup', { schema: { body: signUpBody } }, async (request, reply) => {
+    await rateLimits.signUps.enforceLimit(request.ip);
+    const signedInAccount = await signUpService.createAccount(request.body);
+    return signedInAccount ? reply.code(201).send(signedInAccount) : reply.code(202).send({});
+  });
+
+  app.post('/auth/signin', { schema: { body: signInBody } }, async ({ body }) =>
+    body.linkToken === undefined
+      ? signInService.signInWithPassword(body)
+      : signInService.signInWithLink(body),
+  );
+
+  app.post('/auth/link', { schema: { body: linkBody } }, async (request, reply) => {
+    await signInService.requestSignInLink(request.body.email);
+    return reply.code(202).send({});
+  });
+}
+
+export async function signOutRoutes(app, { sessionService }) {
+  app.post('/auth/signout', async (request, reply) => {
+    await sessionService.endSession(request.account.session);
+    return reply.code(204).send();
+  });
+}

@@ -1,0 +1,29 @@
+import { assignCourseVersions, findBreakingChanges, loadLibrary } from '@stillspark/content';
+
+/**
+ * Checks the library in `contentDirectory` (default: content/) and stores it as the next version.
+ * Returns `{ status: 'refused', problems }`, or `{ status, version }` with the status 'published'
+ * or 'unchanged'.
+ */
+export async function publishContent({ repositories, clock }, contentDirectory) {
+  const { library: sourceLibrary, problems } = await loadLibrary(contentDirectory);
+  if (problems.length > 0) return { status: 'refused', problems };
+
+  return repositories.runInTransaction(async ({ contentBundles }) => {
+    await contentBundles.lockForPublishing();
+    const latestVersion = await contentBundles.findLatestVersion();
+    const publishedLibrary = (await contentBundles.findByVersion(latestVersion))?.library ?? null;
+
+    const conflicts = publishedLibrary ? findBreakingChanges(publishedLibrary, sourceLibrary) : [];
+    if (conflicts.length > 0) return { status: 'refused', problems: conflicts };
+
+    const library = assignCourseVersions(publishedLibrary, sourceLibrary);
+    if (JSON.stringify(library) === JSON.stringify(publishedLibrary)) {
+      return { status: 'unchanged', version: latestVersion };
+    }
+
+    const version = (latestVersion ?? 0) + 1;
+    await contentBundles.insert({ version, library, publishedAt: clock.now().toISOString() });
+    return { status: 'published', version };
+  });
+}

@@ -1,0 +1,16 @@
+import { z } from 'zod';
+
+import { serializeEntitlement } from '../account/serializers.js';
+import { textField } from '../http/fields.js';
+
+const syncBody = z.object({ receipt: textField.min(1) });
+
+export async function entitlementRoutes(app, { entitlementService, clock }) {
+  app.get('/entitlement', async (request) =>
+    serializeEntitlement(request.account.entitlement, clock.now()),
+  );
+
+  app.post('/entitlement/sync', { schema: { body: syncBody } }, async (request) =>
+    entitlementService.syncReceipt(request.account.user.id, request.body.receipt),
+  );
+}

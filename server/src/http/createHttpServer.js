@@ -1,0 +1,52 @@
+import helmet from '@fastify/helmet';
+import Fastify from 'fastify';
+import { validatorCompiler } from 'fastify-type-provider-zod';
+
+import { ApiError } from '../apiError.js';
+import { handleError } from './errorHandler.js';
+
+// The largest valid body is a full coach context in escaped emoji, just under 300 kB.
+const BODY_LIMIT_BYTES = 320 * 1024;
+const REQUEST_TIMEOUT_MS = 30_000;
+
+const CONTENT_SECURITY_POLICY = {
+  useDefaults: false,
+  directives: {
+    defaultSrc: ["'none'"],
+    styleSrc: ["'self'"],
+    fontSrc: ["'self'"],
+    imgSrc: ["'self'"],
+    formAction: ["'self'"],
+    baseUri: ["'none'"],
+    frameAncestors: ["'none'"],
+  },
+};
+
+/** Many clients send a JSON content type with a request that has no body; Fastify refuses that. */
+function allowEmptyJsonBody(app) {
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser('application/json', { parseAs: 'string' }, (request, body, done) =>
+    body === '' ? done(null, undefined) : parseJson(request, body, done),
+  );
+}
+
+/** Returns a Fastify instance with validation, error responses and security headers. */
+export function createHttpServer(serverOptions) {
+  const app = Fastify({
+    bodyLimit: BODY_LIMIT_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    frameworkErrors: handleError,
+    ...serverOptions,
+  });
+  allowEmptyJsonBody(app);
+  app.setValidatorCompiler(validatorCompiler);
+  app.setErrorHandler(handleError);
+  app.setNotFoundHandler(async () => {
+    throw new ApiError('not_found');
+  });
+  app.register(helmet, { contentSecurityPolicy: CONTENT_SECURITY_POLICY });
+  app.addHook('onRequest', async (request, reply) => {
+    reply.header('cache-control', 'no-store');
+  });
+  return app;
+}

@@ -1,0 +1,27 @@
+import { ApiError } from '../apiError.js';
+
+/** Returns a hook that sets `request.account` to `{ session, user, entitlement }`. */
+export function createAuthenticationHook(sessionService) {
+  return async (request) => {
+    const sessionToken = request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
+    if (!sessionToken) throw new ApiError('unauthorized');
+    request.account = await sessionService.authenticateToken(sessionToken);
+  };
+}
+
+export function createPublicRateLimitHook(rateLimits) {
+  return async (request) => {
+    if (request.method === 'POST') await rateLimits.publicRequests.enforceLimit(request.ip);
+  };
+}
+
+export async function requireConsent(request) {
+  if (request.account.user.consentState === 'pending') throw new ApiError('consent_pending');
+}
+
+/** `/health` is exempt because a load balancer probes it without forwarding headers. */
+export async function requireTls(request) {
+  if (request.protocol !== 'https' && request.routeOptions.url !== '/health') {
+    throw new ApiError('tls_required');
+  }
+}

@@ -1,0 +1,24 @@
+import { isLocalDate, MAX_SPARK_EVENTS_PER_REQUEST } from '@stillspark/core';
+import { z } from 'zod';
+
+import { textField } from '../http/fields.js';
+
+const MAX_DEDUPE_KEY_LENGTH = 300;
+
+const uploadedEvent = z.object({
+  dedupeKey: textField.max(MAX_DEDUPE_KEY_LENGTH),
+  localDate: z.string().refine(isLocalDate, 'expected a date as YYYY-MM-DD'),
+});
+const uploadBody = z.object({
+  events: z.array(uploadedEvent).min(1).max(MAX_SPARK_EVENTS_PER_REQUEST),
+});
+
+export async function sparkRoutes(app, { sparkService }) {
+  app.post('/spark-events', { schema: { body: uploadBody } }, async (request) =>
+    sparkService.recordEvents(request.account.user, request.body.events),
+  );
+
+  app.get('/spark-events', async (request) => ({
+    events: await sparkService.listEvents(request.account.user.id),
+  }));
+}

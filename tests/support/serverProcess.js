@@ -1,0 +1,7 @@
+// An entry point for child_process.fork: serves the in-memory API and sends `{ url }` to the parent.
+import { createDevApi } from '@stillspark/dev/api/createDevApi.js';
+
+process.on('disconnect', () => process.exit());
+
+const api = await createDevApi();
+process.send({ url: await api.startListening() });
