@@ -4,7 +4,7 @@ import { readMarkdownDocument } from './documents.js';
 import { ID_PATTERN } from './fieldSchemas.js';
 import { countWords } from './markdown.js';
 import { createProblem } from './problems.js';
-import { articleSchema } from './schemas.js';
+import { articleSchema } from './documentSchemas.js';
 import { listEntries } from './sourceFiles.js';
 
 const WORDS_PER_MINUTE = 200;

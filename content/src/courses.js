@@ -1,7 +1,7 @@
 import { readMarkdownDocument } from './documents.js';
 import { ID_PATTERN } from './fieldSchemas.js';
 import { createProblem } from './problems.js';
-import { courseSchema, stepSchema } from './schemas.js';
+import { courseSchema, stepSchema } from './documentSchemas.js';
 import { listEntries } from './sourceFiles.js';
 
 const COURSE_FILE_NAME = 'course.md';

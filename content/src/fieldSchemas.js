@@ -1,4 +1,4 @@
-import { CONTENT_ICON_NAMES, countCharacters, FOCUS_AREAS, isBlank } from '@stillspark/core';
+import { countCharacters, isBlank } from '@stillspark/core';
 import { z } from 'zod';
 
 import { countWords, findBodyMarkupIssues, findPlainTextMarkupIssues } from './markdown.js';
@@ -46,8 +46,12 @@ export function createListSchema(itemSchema, minLength, maxLength) {
     .refine(({ length }) => length >= minLength && length <= maxLength, { error });
 }
 
-export function createEnumSchema(values) {
-  return z.string().trim().toLowerCase().pipe(z.enum(values));
+function requireFieldWith(fieldName, otherFieldName) {
+  return z.refine((item) => item[fieldName] !== null, {
+    when: ({ value }) => Boolean(value?.[otherFieldName]),
+    path: [fieldName],
+    message: `This field is needed together with ${otherFieldName}. Add it or remove both.`,
+  });
 }
 
 /** Returns a strict object schema with `shape` and the two review fields, which default to null. */
@@ -59,20 +63,10 @@ export function createItemSchema(shape) {
       reviewedBy: createTextSchema().nullable().default(null),
       reviewedOn: reviewDate.nullable().default(null),
     })
-    .superRefine(({ reviewedBy, reviewedOn }, context) => {
-      if ((reviewedBy === null) === (reviewedOn === null)) return;
-      context.addIssue({
-        code: 'custom',
-        path: [reviewedBy === null ? 'reviewedBy' : 'reviewedOn'],
-        message: 'A review needs both reviewedBy and reviewedOn. Add this one or remove the other.',
-      });
-    });
+    .check(
+      requireFieldWith('reviewedBy', 'reviewedOn'),
+      requireFieldWith('reviewedOn', 'reviewedBy'),
+    );
 }
 
-export const id = z
-  .string()
-  .trim()
-  .regex(ID_PATTERN, 'An id is lower-case words joined by hyphens, such as exam-nerves.');
-export const topic = createEnumSchema(FOCUS_AREAS);
-export const icon = createEnumSchema(CONTENT_ICON_NAMES);
 export const positiveInteger = z.int().min(1, 'This must be 1 or more.');

@@ -1,7 +1,7 @@
 import { isAlias, LineCounter, parseDocument, visit } from 'yaml';
 
 import { SourceError } from './problems.js';
-import { parseWithStraightQuotes, straightenQuotes } from './quotes.js';
+import { reviveWithStraightQuotes, straightenDelimiters, straightenQuotes } from './quotes.js';
 
 // The opening delimiter stays in the YAML text, so that YAML's line numbers are the file's.
 const DOCUMENT_PATTERN = /^(?<yamlText>\s*---\n.*?)(?<=\n)---(?:\n|$)(?<body>.*)$/s;
@@ -43,32 +43,55 @@ function findDroppedText(document) {
   return findings;
 }
 
-function parseYaml(text, reviver) {
+/** YAML reports an unclosed quote where the value ends, which can be many lines further on. */
+function findOpeningQuoteOffset(document, errorOffset) {
+  let quoteOffset;
+  visit(document, {
+    Scalar(key, { type, range: [start, end] }) {
+      if (type.startsWith('QUOTE') && start <= errorOffset && errorOffset <= end)
+        quoteOffset = start;
+    },
+  });
+  return quoteOffset;
+}
+
+function parseYaml(text) {
   const lineCounter = new LineCounter();
   const document = parseDocument(text, { lineCounter });
   const syntaxErrors = document.errors.map(({ code, pos }) => ({
-    offset: pos[0],
+    offset: findOpeningQuoteOffset(document, pos[0]) ?? pos[0],
     message: MESSAGES_BY_ERROR_CODE[code] ?? DEFAULT_MESSAGE,
   }));
   // Only the first error is reliable: the later ones usually result from it.
   const [firstError] = [...syntaxErrors, ...findDroppedText(document)];
-  if (!firstError) return document.toJS({ reviver }) ?? {};
+  if (!firstError) return document.toJS({ reviver: reviveWithStraightQuotes }) ?? {};
 
   const { line } = lineCounter.linePos(firstError.offset);
   const value = text.split('\n')[line - 1].trim();
   throw new SourceError(firstError.message, { field: `line ${line}`, value });
 }
 
+function parseFields(yamlText) {
+  try {
+    return parseYaml(straightenQuotes(yamlText));
+  } catch {
+    // A curly quote inside a quoted value ends that value once it is straightened.
+    return parseYaml(straightenDelimiters(yamlText));
+  }
+}
+
 /** Splits a Markdown file into its front matter `fields` and its `body`. */
 export function parseFrontMatter(text) {
-  const match = DOCUMENT_PATTERN.exec(text);
+  // Text pasted from a word processor has no-break spaces, which YAML does not read as spaces.
+  const normalizedText = text.replace(/[\u00A0\u202F]/g, ' ').replace(/[ \t]+$/gm, '');
+  const match = DOCUMENT_PATTERN.exec(normalizedText);
   if (!match) {
     throw new SourceError(
       'The file must start with a line of three hyphens (---), then the fields, then another ---.',
     );
   }
   return {
-    fields: parseWithStraightQuotes(match.groups.yamlText, parseYaml),
+    fields: parseFields(match.groups.yamlText),
     body: straightenQuotes(match.groups.body).trim(),
   };
 }

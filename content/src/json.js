@@ -1,26 +1,33 @@
-import { parseDocument } from 'yaml';
+import { visit } from 'jsonc-parser';
 
 import { SourceError } from './problems.js';
-import { parseWithStraightQuotes } from './quotes.js';
+import { reviveWithStraightQuotes } from './quotes.js';
 
-const DUPLICATE_KEY_MESSAGE = 'This field is given twice. Remove one of them.';
 const SYNTAX_MESSAGE =
-  "This line can't be read. Look for a missing or extra comma, quote or bracket here or just above.";
+  "This line can't be read. Look for a missing or extra comma, quote or bracket here or just " +
+  'above. The quotes around names and values must be straight (") ones.';
 
-// Unlike JSON.parse, the YAML parser locates every error and detects a repeated field.
-function parseJsonDocument(text, reviver) {
-  const document = parseDocument(text, { schema: 'json' });
-  const [error] = document.errors;
-  if (!error) return document.toJS({ reviver });
-
-  const [{ line }] = error.linePos;
-  const message = error.code === 'DUPLICATE_KEY' ? DUPLICATE_KEY_MESSAGE : SYNTAX_MESSAGE;
-  throw new SourceError(message, {
-    field: `line ${line}`,
-    value: text.split('\n')[line - 1].trim(),
-  });
-}
-
+/** Parses strict JSON, because builtIn.js imports the same files without this parser. */
 export function parseJson(text) {
-  return parseWithStraightQuotes(text, parseJsonDocument);
+  const createLineError = (message, lineIndex) =>
+    new SourceError(message, {
+      field: `line ${lineIndex + 1}`,
+      value: text.split('\n')[lineIndex].trim(),
+    });
+
+  const propertyPaths = new Set();
+  const visitor = {
+    onError(errorCode, offset, length, lineIndex) {
+      throw createLineError(SYNTAX_MESSAGE, lineIndex);
+    },
+    onObjectProperty(name, offset, length, lineIndex, columnIndex, getParentPath) {
+      const propertyPath = [...getParentPath(), name].join('/');
+      if (propertyPaths.has(propertyPath)) {
+        throw createLineError(`"${name}" is given twice. Remove one of them.`, lineIndex);
+      }
+      propertyPaths.add(propertyPath);
+    },
+  };
+  visit(text, visitor, { disallowComments: true });
+  return JSON.parse(text, reviveWithStraightQuotes);
 }

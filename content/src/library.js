@@ -3,7 +3,7 @@ import { loadCourses } from './courses.js';
 import { readJsonDocument } from './documents.js';
 import { findRepeatedKeys, findRepeatedSentences } from './duplicates.js';
 import { checkAgainstManifest } from './manifest.js';
-import { LIST_SCHEMAS } from './schemas.js';
+import { LIST_SCHEMAS } from './listSchemas.js';
 import { DEFAULT_CONTENT_DIRECTORY } from './sourceFiles.js';
 
 async function loadList(contentDirectory, collectionName) {

@@ -34,9 +34,7 @@ async function readText(filePath) {
     return decoder
       .decode(await readFile(filePath))
       .normalize('NFC')
-      .replace(/\r\n?/g, '\n')
-      .replace(/[\u00A0\u202F]/g, ' ')
-      .replace(/[ \t]+$/gm, '');
+      .replace(/\r\n?/g, '\n');
   } catch (error) {
     const message = MESSAGES_BY_ERROR_CODE[error.code];
     throw message ? new SourceError(message) : error;

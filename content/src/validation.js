@@ -53,7 +53,10 @@ function describeIssue(issue, value) {
 
 /** Zod exposes the schema of an issue only to this callback, so the field names go in `message`. */
 function listAllowedFields(issue) {
-  return issue.code === 'unrecognized_keys' ? Object.keys(issue.inst.shape).join(', ') : undefined;
+  if (issue.code !== 'unrecognized_keys') return undefined;
+  // `body` is the text below the front matter, not a field that an editor names.
+  const fieldNames = Object.keys(issue.inst.shape).filter((name) => name !== 'body');
+  return fieldNames.join(', ');
 }
 
 function listUnknownFields(input, { path, keys, message: allowedFields }) {

@@ -1,17 +1,14 @@
-import { FALLBACK_COUNTRY_CODE, FOCUS_AREAS } from '@stillspark/core';
+// builtIn.js imports these files as they are, so ids and choices must match exactly.
+import { CONTENT_ICON_NAMES, FALLBACK_COUNTRY_CODE, FOCUS_AREAS } from '@stillspark/core';
 import { z } from 'zod';
 
 import {
-  createBodySchema,
-  createEnumSchema,
   createItemSchema,
   createListSchema,
   createTextSchema,
-  icon,
-  id,
+  ID_PATTERN,
   positiveInteger,
   requiredString,
-  topic,
 } from './fieldSchemas.js';
 
 export const TIP_FEELINGS = [
@@ -27,80 +24,26 @@ export const TIP_FEELINGS = [
   'insecure',
 ];
 
+const id = z
+  .string()
+  .regex(ID_PATTERN, 'An id is lower-case words joined by hyphens, such as exam-nerves.');
 const text = createTextSchema();
-const chipText = createTextSchema(40);
-const scaleLabel = createTextSchema(20);
-
-const choiceOption = z.strictObject({ text, feedback: text });
-const thoughtRecordQuestion = z.strictObject({
-  prompt: text,
-  examples: createListSchema(chipText, 0, 3).default([]),
-});
-
-const interaction = z.discriminatedUnion('type', [
-  z.strictObject({ type: z.literal('breathing') }),
-  z.strictObject({ type: z.literal('grounding') }),
-  z.strictObject({
-    type: z.literal('rating'),
-    question: text,
-    lowLabel: scaleLabel,
-    highLabel: scaleLabel,
-  }),
-  z.strictObject({
-    type: z.literal('choice'),
-    situation: text,
-    options: createListSchema(choiceOption, 2, 4),
-  }),
-  z.strictObject({
-    type: z.literal('thought_record'),
-    questions: createListSchema(thoughtRecordQuestion, 2, 4),
-  }),
-]);
-
-export const courseSchema = createItemSchema({
-  title: text,
-  topic,
-  focusAreas: createListSchema(topic, 1, FOCUS_AREAS.length),
-  icon,
-  premium: z.boolean(),
-  retired: z.boolean().default(false),
-  position: positiveInteger,
-  outcomes: createListSchema(text, 3, 4),
-  body: createTextSchema(90),
-});
-
-export const stepSchema = createItemSchema({
-  title: createTextSchema(40),
-  body: createBodySchema(120, 220),
-  exercise: text,
-  whyItHelps: text,
-  reflectionPrompt: text,
-  reflectionExamples: createListSchema(chipText, 2, 3),
-  interaction: interaction.optional(),
-});
-
-export const articleSchema = createItemSchema({
-  title: text,
-  topic,
-  icon,
-  body: createBodySchema(250, 500),
-});
 
 const tip = createItemSchema({
   id,
   situation: text,
-  area: createEnumSchema(['school', 'friends', 'home', 'online', 'sleep', 'feeling_off']),
-  topic,
-  icon,
+  area: z.enum(['school', 'friends', 'home', 'online', 'sleep', 'feeling_off']),
+  topic: z.enum(FOCUS_AREAS),
+  icon: z.enum(CONTENT_ICON_NAMES),
   validation: text,
   steps: createListSchema(text, 3, 5),
   hasBreathing: z.boolean(),
-  feelings: z.array(createEnumSchema(TIP_FEELINGS)),
+  feelings: z.array(z.enum(TIP_FEELINGS)),
 });
 
 const journalPrompt = createItemSchema({
   id,
-  kind: createEnumSchema(['day', 'feelings', 'letting_go']),
+  kind: z.enum(['day', 'feelings', 'letting_go']),
   text: createTextSchema(60),
 });
 
@@ -108,12 +51,11 @@ const reward = createItemSchema({
   id,
   title: text,
   levelRequired: positiveInteger,
-  kind: createEnumSchema(['theme', 'badge', 'sticker']),
+  kind: z.enum(['theme', 'badge', 'sticker']),
 });
 
 const phoneNumber = z
   .string()
-  .trim()
   .regex(/^\+?\d[\d -]*\d$/, 'A phone number has only digits, spaces and hyphens.');
 
 const helpline = z.strictObject({
@@ -124,8 +66,8 @@ const helpline = z.strictObject({
   url: z.url({ protocol: /^https$/, error: 'Write a full address, from https:// on.' }).optional(),
   openingHours: requiredString.optional(),
   note: requiredString.optional(),
-  audience: createEnumSchema(['youth', 'all']),
-  topics: createListSchema(createEnumSchema(['crisis', 'abuse', 'general']), 1, 3),
+  audience: z.enum(['youth', 'all']),
+  topics: createListSchema(z.enum(['crisis', 'abuse', 'general']), 1, 3),
 });
 
 const country = createItemSchema({
