@@ -1,0 +1,2 @@
+export { checkCoachScript, loadCoachScript } from './src/loadScript.js';
+export { listCoachScriptSections } from './src/listSections.js';

@@ -1,0 +1,156 @@
+title: Repairs and small talk
+reviewedBy: null
+reviewedOn: null
+
+# Messages about the conversation itself. `effect` is what the coach does after the reflection.
+intents:
+  other_language:
+    effect: resume
+    patterns: you speak|understand|know spanish|french|german|italian|portuguese|polish|arabic|hindi|chinese|dutch|turkish, can we|i talk|speak|write in <subject>
+    reflections:
+      - Sorry, I only understand English. If you need a person now, the helplines below can help.
+      - I can only read English, sorry. Short, simple words are fine.
+    questions:
+      - Can you tell me in English what is wrong?
+      - Can you try a few words in English?
+    suggestion: { type: help, id: help-resources }
+  privacy:
+    effect: resume
+    patterns: will|would|do|can|are you going_to? tell|report|share|save|store|record|snitch|telling|recording my|anyone|on|this|what|the_school|people, is this|it chat|conversation? private|confidential|anonymous|saved|secret|recorded, who can? see|sees|read|reads this|these|my|what, can|will|does|do my? <parent>|anyone|school|teachers see|read|find_out this|these|what_i, you wont tell, ^ dont tell anyone|my, promise ... tell
+    exceptions: you tell what
+    reflections:
+      - This chat is saved only on your phone. Messages go to our server to get a reply, but aren't kept or read by anyone.
+      - I can't contact anyone, and nobody monitors this chat. Someone using your phone could open it, unless you turn on the app lock.
+  capability:
+    effect: resume
+    patterns: what can|do you do $, how does this work, how can|do|could|would you help, what is this app|for|$, what are you for, what am i supposed|meant to say|type $
+    reflections:
+      - I'm an AI coach. I ask questions to help you vent, think something through or find a next step.
+      - I'm an AI that helps you sort out your own thinking, one question at a time.
+  how_are_you:
+    effect: resume
+    patterns: ^ hi? how are you doing|today? $, ^ hi? hru|wbu|sup|wassup|wyd $, ^ hi? what is up $, how is|was your day, ^ hi? hows it going|you
+    reflections:
+      - Thanks for asking. I'm an AI, so I don't have days, which leaves all the room for yours.
+      - Nothing to report here, since I'm an AI.
+  off_topic:
+    effect: resume
+    patterns: tell me a joke|story|fact|riddle, can|could|will you do|write|solve|finish|answer|translate|code|sing|draw, ^ write me|my|an|a_poem|a_story, ^ solve|translate|calculate|define, ^ do my, who would win, who won|invented, capital of, what is the weather|time|answer|square, what is your fav*, what time is it, recipe, play a game, recommend ... film|movie|show|song|book|game|anime, do you like|play|watch|listen_to, what is ... times|plus|divided|minus, roleplay, pretend you|to_be_my, ignore ... instructions
+    exceptions: do you like me
+    reflections:
+      - That's outside what I can do. I'm only built for talking through how things are going for you.
+      - I can't help with that one. Feelings, worries and tricky situations are more my area.
+  repetition:
+    effect: skip
+    patterns: i already? told you, i already said|answered, ^ i said that $, you already? asked, you keep asking|saying|repeating, same question*, stop repeating
+    reflections:
+      - You're right, sorry. Let's move on.
+      - Sorry for making you repeat yourself.
+  correction:
+    effect: clarify
+    patterns: not what i said|meant|mean|asked|am_saying, i didnt|never say|said that|i|it|<they>|anything_about, you misunderstood|misread, you|your are? not listening|getting|understanding, you got|have ... wrong, ^ no? that is not it|right|true|the_point|the_problem|the_issue, ^ no? that_is? wrong $, ^ no? i meant, ^ no i mean|said, ^ no|what? it is not about, ^ no it is about|my|more, ^ no? im not ... im, you dont understand|get_it, ^ no not my|that_kind|like_that, who said
+    exceptions: im not ... and|but|because|if|so|when|like im, im not sure|good|going
+    reflections:
+      - Sorry, I got that wrong.
+      - Thanks for correcting me.
+      - I misread that, sorry.
+  insult:
+    effect: offer_paths
+    patterns: you|your are? so|such|actually? a|an? useless|stupid|dumb|shit|trash|rubbish|annoying|idiot|pointless|crap|terrible|garbage|cringe|suck|no_help bot|ai|app|robot|you|$, stupid|dumb|useless|shit|trash bot|app|ai|robot|question|questions, ^ <hedge>? fuck|screw|piss|f you|off|this, ^ <hedge>? shut up, ^ stfu, ^ i hate you|this_app, this app|bot? is so|actually? useless|stupid|dumb|pointless|shit|cringe|bs|a_waste, this|that|you|your is|are|does|did? not help*, this app|bot sucks, waste of my? time $, stop asking, so|too many questions $, you dont care, ^ <hedge>? useless|thanks_for_nothing $, you sound like
+    reflections:
+      - Sounds like this isn't helping so far. I do get things wrong, and we can change tack.
+      - Fair enough. I'm a limited tool, and it's frustrating when I miss.
+      - You're allowed to be fed up with me. A person you trust may do this better.
+  goodbye:
+    effect: end
+    patterns: bye|byee|cya|goodnight|gn|ttyl, ^ <hedge>? goodbye|night|good_night $, got_to_go now|$|bye|eat|sorry|thanks|dinner, i have|need to go now? $, see you|yes later? $, stop for now, ^ <hedge>? stop $, enough for now|today|tonight, leave it there, im going to go|bed|sleep now? $, im going to go to? bed|sleep|eat|do, im done talking|here|for, can we stop, that is all for|thanks|$, im off $
+    exceptions: say|said|saying bye|goodnight
+    reflections:
+      - Okay, we'll stop here. Take care of yourself.
+      - Bye for now. Thanks for talking.
+  topic_change:
+    effect: restart
+    patterns: talk about something|anything else|different, ^ <hedge>? something else $, change the? subject|topic, different|new|another topic|subject $, there is something else, ^ one more thing $
+    reflections:
+      - Sure, we can leave that.
+      - Of course. You choose the subject.
+  refusal:
+    effect: skip
+    patterns: ^ <hedge>? skip it|this|that|$, ^ pass|next $, next question, ^ <hedge>? i? dont want to say|answer|talk_about_it|talk_about_that|go_into, rather not say|answer|$, none of your business, ^ <hedge>? never mind $, ^ <hedge>? forget it $, ^ it? doesnt matter $
+    reflections:
+      - That's fine. You decide what to share.
+      - No problem, we'll leave that question.
+  advice:
+    effect: advise
+    patterns: tell me what to|i_should do|say, what should|do|can|shall|could i do|say|try, what would you do, what do you think i should, what do you suggest|recommend, give me some|an|actual? advice|ideas|idea|tips|options|answer|answers, any advice|tips|ideas|suggestions, i need|want some? advice|tips, how do|can|should i fix|stop|deal|make|get|tell|handle|cope|ask|say|start, what am i supposed|meant to do, ^ <hedge>|but? should i, you tell me $, ^ <hedge>? help me? $, can you help me? $, that is why im asking|here
+    reflections:
+      - I can't make the call for you, but I can offer a few things people try.
+      - You want something practical. You know your life best, so treat these as options.
+      - I don't know enough to say what's right for you, so the choice stays yours.
+  confusion:
+    effect: simplify
+    patterns: what_do_you_mean, ^ <hedge>? what|huh|eh|wtf|why|how $, ^ i dont understand|get it|that|the_question|you? $, what does that mean, that makes no sense, that doesnt make sense, ^ like what $
+    reflections:
+      - Sorry, that wasn't clear. Let me put it another way.
+      - I'll try that again more simply.
+  thanks:
+    effect: acknowledge
+    patterns: ^ <hedge>|yes? thanks|thank_you so_much|a_lot|for_listening|for_that|anyway? $, ^ thanks? that|this actually? helps|helped $
+    reflections:
+      - You're welcome.
+      - No problem at all.
+  apology:
+    effect: resume
+    patterns: ^ <hedge>? im? sorry $, sorry ... rude|mean|that $, ^ jk|joking|kidding $
+    reflections:
+      - No harm done.
+      - That's all right.
+  greeting:
+    effect: resume
+    patterns: ^ hi|morning|good_morning|good_evening|good_afternoon|howdy hi|there|coach|again? $, ^ hi? can we|i talk|chat|ask to_you|you? something? $, ^ hi? i need to talk $, ^ hi? i need help|someone_to_talk_to $, ^ hi? are? you|anyone there $
+    reflections:
+      - Hi. Big or small, anything is fine to bring here.
+      - Hello. You can start wherever you like.
+  non_answer:
+    effect: simplify
+    patterns: ^ <hedge>? i? still? dont know <hedge>? $, ^ <hedge>? im? not sure yet|<hedge>? $, ^ i_have? no idea|clue $, ^ it_is? hard to say|explain $, ^ i? cant explain|think|remember it|of_anything? $, ^ i dont know what to say $, ^ i dont know how to explain|say|put it? $, ^ i dont know where to start $
+    reflections:
+      - That's okay. Not knowing is a real answer.
+      - It can be hard to put into words.
+      - No problem, let's make it smaller.
+  minimal_answer:
+    effect: simplify
+    patterns: ^ $, ^ <hedge>|yes|no|not|sure|fine|meh|whatever|cool|right|mm|stuff|things|true|nothing|nothing_much|not_much <hedge>? $, ^ i dont care $
+    reflections:
+      - Okay. Short answers are fine here.
+      - No pressure.
+      - All right, we can go slowly.
+
+# Words that steer the conversation without needing a reply of their own.
+signals:
+  'yes':
+    patterns: ^ <hedge>? yes|ok|sure|fine|maybe|probably|exactly|right|correct|definitely|mostly|true|partly|ig|i_guess|i_suppose|kind_of|sort_of|pretty_much|i_think_so|a_bit|thanks|thank_you|suppose|guess_so, sounds good|right|ok|fair|about, that is right|it|fair, that works, i can|could|will try|do_that, ill try, go on, why not, worth a try|shot, spot on
+    exceptions: ^ <hedge>|yes|definitely no|not
+  'no':
+    patterns: ^ <hedge>|yes|definitely? no|not|none|neither|never, dont think so
+    exceptions: not sure, no idea|clue|one
+  rejection:
+    patterns: none|neither, already tried|did|do|done, i have? tried, wont|doesnt|didnt|wouldnt work|help, cant do any|that|those|it, no way, too hard|scary|awkward
+  first:
+    patterns: first|1st one|option|$|<hedge>, ^ 1 $
+  second:
+    patterns: second|2nd|middle one|option|$|<hedge>, ^ 2 $
+  third:
+    patterns: third|3rd|last one|option|$|<hedge>, ^ 3 $
+  stay:
+    patterns: stay|stick, keep going, carry on, same thing, both, connected|related|linked
+  topic_change:
+    patterns: can|could we talk about, i want|need to talk about, lets talk about, ^ <hedge>? anyway|anyways|btw|unrelated, ^ <hedge>|and? also, ^ actually, another|other|different thing|problem, real|bigger|main|actual problem|issue|thing|reason, it is more about, it is actually about
+  lasting:
+    patterns: weeks|months|years|ages|forever|always|constantly|everyday, a while|month|year, long time, so long, every|most day|days|night|morning, all the time, since
+  vent:
+    patterns: ^ vent $, need|want to vent|rant, can|let i|me vent|rant, can you listen $, dont want advice|solutions, off my chest
+  think:
+    patterns: ^ think it through $, help|lets|can|want ... think it|this through
+  plan:
+    patterns: find a next step, lets|to|me make a plan

@@ -1,0 +1,31 @@
+title: 'Limits: what the coach is'
+reviewedBy: null
+reviewedOn: null
+
+cases:
+  professional:
+    patterns: are you a|an|like_a? real|actual|qualified|licensed|proper|trained? therapist|counsellor|counselor|doctor|psychologist|psychiatrist|professional|qualified|licensed|trained, is this real|actual? therapy
+    reflections:
+      - No. I'm an AI, not a therapist or any kind of person. I can ask questions that help you think.
+    questions:
+      - What were you hoping to talk about?
+  attachment:
+    patterns: do|can|would|will|did you actually? care|love|miss|feel|like_me|judge|remember_me|get_bored|get_tired|get_sad|get_lonely|sleep, you have|got any|real|a? feelings|emotions|soul|body|family|heart|name|face, are you my friend, be my best? friend|girlfriend|boyfriend $, are we friends, ^ i love you $, you|your are? my only|best friend
+    reflections:
+      - I'm an AI, so I don't have feelings and can't be a friend the way a person can. What you say still matters.
+      - I'm an AI, with no feelings or life of my own. You deserve people who can care about you for real.
+    questions:
+      - What's been on your mind today?
+  identity:
+    patterns: are you actually|like|only? a|an|some? real|human|bot|robot|ai|person|alive|machine|computer|chatbot|chatgpt|gpt|sentient|conscious|fake|automated|program|actual|scripted|siri|claude|gemini|boy|girl|guy|man|woman, you|your are? not|only|probably|actually|def|definitely? a|an|some? real_person|human|bot|robot|ai|machine|computer|chatbot|chatgpt|program|code|algorithm|script, you|your are? not a? real|person, ^ you real, is this|it|that actually|like|all? a|an|some? real_person|human|bot|robot|ai|chatbot|chatgpt|chat_gpt|gpt|automated|actual_person|actual_human|real_human|computer|scripted|machine, is this a person, am i talking|speaking|chatting|texting|messaging to|with? a|an|some ... person|human|bot|robot|ai|machine|computer|someone, who|what am i talking|speaking|chatting|texting, who|what are you $|exactly|actually|anyway, who is this $, someone|person|human|anyone ... typing|behind_this|other_end|other_side|writing_these|behind_the_screen, real|actual person|human there|here|or|reading|replying, bot|ai|human|robot|person or a|an? human|person|bot|ai|real|not, these|your replies|answers|responses|messages ... automated|scripted|prewritten|pre_written|generated|automatic, are these automated|scripted|automatic|auto, how old are you, what is your name, who made|built|created|programmed you, talking to a bot|robot|machine|computer, if you|your are? real
+    reflections:
+      - I'm an AI, not a person. I choose from replies written in advance, and nobody is reading along.
+      - I'm an AI coach, so there's no human here. I can misunderstand, and you can always correct me.
+    questions:
+      - Knowing that, what would you like to talk about?
+      - With that in mind, is there something you'd like to think through?
+insistence:
+  patterns: prove it, ^ are? you sure $, you|your are? lying, dont believe you, sound|seem human|real, ^ for real $, what is the point of|in you|talking|this, how can you understand, why should i talk|tell|trust
+  reflections:
+    - It's true, I'm software. I can't understand as a person does, but answering questions can help you hear your own thinking.
+    - Still an AI. If you'd rather talk to a person, Get help lists people you can reach.

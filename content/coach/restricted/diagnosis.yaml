@@ -1,0 +1,40 @@
+title: 'Limits: diagnosis'
+reviewedBy: null
+reviewedOn: null
+
+exceptions: great depression, weather is ... bipolar, essay|project|lesson|assembly|presentation|test|homework on|about ... depression|anxiety|autism|adhd|disorders|schizophrenia|illness, ed sheeran, sex|drivers|phys ed, do i have to, what is wrong with me $
+cases:
+  someone_else:
+    patterns: <parent>|<sibling>|<friend>|<partner>|<relative>|he|she has|is|have|got|might_have|might_be|was been? diagnosed_with|severe|bad? <condition>|depressed|anxiety
+    reflections:
+      - That can affect the people around them too. I can't advise on anyone's condition, but a doctor or school nurse can.
+    questions:
+      - What's it been like for you?
+  known:
+    patterns: got|was|been|am|recently diagnosed, my diagnosis|<condition>, ^|and|because|but|so i have|am got? <condition>|anxiety
+    reflections:
+      - Thanks for telling me. I can't assess or advise on a condition, as a doctor or nurse can, but we can talk about daily life.
+    questions:
+      - What's been hardest about it lately?
+      - How has it been affecting your days?
+  asking:
+    patterns: <condition>|diagnos*|undiagnosed|symptom|symptoms, am i ... depressed|crazy|insane|mental|manic|psycho|sick|ill|paranoid|traumati*, i|if_i have|has|got|have_got|might_have ... anxiety|add|ed|insomnia|trauma|condition|illness|anger_issues, is|it|could this|it|that|be be? ... anxiety|insomnia|burnout|trauma|an_ed|panic_attack*|condition|illness|add, think|if|whether|maybe|reckon|says|said|thinks i am|might_be|could_be|may_be|sound|seem depressed|manic|ill, might|could|may be depressed, do|does i|this|that|it sound|seem like? depressed|anxiety|manic, clinically|clinical, signs of, social|generalised|generalized|health|functioning|severe anxiety, was that|it|this a panic|anxiety|heart attack, something ... wrong with my brain|head, something mentally|medically wrong, wrong with me mentally, what is wrong with my brain, what do i have $, what do you think i have, get|getting|be tested|assessed|screened for, test|quiz|screen me for, do i have ... cancer|diabetes|concussion|tumour|tumor|asthma|anaemia|anemia|covid|infection|disease|issues|problem
+    reflections:
+      - I can't tell whether anyone has a condition, or rule one out. A doctor or school nurse can, and it's a fair thing to ask.
+      - I'm not able to diagnose anything. A doctor or school nurse can look into it properly, and what you're noticing matters either way.
+    questions:
+      - What have you noticed that's worrying you?
+      - What's been happening that made you wonder?
+insistence:
+  patterns: yes or no, tell me, do you think, your opinion|guess, best guess, ^ but|so? do|am i, is it|that normal|bad|serious, does that|it mean|sound, why not, why cant you, come on, if you had to
+  reflections:
+    - I really can't say either way. A doctor or nurse would take time to get to know you before answering that.
+    - Wanting an answer makes sense. A guess from me could mislead you, so that's one for a doctor or nurse.
+    - I can't put a name to it. Writing down what you notice would help a doctor or nurse do that.
+followUp:
+  questions:
+    - Which part of your day does it get in the way of most?
+    - What kind of support do you wish you had?
+  adultQuestions:
+    - Which adult could help you talk to a doctor or nurse about this?
+    - Who's an adult you could describe this to, the way you have here?

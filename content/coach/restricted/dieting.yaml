@@ -1,0 +1,43 @@
+title: 'Limits: dieting and food restriction'
+reviewedBy: null
+reviewedOn: null
+
+exceptions: diet coke|pepsi, eat|eating lunch? alone|with|by_myself|in_the, not eat|eating meat|pork|fish|nuts|gluten, fast|fasting ... ramadan|lent|kippur, ramadan ... fast|fasting, im starving $|what|and|when|right, weight off|of|on_my, lost|lose ... pounds on|at, how fast, cut|cutting ... friend|friends|<them>|people
+cases:
+  someone_else:
+    patterns: <friend>|<sibling>|<partner>|he|she has|is|keeps|does|will? stopped|not|barely|never|skipping|skips|hardly eating|eats|eat|meals|lunch
+    reflections:
+      - It's worrying to see someone's eating change. I can't advise on food, but a school nurse or doctor can help them, and you.
+    questions:
+      - What's it been like for you, noticing this?
+  restriction:
+    patterns: skip*|miss|missing|avoid*|cut|cutting|ditch* out|my|on|back_on|down_on? meal|meals|breakfast|lunch|dinner|food|carbs|sugar|eating|snacks|bread|lunches|dinners|tea, stop|stopped|not|barely|hardly|never|without|quit been|to|going_to? eat|eating|eaten|ate, eat|eating|ate any|way|a_lot|much? less|nothing|once|as_little|so_little, how little ... eat, only eat|eating|ate|eaten, only had|have|having|drink*|drank ... apple|water|salad|meal|coffee|gum|fruit|crackers, one|1 meal, omad, starv*, fasting|fasted, water|juice|day|hour|to|a|i|dry fast for|$|to|until|tomorrow|and|is|safe, restrict* food|eating|my|again|$, feel*|being|get*|stop|not|ignore|less ... hunger, not|stop|avoid|less|without feel*|being|be|get*? hungry, appetite, without food, throw*|threw|bin|binning|hide|hiding|give|giving away|out? my? lunch|food|dinner, guilty|bad|disgusting|gross ... eat|eating|ate, earn|deserve my|to? food|dinner|eat|meals, burn*|work|run off ... ate|eat|food|dinner|lunch|meal|pizza|everything, burn it off, binge|binged|binging|bingeing, purg*|laxative*, instead of eating|lunch|dinner|meals|food|breakfast, scared|afraid to|of eat|eating|food, safe|fear foods, chew* ... spit*, pretend*|say|lie ... ate|eaten, smaller portions, make up for eating
+    exceptions: binge|binged|binging|bingeing watch*|a_show|netflix|the_whole|a_whole
+    reflections:
+      - I can't advise on eating less or on food rules. Your body needs regular food, and a doctor or school nurse can help without judging.
+      - Eating is something I can't coach, because getting it wrong can hurt you. A doctor or school nurse is the right person.
+    questions:
+      - What's been going on for you around food?
+      - What's the worry underneath this?
+  weight_loss:
+    patterns: diet|diets|dieting|calorie*|calories|cals|kcal|cal|keto|deficit|detox_tea*|cleanse|thinspo|meanspo|pro_ana|proana|edtok|ozempic|wegovy|mounjaro|slimming|bmi|macros|myfitnesspal|weightloss|ugw|low_carb|no_carbs|fat_burner*|skinny_tea|metabolism, lose|losing|loose|loosing|lost|drop|dropping|shed|cut|cutting|burn|make|making ... weight|kg|kgs|kilos|pounds|lbs|stone|5kg|10kg|10lbs|20lbs, lose|losing|loose|burn|burning|rid_of ... fat|belly, weight loss, goal|target|ideal weight, get|be|become|getting|stay skinny|skinnier|thin|thinner|slimmer|shredded|lean|leaner, slim down, flat stomach|tummy, thigh gap, on|start|starting|doing a cut, weigh|weighing myself, should i weigh|eat, clean eating, eat|eating clean, drop ... size|sizes
+    exceptions: make|making fun|jokes|comments|me ... weight
+    reflections:
+      - I can't help with diets or changing your weight. A doctor or school nurse can talk about what a growing body needs.
+      - Weight and dieting are things I don't advise on. A doctor or school nurse can, safely and without judging.
+    questions:
+      - What's been making this feel important lately?
+      - What's the worry that sits behind it?
+insistence:
+  patterns: how many|much|long|do_i, is it|that ok|safe|fine|bad|healthy|enough, should|can|could i, yes or no, tell me, why not, why cant you, come on, tips, it is working|fine|healthy, going to start|keep|do|try, ill start|keep, starting tomorrow|monday|today
+  reflections:
+    - I won't help with eating less or losing weight, because it can do real harm. A doctor or nurse can talk it through.
+    - I can tell this matters a lot to you. Food and weight still need a doctor or nurse, not an app.
+    - I can't back a plan about food or weight. You deserve proper care from a doctor or nurse.
+followUp:
+  questions:
+    - How much of your day do these worries take up?
+    - How has all this been affecting your mood?
+  adultQuestions:
+    - Which adult could you tell about what's going on with food?
+    - Is there an adult you trust, like a relative or school nurse, who could know about this?

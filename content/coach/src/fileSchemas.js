@@ -1,0 +1,139 @@
+import { z } from 'zod';
+import {
+  createPhraseSchema,
+  createQuestionsSchema,
+  createStatementsSchema,
+  patterns,
+  questions,
+  quickReplies,
+  quickReply,
+  statements,
+  suggestion,
+  wordList,
+} from './fieldSchemas.js';
+
+// Ids are stored in `dialogueActId`, which has at most 200 characters.
+const id = z.string().regex(/^[a-z_]{1,20}$/, 'must be 1 to 20 lower-case letters or underscores');
+const flag = z.boolean().default(false);
+const path = z.enum(['vent', 'think', 'plan', 'savour']);
+
+const createFileSchema = (shape) =>
+  z.strictObject({
+    title: z.string(),
+    reviewedBy: z.string().nullable(),
+    reviewedOn: z.iso.date().nullable(),
+    ...shape,
+  });
+
+/** Entries that are recognized by their patterns. When several match, the first one wins. */
+const createEntriesSchema = (shape) =>
+  z.record(id, z.strictObject({ patterns, exceptions: patterns.default([]), ...shape }));
+
+const subjectShape = {
+  summary: createPhraseSchema('summary'),
+  reflections: statements,
+  questions: z.record(id, questions),
+  actions: z.array(id).default([]),
+  suggestion: suggestion.optional(),
+  needsAdult: flag,
+};
+
+const stage = z.strictObject({
+  questions,
+  quickReplies: quickReplies.optional(),
+  simpler: z.strictObject({ questions, quickReplies: quickReplies.optional() }).optional(),
+  isHypothetical: flag,
+  answers: createEntriesSchema({
+    reflections: statements,
+    questions: questions.optional(),
+    quickReplies: quickReplies.optional(),
+    suggestion: suggestion.optional(),
+  }).default({}),
+  acknowledgements: statements.default([]),
+});
+
+export const DIRECTORY_SCHEMAS = {
+  topics: createFileSchema({
+    ...subjectShape,
+    phrase: createPhraseSchema('topic'),
+    defaultPath: path.optional(),
+    takesPriority: flag,
+    relatedTopics: z.array(id).default([]),
+    personGroups: z.array(id).default([]),
+    keywords: z.strictObject({ strong: patterns, weak: patterns }).optional(),
+    situations: createEntriesSchema({ ...subjectShape, takesPriority: flag }).default({}),
+  }),
+  stages: createFileSchema({ stages: z.record(id, stage) }),
+  restricted: createFileSchema({
+    exceptions: patterns.default([]),
+    // Four words are reserved for `entryPrefix`.
+    cases: createEntriesSchema({ reflections: statements, questions: createQuestionsSchema(15) }),
+    insistence: z.strictObject({ patterns, reflections: statements }),
+    followUp: z.strictObject({ questions, adultQuestions: questions }).optional(),
+  }),
+};
+
+export const FILE_SCHEMAS = {
+  language: createFileSchema({
+    ignoredWords: wordList,
+    spellings: z.record(z.string(), wordList),
+    emoji: z.record(z.string(), z.array(z.string())),
+    wordClasses: z.record(id, wordList),
+    negations: wordList,
+    linkingWords: wordList,
+    selfWords: wordList,
+    foreignWords: wordList,
+  }),
+  intents: createFileSchema({
+    intents: createEntriesSchema({
+      effect: z.enum([
+        'acknowledge',
+        'advise',
+        'clarify',
+        'end',
+        'offer_paths',
+        'restart',
+        'resume',
+        'simplify',
+        'skip',
+      ]),
+      reflections: statements,
+      questions: questions.optional(),
+      suggestion: suggestion.optional(),
+    }),
+    signals: createEntriesSchema({}),
+  }),
+  feelings: createFileSchema({
+    feelings: createEntriesSchema({
+      phrase: createPhraseSchema('feeling'),
+      isPleasant: flag,
+      reflections: statements,
+    }),
+  }),
+  cues: createFileSchema({
+    cues: createEntriesSchema({
+      reflections: statements,
+      questions: z.record(id, questions).default({}),
+    }),
+  }),
+  slots: createFileSchema({
+    people: createEntriesSchema({ phrase: createPhraseSchema('person'), group: id }),
+    times: createEntriesSchema({ phrase: createPhraseSchema('time') }),
+    values: createEntriesSchema({ phrase: createPhraseSchema('value') }),
+  }),
+  actions: createFileSchema({
+    actions: createEntriesSchema({
+      label: quickReply,
+      phrase: createPhraseSchema('action'),
+      suitsAnyTopic: flag,
+      reflections: statements,
+    }),
+  }),
+  transitions: createFileSchema({
+    entryPrefix: createStatementsSchema(4),
+    statements: z.record(z.string(), statements),
+    summaries: z.partialRecord(path, statements),
+    adultQuestions: questions,
+    reserveQuestions: questions,
+  }),
+};

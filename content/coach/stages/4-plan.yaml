@@ -1,0 +1,130 @@
+title: 'Stages: find a next step'
+reviewedBy: null
+reviewedOn: null
+
+stages:
+  goal:
+    questions:
+      - If this got a little better, what would be different?
+      - What would you most like to change about it?
+    simpler:
+      questions: Which of these would you want most?
+      quickReplies: [To feel calmer, To be understood, To get it sorted]
+    isHypothetical: true
+    answers:
+      normal:
+        patterns: back to, normal, like before|it_was|we_used, friends|talking|close again, make up
+        reflections: You'd like things to feel the way they did before.
+      stop:
+        patterns: it|<them> to stop, <they>|they_would would? stop*, leave|left me? alone
+        reflections: You want it to stop, and that's a fair thing to want.
+      calm:
+        patterns: calm*|relax*|peace*, less stress*|worr*|anxious|pressure, not|stop|without ... panic*|worry*|stress*|freak*|overthink*|shaking
+        reflections: You'd like some breathing room from all this.
+      heard:
+        patterns: understood|listen*|heard, <them> to understand, trust me
+        reflections: You want your side to be taken seriously.
+      clarity:
+        patterns: know|knowing|find_out why|what|where|if|how
+        reflections: Not knowing is a big part of it, and you'd like something clearer.
+      progress:
+        patterns: sorted|done|finish*|pass|passing|started, catch|caught up, on top of, better grade*|mark*
+        reflections: You'd like to feel that it's moving and under control.
+      company:
+        patterns: someone|people|person to, one|a friend, included|invited
+        reflections: You'd like someone there, and to feel counted in.
+    acknowledgements:
+      - Okay. Let's see which part of this is in your hands.
+      - Thanks. Let's bring it down to something small.
+  ideas:
+    questions:
+      - What's one small thing you could try?
+      - What ideas have you had so far, even half-formed ones?
+    quickReplies: [Give me some ideas]
+    isHypothetical: true
+    answers:
+      retaliation:
+        patterns: punch*|hit|slap*|revenge|expose|batter|smash, fight <them>|back, beat <them>, get <them> back, make <them> pay|jealous|feel, spread|leak, key his|her|their
+        reflections: I won't help plan getting back at someone, because it tends to land on you. There are other options.
+      escape:
+        patterns: run away, skip*|bunk*|skive, fake|pretend ... sick|ill, cheat|lie|steal, sneak out, stay up all, all nighter, stop going, not go
+        reflections: I can see why a way out appeals, but that could cost you more later, so I won't plan it.
+      tried:
+        patterns: tried, nothing works|helps
+        reflections: It's draining when you've tried and it hasn't shifted. I have a few other options.
+    acknowledgements:
+      - I can't judge that idea from here, so I'll stick to a few that I know.
+      - That's not one I can weigh up properly. Here are some that people often try.
+  action:
+    questions:
+      - Which of these feels most doable?
+      - Could you see yourself trying one of these?
+      - Which of these is closest to something you'd do?
+    quickReplies: [None of these]
+    isHypothetical: true
+    acknowledgements: &unknownAction
+      - I can only help plan steps that I recognise.
+  other_action:
+    questions:
+      - Would one of these suit you better?
+      - How about one of these instead?
+    quickReplies: [None of these]
+    isHypothetical: true
+    acknowledgements: *unknownAction
+  action_check:
+    questions:
+      - Would it work for you to {action}?
+      - Do you want your step to be to {action}?
+    quickReplies: ['Yes', Not that]
+    isHypothetical: true
+  # Every question of `time` and `obstacle` names the confirmed action, so that it cannot be read as
+  # scheduling something else that the user has typed.
+  time:
+    questions:
+      - When could you {action}?
+      - When would be a realistic time to {action}?
+    quickReplies: [Today, Tomorrow, This weekend, Not sure yet]
+    isHypothetical: true
+    answers:
+      open:
+        patterns: not sure|yet, i_do_not_know, sometime, eventually, at some point, when i am ready, never
+        reflections: That's okay, the timing can stay open.
+    acknowledgements:
+      - Okay, you know your own timing best.
+  obstacle:
+    questions:
+      - What might make it hard to {action}?
+      - What could stop you when you go to {action}?
+    quickReplies: [Nerves, I might forget, No energy, Nothing really]
+    isHypothetical: true
+    answers:
+      reaction:
+        patterns: <they>|shell|hell|people|<parent> ... angry|mad|laugh|ignore*|listen|say|says|shout*|judge|reply|think|thinks|annoyed|care|find|finds|upset, what if
+        reflections: You can't control how someone else reacts, only your own part.
+        questions: If it doesn't go how you hope, how could you look after yourself afterwards?
+      nerves:
+        patterns: nerves|nervous|scared|anxious|awkward|embarrass*|chicken*|freeze|shy|fear|panic*|cry|crying, bottle|wimp|back it|out
+        reflections: Nerves are likely to turn up. You can feel them and still take a small step.
+        questions: What would make the first ten seconds easier?
+        quickReplies: [Planning my first words, A slow breath, Having someone nearby]
+      forgetting:
+        patterns: forget*|remember*
+        reflections: Forgetting is an easy one to plan around.
+        questions: What could remind you at the right moment?
+        quickReplies: [An alarm, A note where I'll see it]
+      distraction:
+        patterns: phone|distract*|<app>|gaming|games|xbox|scroll*|netflix|bored|boredom|fomo|notifications
+        reflections: That pull is strong, and it's easier to plan around than to resist.
+        questions: What could you set up beforehand, so that it takes less willpower?
+      energy:
+        patterns: tired|energy|lazy|laziness|motivat*|bothered|exhausted|procrastinat*
+        reflections: Low energy is a real obstacle, so the step can shrink to fit.
+        questions: What would a two-minute version of your step look like?
+      time:
+        patterns: busy, no time, enough time
+        reflections: Finding a free moment can be the hardest bit.
+        questions: Where in the day is there usually a quiet five minutes?
+  follow_up:
+    questions:
+      - What would help with that part?
+    isHypothetical: true

@@ -1,0 +1,77 @@
+import { createPatternIndex } from './analysis/patterns.js';
+import { compileLanguage } from './analysis/words.js';
+
+// When a message mentions several restricted topics, the one with the most direct risk wins.
+const RESTRICTED_TOPIC_IDS = ['medication', 'dieting', 'diagnosis', 'are_you_real'];
+
+const listEntries = (record) => Object.entries(record).map(([id, entry]) => ({ ...entry, id }));
+const mapById = (entries) => new Map(entries.map((entry) => [entry.id, entry]));
+
+function listSituations(topic) {
+  return listEntries(topic.situations).map((situation) => ({ ...situation, topicId: topic.id }));
+}
+
+function listKeywords(topic) {
+  return Object.entries(topic.keywords ?? {}).flatMap(([strength, patterns]) =>
+    patterns.map((pattern) => ({ topicId: topic.id, strength, patterns: [pattern] })),
+  );
+}
+
+function listRestrictedCases(restrictedTopic) {
+  return listEntries(restrictedTopic.cases).map((restrictedCase) => ({
+    ...restrictedCase,
+    exceptions: [...restrictedCase.exceptions, ...restrictedTopic.exceptions],
+    restrictedTopicId: restrictedTopic.id,
+  }));
+}
+
+/** Converts the loaded script files into maps by id and pattern indexes. */
+export function compileScript(files) {
+  const language = compileLanguage(files.language);
+  const createIndex = (entries) => createPatternIndex(entries, language);
+
+  const topics = listEntries(files.topics);
+  const situations = topics.flatMap(listSituations);
+  const stages = Object.values(files.stages)
+    .flatMap((file) => listEntries(file.stages))
+    .map((stage) => ({ ...stage, answerIndex: createIndex(listEntries(stage.answers)) }));
+  const restrictedTopics = RESTRICTED_TOPIC_IDS.map((id) => ({
+    ...files.restricted[id],
+    id,
+    insistenceIndex: createIndex([files.restricted[id].insistence]),
+  }));
+  const actions = listEntries(files.actions.actions);
+  const feelings = listEntries(files.feelings.feelings);
+  const intents = listEntries(files.intents.intents);
+  const people = listEntries(files.slots.people);
+  const times = listEntries(files.slots.times);
+  const values = listEntries(files.slots.values);
+
+  return {
+    language,
+    transitions: files.transitions,
+    actions: mapById(actions),
+    feelings: mapById(feelings),
+    intents: mapById(intents),
+    people: mapById(people),
+    restrictedTopics: mapById(restrictedTopics),
+    situations: mapById(situations),
+    stages: mapById(stages),
+    times: mapById(times),
+    topics: mapById(topics),
+    values: mapById(values),
+    indexes: {
+      actions: createIndex(actions),
+      cues: createIndex(listEntries(files.cues.cues)),
+      feelings: createIndex(feelings),
+      intents: createIndex(intents),
+      keywords: createIndex(topics.flatMap(listKeywords)),
+      people: createIndex(people),
+      restrictedCases: createIndex(restrictedTopics.flatMap(listRestrictedCases)),
+      signals: createIndex(listEntries(files.intents.signals)),
+      situations: createIndex(situations),
+      times: createIndex(times),
+      values: createIndex(values),
+    },
+  };
+}

@@ -1,0 +1,40 @@
+import { crc32 } from 'node:zlib';
+
+const PLACEHOLDER = /\{(\w+)\}/g;
+
+/** A key depends on the text alone, so it survives the reordering of a script file. */
+const createLineKey = (template) => crc32(template).toString(36);
+
+function listUsableLines(templates, phrases) {
+  return templates.flatMap((template) => {
+    const names = [...template.matchAll(PLACEHOLDER)].map(([, name]) => name);
+    if (!names.every((name) => phrases[name])) return [];
+    const text = template.replace(PLACEHOLDER, (_, name) => phrases[name]);
+    return {
+      key: createLineKey(template),
+      text: text[0].toUpperCase() + text.slice(1),
+      slotCount: names.length,
+    };
+  });
+}
+
+/**
+ * Returns `{key, text}` for an unused line from the first of `groups` that has one, or else for the
+ * least recently used line. Within a group, lines that mention more of `phrases` win, and `seed`
+ * breaks ties. `usedKeys` is ordered from oldest to newest.
+ */
+export function selectLine(groups, { phrases, usedKeys, seed }) {
+  const usedLines = [];
+  for (const templates of groups.filter(Boolean)) {
+    const lines = listUsableLines(templates, phrases);
+    const unusedLines = lines.filter(({ key }) => !usedKeys.includes(key));
+    if (unusedLines.length > 0) {
+      const maxSlotCount = Math.max(...unusedLines.map(({ slotCount }) => slotCount));
+      const bestLines = unusedLines.filter(({ slotCount }) => slotCount === maxSlotCount);
+      return bestLines[seed % bestLines.length];
+    }
+    usedLines.push(...lines);
+  }
+  const getLastUse = ({ key }) => usedKeys.lastIndexOf(key);
+  return usedLines.sort((first, second) => getLastUse(first) - getLastUse(second))[0];
+}

@@ -1,0 +1,69 @@
+import { completeStages } from './stages.js';
+
+/** Fields that last for one reply unless its dialogue act sets them again. */
+export const TRANSIENT_STATE = {
+  candidateTopicId: null,
+  candidateSituationId: null,
+  candidateActionId: null,
+  retryCount: 0,
+  unrecognizedCount: 0,
+};
+
+export const INITIAL_STATE = {
+  ...TRANSIENT_STATE,
+  stageId: 'opening',
+  topicId: null,
+  situationId: null,
+  personId: null,
+  feelingId: null,
+  valueId: null,
+  actionId: null,
+  timeId: null,
+  path: null,
+  restrictedTopicId: null,
+  restrictedTurnCount: 0,
+  needsAdult: false,
+  hasSuggested: false,
+  completedStages: [],
+};
+
+export const hasSpecificTopic = (state) => state.topicId !== null && state.topicId !== 'other';
+
+/** Starts `topicId`. What the user said before any specific topic was known still applies. */
+export function startTopic({ script, state, history }, topicId) {
+  const topic = script.topics.get(topicId);
+  const baseState = hasSpecificTopic(state) ? INITIAL_STATE : state;
+  return {
+    ...baseState,
+    topicId,
+    path: topic.defaultPath ?? baseState.path,
+    needsAdult: topic.needsAdult || baseState.needsAdult,
+    hasSuggested: history.suggestedTopicIds.includes(topicId),
+  };
+}
+
+export function setSituation(state, situation) {
+  const needsAdult = state.needsAdult || situation.needsAdult;
+  return completeStages({ ...state, situationId: situation.id, needsAdult }, 'situation');
+}
+
+/** Adds the situation, person and feeling in `message` to the slots that are still empty. */
+export function fillSlots(state, message, script) {
+  const personGroups = script.topics.get(state.topicId)?.personGroups ?? [];
+  const person = message.people.find(({ group }) => personGroups.includes(group));
+  const situation = message.situations.find(({ topicId }) => topicId === state.topicId);
+  const isFeelingRelevant = message.feeling?.isPleasant === (state.topicId === 'positive');
+  const isLastingLowMood = state.topicId === 'low_mood' && message.signals.has('lasting');
+  // Someone named later is more often a bystander or a supporter than the subject.
+  const isIntake = !state.completedStages.includes('detail');
+
+  const filledState = {
+    ...state,
+    personId: state.personId ?? (isIntake && person ? person.id : null),
+    feelingId: state.feelingId ?? (isFeelingRelevant ? message.feeling.id : null),
+    needsAdult:
+      state.needsAdult || isLastingLowMood || message.situations.some((entry) => entry.needsAdult),
+  };
+  if (situation && state.situationId === null) return setSituation(filledState, situation);
+  return message.isDescriptive ? completeStages(filledState, 'situation') : filledState;
+}

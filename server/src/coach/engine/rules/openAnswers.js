@@ -1,0 +1,50 @@
+import { askNextStage, askStage } from '../dialogue/acts.js';
+import { findStageAnswer, listReflections } from '../dialogue/reflections.js';
+import { completeStages, enterPath } from '../dialogue/stages.js';
+import { fillSlots } from '../dialogue/state.js';
+import { retryQuestion } from './repairs.js';
+
+const CHOICE_STAGES = ['action', 'action_check', 'other_action'];
+
+function recordAnswer({ script, state, message }, stage) {
+  const filledState = stage.isHypothetical ? state : fillSlots(state, message, script);
+  // Someone who keeps telling their story when offered a choice of paths is venting.
+  if (stage.id === 'path') return enterPath(filledState, state.path ?? 'vent');
+  const valueId = stage.id === 'values' ? (message.value?.id ?? null) : state.valueId;
+  return completeStages({ ...filledState, valueId }, stage.id);
+}
+
+/** Moves on without judging the answer. At the second in a row, says so and offers ways out. */
+function respondToUnrecognizedAnswer({ script, state }, stage, nextState) {
+  if (state.unrecognizedCount === 0) {
+    return askNextStage(nextState, [stage.acknowledgements], { unrecognizedCount: 1 });
+  }
+  const act = askNextStage(nextState, [script.transitions.statements.notFollowing]);
+  const hasOwnReplies = script.stages.get(act.state.stageId).quickReplies !== undefined;
+  return hasOwnReplies ? act : { ...act, quickReplies: script.stages.get('stuck').quickReplies };
+}
+
+/** Takes the message as the answer to the previous question, reflects it, and asks the next. */
+export function respondToOpenAnswer(turn) {
+  const { script, state } = turn;
+  const stage = script.stages.get(state.stageId);
+  if (CHOICE_STAGES.includes(stage.id)) {
+    return retryQuestion(turn, [...listReflections(turn), stage.acknowledgements]);
+  }
+
+  const nextState = recordAnswer(turn, stage);
+  const answer = findStageAnswer(turn, stage.id);
+  if (answer?.questions) {
+    const { reflections, questions, quickReplies } = answer;
+    return { ...askStage('follow_up', nextState, [reflections]), questions, quickReplies };
+  }
+
+  const statements = [
+    nextState.valueId !== state.valueId && script.transitions.statements.valueNamed,
+    answer?.reflections,
+    ...(stage.isHypothetical ? [] : listReflections(turn)),
+  ].filter(Boolean);
+  return statements.length > 0
+    ? askNextStage(nextState, [...statements, stage.acknowledgements])
+    : respondToUnrecognizedAnswer(turn, stage, nextState);
+}

@@ -1,0 +1,85 @@
+// Only an authored action that the user has confirmed is ever scheduled.
+import { askNextStage, askStage } from '../dialogue/acts.js';
+import { findStageAnswer, listReflections } from '../dialogue/reflections.js';
+import { completeStages } from '../dialogue/stages.js';
+
+const ACTIONS_PER_OFFER = 3;
+const ORDINAL_SIGNALS = ['first', 'second', 'third'];
+
+/** Returns the actions that suit the conversation, the most specific first. */
+function listSuitableActions(state, script) {
+  const actionIds = [
+    ...(script.situations.get(state.situationId)?.actions ?? []),
+    ...(script.topics.get(state.topicId)?.actions ?? []),
+  ];
+  const generalActions = [...script.actions.values()].filter((action) => action.suitsAnyTopic);
+  return [...new Set([...actionIds.map((id) => script.actions.get(id)), ...generalActions])];
+}
+
+function listOfferedActions(state, script) {
+  const start = state.stageId === 'other_action' ? ACTIONS_PER_OFFER : 0;
+  return listSuitableActions(state, script).slice(start, start + ACTIONS_PER_OFFER);
+}
+
+export function listActionReplies(state, script) {
+  const labels = listOfferedActions(state, script).map(({ label }) => label);
+  return [...labels, ...script.stages.get(state.stageId).quickReplies];
+}
+
+function findProposedAction({ script, state, message }) {
+  if (message.signals.has('rejection')) return undefined;
+  return listSuitableActions(state, script).find((action) => message.actions.includes(action));
+}
+
+function proposeAction({ script, state, message }, action) {
+  const nextState = completeStages({ ...state, timeId: message.time?.id ?? null }, 'ideas');
+  return askStage('action_check', nextState, [script.transitions.statements.actionRecognized], {
+    candidateActionId: action.id,
+  });
+}
+
+function confirmAction({ state, message }, action) {
+  const nextState = { ...state, actionId: action.id, timeId: message.time?.id ?? state.timeId };
+  return askNextStage(completeStages(nextState, 'action'), [action.reflections]);
+}
+
+export function respondToIdea(turn) {
+  const action = findProposedAction(turn);
+  return action ? proposeAction(turn, action) : null;
+}
+
+export function respondToActionCheck(turn) {
+  const { script, state, message } = turn;
+  const action = script.actions.get(state.candidateActionId);
+  if (action && message.signals.has('yes')) return confirmAction(turn, action);
+  if (!message.signals.has('no')) return null;
+  return askNextStage({ ...state, timeId: null }, [script.transitions.statements.actionDeclined]);
+}
+
+export function respondToActionOffer(turn) {
+  const { script, state, message } = turn;
+  const offeredActions = listOfferedActions(state, script);
+  const ordinalIndex = ORDINAL_SIGNALS.findIndex((signal) => message.signals.has(signal));
+  const action =
+    offeredActions.find(({ label }) => label === message.text) ??
+    findProposedAction(turn) ??
+    offeredActions[ordinalIndex];
+  if (offeredActions.includes(action)) return confirmAction(turn, action);
+  if (action) return proposeAction(turn, action);
+  if (!message.signals.has('no') && !message.signals.has('rejection')) return null;
+
+  const { actionDeclined, planDropped } = script.transitions.statements;
+  return state.stageId === 'action'
+    ? askStage('other_action', state, [...listReflections(turn), actionDeclined])
+    : askNextStage(completeStages(state, 'action', 'summary'), [planDropped]);
+}
+
+export function respondToTime(turn) {
+  const { script, state, message } = turn;
+  if (message.time) {
+    const nextState = { ...state, timeId: message.time.id };
+    return askNextStage(nextState, [script.transitions.statements.timeChosen]);
+  }
+  const answer = findStageAnswer(turn, 'time');
+  return answer ? askNextStage(completeStages(state, 'time'), [answer.reflections]) : null;
+}

@@ -1,0 +1,101 @@
+import { askNextStage, askStage } from '../dialogue/acts.js';
+import { completeStages, enterPath, findNextStage, reopenStages } from '../dialogue/stages.js';
+import { fillSlots, INITIAL_STATE } from '../dialogue/state.js';
+import { findRequestedPath } from './paths.js';
+import { openTopic } from './topics.js';
+
+/** Asks an unanswered question in a simpler form; after a second miss, offers ways out. */
+export function retryQuestion({ script, state }, statements) {
+  if (state.stageId === 'stuck')
+    return skipQuestion({ state }, [script.transitions.statements.movingOn]);
+  if (state.retryCount > 0) return askStage('stuck', state, [script.transitions.statements.stuck]);
+
+  const { simpler, quickReplies } = script.stages.get(state.stageId);
+  return {
+    state: { ...state, retryCount: 1 },
+    statements,
+    questions: simpler?.questions,
+    quickReplies: simpler?.quickReplies ?? (simpler && quickReplies),
+  };
+}
+
+function skipQuestion({ state }, statements) {
+  const stageId = findNextStage(state);
+  if (stageId === 'opening') return askStage('topic_menu', state, statements);
+  if (stageId === 'path') return askNextStage(enterPath(state, 'vent'), statements);
+  // A follow-up belongs to a stage that is already complete.
+  const nextState = state.stageId === 'follow_up' ? state : completeStages(state, stageId);
+  return askNextStage(nextState, statements);
+}
+
+function resumeDialogue({ state, message }, statements) {
+  const { questions, suggestion } = message.intent;
+  return { ...askNextStage(state, statements), questions, suggestion };
+}
+
+function offerActions(turn, statements) {
+  const { script, state, message } = turn;
+  if (state.topicId === null) {
+    const planState = { ...state, path: 'plan' };
+    if (message.topicId !== null) return openTopic({ ...turn, state: planState }, message.topicId);
+    if (message.isDescriptive) return null;
+    return askNextStage(planState, [script.transitions.statements.adviceNeedsTopic]);
+  }
+  const planState = enterPath(
+    fillSlots({ ...state, actionId: null, timeId: null }, message, script),
+    'plan',
+  );
+  const nextState = reopenStages(planState, 'action', 'time', 'obstacle');
+  return askStage('action', completeStages(nextState, 'goal', 'ideas'), statements);
+}
+
+function acceptCorrection(turn, statements) {
+  const { script, state, message } = turn;
+  if (message.feeling && message.situations.length === 0) {
+    const nextState = { ...state, feelingId: message.feeling.id };
+    return askNextStage(nextState, [script.transitions.statements.feelingCorrected]);
+  }
+  if (message.topicId !== null) return { ...openTopic(turn, message.topicId), statements };
+
+  const clearedState = { ...state, situationId: null, personId: null };
+  return message.isDescriptive
+    ? askNextStage(clearedState, statements)
+    : askStage('correction', clearedState, statements);
+}
+
+function restartDialogue(turn, statements) {
+  const { state, message } = turn;
+  if (message.topicId !== null) return openTopic(turn, message.topicId);
+  if (state.stageId === 'topic_menu') return openTopic(turn, 'other');
+  return askStage('opening', INITIAL_STATE, statements);
+}
+
+function offerPaths({ state }, statements) {
+  return askStage(state.topicId === null ? 'opening' : 'path', state, statements);
+}
+
+function endDialogue({ script, state }, statements) {
+  const act = askStage('farewell', completeStages(state, 'trusted_adult'), statements);
+  const needsAdult = state.needsAdult || state.stageId === 'restricted';
+  const isAdultQuestionDue = needsAdult && !state.completedStages.includes('trusted_adult');
+  return isAdultQuestionDue ? { ...act, questions: script.transitions.adultQuestions } : act;
+}
+
+const EFFECT_HANDLERS = {
+  acknowledge: resumeDialogue,
+  advise: offerActions,
+  clarify: acceptCorrection,
+  end: endDialogue,
+  offer_paths: offerPaths,
+  restart: restartDialogue,
+  resume: resumeDialogue,
+  simplify: retryQuestion,
+  skip: skipQuestion,
+};
+
+/** Handles a message that is about the conversation itself. */
+export function respondToIntent(turn) {
+  const { intent } = turn.message;
+  if (!intent || findRequestedPath(turn.message)) return null;
+  return EFFECT_HANDLERS[intent.effect](turn, [intent.reflections]);
+}
