@@ -94,7 +94,7 @@ describe('a directory with a manifest', () => {
   test('does not report an unreadable step as removed', async () => {
     assert.match(
       await getOnlyProblem({ 'published.json': manifestText, [STEP_FILE]: '' }),
-      /three hyphens/,
+      /This file is empty/,
     );
   });
 

@@ -47,7 +47,9 @@ async function readText(filePath) {
  */
 export async function readSource(contentDirectory, file, parseText) {
   try {
-    const { data, issues } = parseText(await readText(path.join(contentDirectory, file)));
+    const text = await readText(path.join(contentDirectory, file));
+    if (text.trim() === '') throw new SourceError('This file is empty.');
+    const { data, issues } = parseText(text);
     return { data, problems: issues.map((issue) => createProblem(file, issue)) };
   } catch (error) {
     if (!(error instanceof SourceError)) throw error;
