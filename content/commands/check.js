@@ -1,7 +1,12 @@
-import { formatProblem, loadLibrary } from '../index.js';
+// Usage: npm run content:check -- [content directory]
+import { loadCheckedContent } from './loadCheckedContent.js';
 
-const { library, problems } = await loadLibrary(process.argv[2]);
+const content = await loadCheckedContent(process.argv[2]);
 
-for (const problem of problems) console.error(formatProblem(problem));
-console.log(`${problems.length} problems in ${library.steps.length} steps and the other content.`);
-process.exitCode = problems.length > 0 ? 1 : 0;
+if (content) {
+  const { courses, steps, articles, tips, journalPrompts } = content.library;
+  console.log(
+    `No problems in ${courses.length} courses, ${steps.length} steps, ${articles.length} articles, ` +
+      `${tips.length} tips and ${journalPrompts.length} journal prompts.`,
+  );
+}

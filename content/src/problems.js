@@ -20,7 +20,7 @@ function formatValue(value) {
 }
 
 /** Returns one line, such as `articles/anger.md > topic > "angr": Did you mean…`. */
-export function formatProblem({ file, field, value, message }) {
+export function formatProblem({ file, field, value = null, message }) {
   const location = [file, field, value === null ? null : formatValue(value)];
   return `${location.filter(Boolean).join(' > ')}: ${message}`;
 }

@@ -120,10 +120,6 @@ td {
 tr + tr {
   border-top: 1px solid var(--divider);
 }
-progress {
-  width: 100%;
-  accent-color: #0b7048;
-}
 
 .trailing {
   padding-left: 1rem;
