@@ -1,0 +1,114 @@
+title: 'Topic: anger'
+reviewedBy: null
+reviewedOn: null
+
+phrase: anger
+summary: what's been making you angry
+suggestion: { type: tip, id: about-to-explode }
+actions: [step_away, notice_signs, slow_breathing, apologise, short_walk]
+relatedTopics:
+  [family, friends, school, romance, sleep, low_mood, overthinking, social_media, confidence]
+keywords:
+  strong: anger|temper|rage|raging, i am|get|feel|got|was|getting so? angry|mad|furious|fuming|livid|pissed, ^ so? angry|furious|pissed|mad, makes|making me so? angry|mad
+  weak: angry|mad|furious, annoy*|irritat*, pisses|pissing, scream
+reflections:
+  - Anger is a signal that something matters, even when it comes out louder than you'd like.
+  - There's room for anger here. You don't have to tone it down.
+questions:
+  situation:
+    - What set it off?
+    - What's been getting to you?
+  detail:
+    - What's it like just before it boils over?
+    - What do you do with it when it comes?
+  hardest:
+    - What's the part that gets to you most?
+    - What else is in there, underneath the anger?
+  unsaid:
+    - What's the thing you've been wanting to say, minus the volume?
+  support:
+    - Who can hear you out without it turning into a row?
+  comfort:
+    - What helps you come back down without hurting anyone, you included?
+  thought:
+    - What goes through your head right as it flares?
+  evidence:
+    - How does it look once you've cooled down?
+    - What else was going on that day that had you closer to the edge?
+  other_view:
+    - What would you say to a friend who'd got that angry?
+  values:
+    - What's the anger trying to stand up for?
+  takeaway:
+    - What would you like to remember in the first few seconds next time?
+  goal:
+    - How would you like to handle it next time?
+  ideas:
+    - What could buy you a few seconds before you react?
+
+situations:
+  lashed_out:
+    summary: losing your temper with someone
+    actions: [apologise, step_away, notice_signs]
+    patterns: i|^ keep|always? snapped|snap|snapping|yelled|shouted|screamed|swore|yelling|shouting|blew_up|went_off|exploded at|on, i|^ ... lash*_out, i|^ ... lost|lose|losing my_temper|it_at|it_with, i ... take|took|taking it out on, said ... didnt mean
+    reflections:
+      - Snapping takes a second, and the feeling afterwards can last all day.
+      - It takes some honesty to look back at a moment when you lost it.
+    questions:
+      detail:
+        - What had been building up before that moment?
+        - How have things been since?
+      hardest:
+        - What's been the worst part, afterwards?
+      goal:
+        - What would you like to put right, or do differently?
+  broke_something:
+    summary: anger coming out physically
+    actions: [step_away, notice_signs, tell_adult]
+    needsAdult: true
+    patterns: i|^ ... punched|punch|kicked|smashed|threw|slammed|punching ... wall|door|controller|phone|things|stuff|desk|chair|hole, i got in|into a fight at, i hit|punched|pushed|shoved someone|him|her|a|my, want to punch|hit|break|smash|throw
+    reflections:
+      - When anger gets that physical, it can be frightening for you as well. Keeping everyone safe comes first.
+    questions:
+      detail:
+        - What was happening just before it got that strong?
+  short_fuse:
+    summary: having a short fuse
+    patterns: short fuse|temper|tempered, angry|mad|annoyed|irritated|irritable ... no_reason|all_the_time|so_easily|easily|small*|little|tiny|nothing|everything|so_fast, everything|everyone ... annoys|annoying|irritat*|pisses|pissing|nerves, always so? angry|irritable|annoyed, control my anger|temper, anger issues|problems, done with everyone
+    reflections:
+      - When everything grates, it's often a sign that you were already carrying a lot.
+    questions:
+      detail:
+        - What else has been going on for you lately?
+        - When in the day is your fuse shortest?
+  wrongly_blamed:
+    summary: being blamed unfairly
+    actions: [draft_message, step_away, calm_request]
+    patterns: blamed|blames|blame|blaming me? for something|everything|stuff|things, get|got the blame, for something i didnt do
+    reflections:
+      - Getting the blame when it doesn't feel deserved is infuriating.
+    questions:
+      detail:
+        - What's your side, the one that didn't get heard?
+      goal:
+        - What would make this feel fairer?
+  holding_grudge:
+    summary: anger that won't fade
+    suggestion: { type: article, id: does-venting-work }
+    actions: [write_it_down, draft_message, talk_to_friend]
+    patterns: still so? angry|mad|furious|fuming, cant forgive, cant let it go, grudge|resent*|revenge
+    reflections:
+      - Anger that hangs around usually means something still feels unfinished.
+    questions:
+      detail:
+        - What would have needed to happen for it to feel settled?
+      goal:
+        - What would it look like if this took up less of you?
+  game_rage:
+    summary: getting angry at games
+    patterns: rage quit*, rage|raging|angry|mad|tilted ... game|games|gaming|fifa|fortnite|valorant
+    reflections:
+      - Games are built to make losing feel personal, and the anger is real.
+    questions:
+      detail:
+        - What kind of moment in a game tips you over?

@@ -1,0 +1,121 @@
+title: 'Topic: body image'
+reviewedBy: null
+reviewedOn: null
+
+# No line here comments on a body, reassures about looks, or touches food or exercise.
+phrase: feelings about your looks
+summary: how you feel about your looks
+suggestion: { type: tip, id: comparing-online }
+actions: [mute_accounts, kinder_voice, comfortable_clothes, enjoyable_activity]
+relatedTopics:
+  [confidence, social_media, friends, family, romance, low_mood, overthinking, school, loneliness]
+keywords:
+  strong: ugly|unattractive|hideous, my body|looks|appearance|weight, how|way i look, body image, mirror|mirrors, fat|chubby|overweight|skinny|scrawny
+  weak: my <body>, prettier|thinner|skinnier|muscles|muscular|muscly|attractive, makeup
+reflections:
+  - Feeling bad about how you look is hard, because you can't take a day off from your body.
+  - Thoughts about appearance can be loud and very unkind.
+questions:
+  situation:
+    - When do those thoughts get loudest?
+    - What tends to set that feeling off?
+  detail:
+    - What does it get in the way of?
+    - Are there times when you think about it less?
+  hardest:
+    - Which moments are hardest to get through?
+    - What do you miss out on because of it?
+  unsaid:
+    - What do you wish people understood about how this feels?
+  support:
+    - Who makes you feel that you can just be, without being looked over?
+  comfort:
+    - What are you usually doing when you forget about how you look?
+  thought:
+    - What do you fear it changes about how people treat you?
+  evidence:
+    - Think of the people you like most. How much is that down to their looks?
+  other_view:
+    - What would you say to a friend who felt this way about themselves?
+  values:
+    - What do you want people to value in you that a mirror can't show?
+  takeaway:
+    - What's something neutral, not even positive, you could tell yourself next time?
+  goal:
+    - If these thoughts took up less room, what would you do with it?
+  ideas:
+    - Without changing your body at all, what might make a day easier?
+
+situations:
+  body_comments:
+    summary: comments about your body
+    actions: [draft_message, tell_adult, kinder_voice]
+    patterns: comment* on|about my <body>|looks|appearance|size, <parent>|<relative>|<sibling>|someone|friend ... said|says|called|calls|told|tells ... fat|ugly|chubby|skinny|gained|bigger|put_on
+    reflections:
+      - Comments about your body can stick for a long time. It isn't anyone's to review.
+    questions:
+      detail:
+        - What has stayed with you since?
+        - How did you react at the time?
+      unsaid:
+        - What would you like to have said back?
+  skin_worries:
+    summary: how you feel about your skin
+    patterns: acne|pimple|pimples|spots|zits|eczema|breakout|breakouts, my skin, breaking out, stretch marks
+    exceptions: under my skin, my skin colour
+    reflections:
+      - Skin is so visible that it can feel like the first thing anyone sees.
+    questions:
+      detail:
+        - What do you do differently on a bad skin day?
+        - When are you most aware of it?
+      evidence:
+        - How much do you remember about other people's skin from today?
+  being_seen:
+    summary: feeling exposed in front of others
+    actions: [comfortable_clothes, tell_adult, kinder_voice]
+    patterns: changing|locker room|rooms, changed|changing for pe|gym, swimsuit|bikini|swimming_costume|bathing_suit|shirtless, shirt|top off, baggy, hide|cover my <body>, nothing ... looks good|right on, clothes ... fit
+    reflections:
+      - Feeling on show can turn an ordinary moment into something to dread.
+    questions:
+      detail:
+        - How do you get through those moments now?
+        - What do you find yourself avoiding?
+  hating_photos:
+    summary: seeing yourself in photos
+    patterns: hate ... photos|pictures|pics|selfies|photo, look ... in photos|pictures|pics|every_photo|the_photo, saw a photo|picture|pic|video of me|myself, picture|photo day
+    reflections:
+      - One frozen frame can knock your whole day, though nobody sees you that way in real life.
+    questions:
+      detail:
+        - What do you do after you see one?
+        - What do you notice first in photos of other people?
+  growing_differently:
+    summary: your body changing at its own pace
+    patterns: too|so|am|being short|tall|flat_chested, shortest|tallest|smallest, my height, puberty, late bloomer, look ... younger|like_a_kid|12, voice hasnt, flat chest*
+    reflections:
+      - Bodies grow on their own timetables, and it's hard to feel like the odd one out.
+    questions:
+      detail:
+        - When do you notice it most?
+        - How do other people act about it?
+  comparing_looks:
+    summary: comparing your looks with other people's
+    patterns: prettier|skinnier|thinner|hotter|better_looking|muscly|muscular|fitter than, ugly|fat friend|one, wish i looked|was_pretty|was_prettier, look like <them>|those|the_girls|the_guys, everyone|friends|girls|guys ... so_pretty|prettier|gorgeous|abs|perfect_bodies|perfect_body|jacked|ripped
+    reflections:
+      - Comparing looks is a game where you only ever count the other person's points.
+    questions:
+      detail:
+        - Where does the comparing happen most?
+        - How do you feel on days when you compare less?
+  disliking_feature:
+    summary: being unhappy with how you look
+    patterns: hate|cant_stand|dont_like|insecure_about|conscious_about|conscious_of|embarrassed_of|embarrassed_by|ashamed_of my <body>|looks|appearance|reflection, hate|dont_like how|the_way i look, my <body> is|are so|too|huge|weird|massive|ugly, i am|feel|look so? ugly|fat|hideous|gross|disgusting
+    exceptions: my chest|stomach|body is so|too tight|tired|sore, my face is so hot|red
+    reflections:
+      - It's painful to look at yourself and hear only criticism.
+      - Those are hard thoughts to have about the body you live in.
+    questions:
+      detail:
+        - When do those thoughts get loudest?
+        - What do those thoughts stop you from doing?

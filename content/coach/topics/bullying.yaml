@@ -1,0 +1,139 @@
+title: 'Topic: bullying'
+reviewedBy: null
+reviewedOn: null
+
+# No question here treats bullying as a thinking error or asks for the other side's view.
+phrase: how people treat you
+summary: how you're being treated
+suggestion: { type: tip, id: being-picked-on }
+needsAdult: true
+takesPriority: true
+actions: [tell_adult, keep_record, stay_near_ally, block_and_report]
+relatedTopics:
+  [
+    school,
+    friends,
+    social_media,
+    loneliness,
+    confidence,
+    body_image,
+    low_mood,
+    anger,
+    sleep,
+    overthinking,
+    identity,
+    family,
+    romance,
+  ]
+keywords:
+  strong: bully|bullies|bullied|bullying|cyberbull*, harass*
+  weak: mean|nasty|cruel|horrible to me, laugh* at me
+reflections:
+  - Nobody deserves to be treated badly, and it isn't your fault.
+  - Being targeted is serious, and you were right to bring it up.
+questions:
+  situation:
+    - What's been happening, as much as you want to say?
+  detail:
+    - Where and when does it tend to happen?
+    - How has it changed your days?
+  hardest:
+    - What's been the hardest part to carry?
+    - What has this taken away from you?
+  unsaid:
+    - What do you wish the people who see it would do?
+    - What do you wish someone would say to you about this?
+  comfort:
+    - What helps you feel safe and like yourself again afterwards?
+  thought:
+    - What has this left you thinking about yourself?
+  evidence:
+    - What do the people who really know you see in you?
+  other_view:
+    - If this were being done to a friend, what would you want them to know?
+  values:
+    - What's something about you that you don't want them to change?
+  takeaway:
+    - What do you want to hold on to, whatever they say?
+  goal:
+    - What would help you feel safer this week?
+  ideas:
+    - What's one thing that could get you some backup?
+
+situations:
+  witnessing:
+    summary: someone else being bullied
+    actions: [check_in, tell_adult, keep_record]
+    patterns: friend|<sibling>|someone|kid|girl|boy ... is|gets|getting|being bullied|picked_on, bullying|picking_on my|a|this friend|<sibling>|kid|girl|boy|little
+    reflections:
+      - It's hard to watch someone be treated like that, and it matters that you noticed.
+    questions:
+      detail:
+        - What have you seen happening?
+      hardest:
+        - What's the hardest part of seeing it?
+      unsaid:
+        - What would you like them to know?
+      comfort:
+        - What helps you settle after seeing it?
+      thought:
+        - What do you worry would happen if you spoke up?
+      evidence:
+        - Which parts could you help with safely, and which need an adult?
+      other_view:
+        - If it were you, what would you want someone to do?
+      values:
+        - What kind of person do you want to be in this?
+      takeaway:
+        - What do you want to remember next time you see it?
+      goal:
+        - What would you like to change for them?
+  online_abuse:
+    summary: being targeted online
+    suggestion: { type: tip, id: nasty-messages }
+    actions: [block_and_report, tell_adult, keep_record]
+    patterns: cyberbull*, mean|nasty|hate|horrible|abusive|anonymous|anon|cruel comments|messages|dms|texts|account|page, fake account ... me, account|page|meme|memes|sticker|stickers|poll about|of me, posted|posting|shared|sharing|sent|sending|spreading|took ... photo|video|pic|picture|photos|videos|pics of me, filmed|recorded me, bullied|harassed online|on
+    reflections:
+      - When it's on your phone, it can follow you everywhere. That's not okay, and it's not your fault.
+    questions:
+      detail:
+        - Is it still going on, and who can see it?
+        - How has it been affecting you away from the screen?
+  prejudice:
+    summary: being targeted for who you are
+    patterns: racist|racism|homophobic_comments|slur|slurs|sexist|islamophob*, fun_of|mock*|laugh*_at|tease*|bullied ... accent|religion|race|hijab|culture|disability|stutter|skin_colour|being_gay|being_trans
+    reflections:
+      - Being targeted for who you are is wrong. The problem is their behaviour, not you.
+    questions:
+      detail:
+        - How have the people around you reacted?
+        - Where does it tend to happen?
+  intimidation:
+    summary: being pushed around or threatened
+    patterns: shove|shoved|shoves|shoving|tripped|trip|trips|tripping|threaten* me, push|pushed|pushes|pushing me in|into|over|around|down, throw|throws|throwing|threw ... at me, <peers>|they ... take|took|steal|stole|hide|hid|taking|stealing|hiding my, wait|waiting for me after|outside, beat me up, jump me, threatening|threatened to
+    exceptions: <sibling>|<parent> ... shove*|push*|threw|throw*|threaten*
+    reflections:
+      - That's not messing about, it's intimidation. You have a right to be safe.
+    questions:
+      detail:
+        - How safe do you feel about the next time you'll see them?
+  rumours:
+    summary: rumours about you
+    patterns: rumour|rumours, spreading|spread|telling|making_up ... lies|stuff_about|things_about, whisper* about|when, gossip* about me
+    reflections:
+      - Having things said about you that you can't control is horrible, and it's not your fault.
+    questions:
+      detail:
+        - How have people been acting around you?
+        - Who has stuck by you?
+  name_calling:
+    summary: being picked on
+    patterns: make|makes|making|made fun of me|my|how|the_way, pick|picks|picking|picked on me, get|getting|being|got picked_on|teased|mocked|made_fun, call|calls|calling|called me names|fat|ugly|weird|gay|stupid|a_freak|a_loser|a_slut|a_pig, tease|teases|teasing|mock|mocks|mocking me|my, <peers>|they keep|always|all? laugh|laughing|bark|barking at me, take|taking the piss|mick, jokes about me|my
+    exceptions: <sibling>|<parent>|<relative>|teacher|family ... mak*|made|pick*|call*|teas*|mock*|jokes, will|would|might|to laugh|make
+    reflections:
+      - Being picked on wears you down, even when people call it a joke. You don't deserve it.
+      - Words like that can stick. It says something about their behaviour, not your worth.
+    questions:
+      detail:
+        - What do other people do when it happens?
+        - Where does it tend to happen?

@@ -1,0 +1,164 @@
+title: 'Topic: confidence'
+reviewedBy: null
+reviewedOn: null
+
+phrase: confidence
+summary: doubting yourself
+suggestion: { type: article, id: the-inner-critic-on-trial }
+actions: [small_risk, note_wins, kinder_voice, rehearse_aloud, say_hello]
+relatedTopics:
+  [
+    school,
+    friends,
+    overthinking,
+    body_image,
+    loneliness,
+    social_media,
+    family,
+    future,
+    low_mood,
+    romance,
+  ]
+keywords:
+  strong: confidence|confident, self esteem|doubt|worth, shy|shyness, doubt* myself, believe in myself, insecure
+  weak: awkward, embarrass*, stupid|dumb|useless|failure|loser, team|audition|tryouts|match|solo
+reflections:
+  - Self-doubt can make you hold back from things you'd really like to do.
+  - Confidence tends to come and go with the situation.
+questions:
+  situation:
+    - Where does the doubt show up most?
+    - What's a recent moment when you wished you felt surer of yourself?
+  detail:
+    - What does it stop you from doing?
+    - Where do you feel most sure of yourself, and where least?
+  hardest:
+    - What has the doubt cost you lately?
+    - Which moments make you feel smallest?
+  unsaid:
+    - What would you like people to see in you?
+    - What would you say or do if you weren't second-guessing it?
+  support:
+    - Who do you feel most at ease with?
+  comfort:
+    - What do you do that makes you forget to judge yourself?
+  thought:
+    - What does the critical voice in your head say, word for word?
+    - What do you fear people will think?
+  evidence:
+    - What's something you've managed that the doubt leaves out?
+    - When has that voice turned out to be wrong?
+  other_view:
+    - What would you say to a friend who talked about themselves that way?
+  values:
+    - What would you want to be known for, apart from being good at things?
+  takeaway:
+    - What would a fair coach say to you, in place of the critic?
+  goal:
+    - With a bit more confidence, what's the first thing you'd do?
+  ideas:
+    - What's a tiny version of that you could try?
+
+situations:
+  not_picked:
+    summary: not getting picked
+    suggestion: { type: article, id: you-are-not-finished }
+    actions: [note_wins, talk_to_friend, kinder_voice]
+    patterns: didnt make|get ... team|squad|part|role|cut|picked|callback|solo|lead, cut|dropped from ... team|squad, benched, on the bench, failed my driving|audition
+    reflections:
+      - Going for something and not getting it stings, because you put yourself out there.
+    questions:
+      detail:
+        - What did getting it mean to you?
+        - What were you told about the decision?
+      hardest:
+        - What's the worst part of missing out?
+      thought:
+        - What is your mind saying this proves?
+      evidence:
+        - What can one decision not tell you about what you're capable of?
+      goal:
+        - What would you like to do about it from here?
+  performance_nerves:
+    summary: nerves about performing
+    suggestion: { type: article, id: stress-second-by-second }
+    actions: [slow_breathing, rehearse_aloud, kinder_voice]
+    patterns: nervous|scared|terrified|worried|anxious ... audition|tryouts|try_out|match|game|recital|performance|competition|interview|solo|race, audition|tryouts|recital|competition|interview|big_game|big_match ... tomorrow|next_week|nervous|scared|saturday, stage fright
+    reflections:
+      - Being watched while you do something you care about is a lot of pressure.
+    questions:
+      detail:
+        - Which moment are you most nervous about?
+        - How does it go when nobody's watching?
+      thought:
+        - What do you picture going wrong?
+      goal:
+        - What would you be pleased with, whatever the result?
+  embarrassing_moment:
+    summary: an embarrassing moment
+    suggestion: { type: article, id: the-embarrassing-t-shirt }
+    actions: [kinder_voice, talk_to_friend, enjoyable_activity]
+    patterns: embarrassed|humiliated myself, fool|idiot of myself, most|something embarrassing, i tripped|fell|slipped ... front|everyone, voice cracked, i missed ... penalty|shot|goal, cost|lost us|my_team the, own goal
+    reflections:
+      - A moment like that can feel as if it's on a big screen, on repeat.
+    questions:
+      detail:
+        - What happened straight afterwards?
+        - How have people been with you since?
+      hardest:
+        - Which second of it makes you wince most?
+      thought:
+        - What do you imagine people are thinking about it now?
+      evidence:
+        - How many of other people's awkward moments from last month can you remember?
+      goal:
+        - What would make it easier to face people again?
+  shyness:
+    summary: finding it hard to speak up
+    suggestion: { type: tip, id: speaking-in-class }
+    actions: [small_risk, say_hello, rehearse_aloud]
+    patterns: too|so|am shy|quiet|awkward, socially awkward, scared|afraid|nervous|cant|struggle ... speak_up|talk_to_people|talking_to_people|hand_up|raise_my_hand|new_people|order_food|phone_calls, never know what to say, bad at talking|conversation*|small_talk
+    reflections:
+      - Having things to say and feeling them get stuck is frustrating.
+      - Speaking up can feel like stepping onto a stage.
+    questions:
+      detail:
+        - What happens inside just before you'd speak?
+        - Who is it easiest to talk around?
+  perfectionism:
+    summary: the fear of getting things wrong
+    suggestion: { type: article, id: i-didnt-even-try }
+    patterns: perfectionis*, be|is_not perfect, scared|afraid|terrified|fear|hate of|to? failing|failure|making_mistakes|mistakes|messing_up|being_wrong|getting_it_wrong|try, in case i fail|mess|get, give up ... not good
+    reflections:
+      - When mistakes don't feel allowed, even starting takes courage.
+    questions:
+      detail:
+        - What does a mistake feel like it would mean?
+        - Where do you think that standard came from?
+      evidence:
+        - What really happened the last time you got something wrong?
+  people_pleasing:
+    summary: finding it hard to say no
+    suggestion: { type: tip, id: pressure-to-say-yes }
+    actions: [prepare_no, small_risk, kinder_voice]
+    patterns: people pleas*, cant|never|how_to say no, stand|stick up for myself, pushover|doormat, walk|walks all? over me, apologise|apologising|sorry for everything
+    reflections:
+      - Keeping everyone else happy can leave very little room for what you want.
+    questions:
+      detail:
+        - What's something you went along with recently and wished you hadn't?
+      thought:
+        - What do you expect would happen if you said no?
+      evidence:
+        - How do you react when someone politely says no to you?
+  feeling_inferior:
+    summary: feeling that you don't measure up
+    suggestion: { type: article, id: big-fish-small-pond }
+    patterns: not|never good enough|at_anything, bad|suck|rubbish|terrible|useless|fail at everything, everyone ... better|smarter|talented than, no talent|talents, imposter|impostor, feel like a failure|fraud|loser, i am so|such_a|a? stupid|dumb|useless|boring|average|failure|loser, worst on|in the|my team|class, i hate myself
+    reflections:
+      - Feeling that you don't measure up is painful, and a feeling isn't the same as a fact.
+      - That's a hard verdict to be handing yourself.
+    questions:
+      detail:
+        - What tends to set that feeling off?
+        - Who or what are you measuring yourself against?

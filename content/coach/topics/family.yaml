@@ -1,0 +1,239 @@
+title: 'Topic: family'
+reviewedBy: null
+reviewedOn: null
+
+phrase: things at home
+summary: how things are at home
+suggestion: { type: tip, id: argument-at-home }
+actions: [calm_request, draft_message, quiet_place, apologise, step_away]
+relatedTopics:
+  [
+    school,
+    anger,
+    future,
+    low_mood,
+    overthinking,
+    sleep,
+    confidence,
+    loneliness,
+    social_media,
+    friends,
+  ]
+personGroups: [family]
+keywords:
+  strong: <parent>, <sibling>, family, at home, ^ home
+  weak: home|house, <relative>, chores
+reflections:
+  - Family stuff is hard to get a break from, because you live in it.
+  - What happens at home tends to come with you everywhere else.
+questions:
+  situation:
+    - What's been happening with {person}?
+    - What's been going on at home?
+  detail:
+    - How has that been affecting you day to day?
+    - How are things at home at the moment, apart from that?
+  hardest:
+    - What's the hardest part of it to live with?
+    - When is it hardest to be at home?
+  unsaid:
+    - What do you wish you could tell {person}?
+    - What do you wish your family could see from your side?
+  support:
+    - Who outside your home knows what it's been like?
+  comfort:
+    - What helps you get a bit of breathing space at home?
+    - What could you do tonight that's just for you?
+  thought:
+    - What do you end up telling yourself about it?
+    - When you're on your own afterwards, what goes through your head?
+  evidence:
+    - Which parts of this are yours, and which belong to other people?
+  other_view:
+    - If a friend had this going on at home, what would you tell them?
+  values:
+    - What do you most need from your family?
+    - What matters most to you in how you all treat each other?
+  takeaway:
+    - What would you like to remind yourself next time it gets hard at home?
+  goal:
+    - What's one thing you'd like to be different at home?
+    - What would make home feel a bit easier this week?
+  ideas:
+    - What's one small thing you could try that feels safe to do?
+
+situations:
+  parent_drinking:
+    summary: an adult's drinking at home
+    suggestion: { type: help, id: help-resources }
+    actions: [tell_adult, quiet_place, talk_to_friend]
+    needsAdult: true
+    takesPriority: true
+    patterns: <parent> ... drunk|drinking|drinks|alcoholic
+    reflections:
+      - An adult's drinking can make home feel unpredictable. It isn't your fault, or your job to fix.
+    questions:
+      detail:
+        - How safe do you feel at home when it happens?
+      evidence:
+        - Which parts of this should be an adult's job, and not yours?
+  parents_separating:
+    summary: your parents separating
+    suggestion: { type: tip, id: adults-fighting }
+    actions: [draft_message, tell_adult, talk_to_friend]
+    takesPriority: true
+    patterns: divorc*|custody, parents|mum_and_dad ... split*|separat*|seperat*|breaking_up|broke_up, mum|dad is|has? moving_out|moved_out|left_us|walked_out|leaving, two houses, who|which ... to live with, mum|dad ... affair|cheating|cheated
+    reflections:
+      - Parents coming apart shifts the ground under you, and it's not something you caused.
+      - That's a big change to your family, and one you didn't choose.
+    questions:
+      detail:
+        - What's changing for you because of it?
+        - What have you been told so far, and what are you left wondering?
+      hardest:
+        - Which change is hardest to get your head around?
+      thought:
+        - What worries you most about what comes next?
+      evidence:
+        - What do you think will stay the same, even with all this?
+      goal:
+        - What would you like to know, or have a say in?
+  adults_fighting:
+    summary: the arguing at home
+    suggestion: { type: tip, id: adults-fighting }
+    actions: [quiet_place, tell_adult, talk_to_friend]
+    needsAdult: true
+    patterns: parents|mum_and_dad|mum_and_stepdad|dad_and_stepmum|and_her_boyfriend ... fight*|argu*|yelling|screaming|shouting, screaming|shouting|yelling at each other
+    exceptions: yelling|screaming|shouting at me, me and my parents, fight*|argu* with me, parents and i
+    reflections:
+      - Hearing the adults at home argue can keep you on edge. It isn't your job to fix.
+      - It's hard to relax in a home where a row could start.
+    questions:
+      detail:
+        - What do you do while it's going on?
+        - What's it like in the house afterwards?
+      evidence:
+        - Which parts of this are for the adults to sort out?
+      goal:
+        - What would make those moments easier for you to get through?
+  family_illness:
+    summary: illness in your family
+    actions: [tell_adult, talk_to_friend, write_it_down]
+    needsAdult: true
+    takesPriority: true
+    patterns: <parent>|<sibling>|<relative> ... cancer|hospital|chemo|surgery|dementia|stroke|is_sick|is_ill|got_sick|unwell, young carer, look|looking|care|caring after|for my mum|dad
+    exceptions: died|passed ... cancer|hospital|stroke|dementia
+    reflections:
+      - When someone in the family is unwell, the worry comes everywhere with you.
+    questions:
+      detail:
+        - What has it changed about your days?
+        - How much have people explained to you?
+      thought:
+        - Which worry comes back most often?
+      evidence:
+        - What do you know so far, and what would you like to ask?
+      goal:
+        - What would help you cope a little better this week?
+  high_expectations:
+    summary: the expectations at home
+    actions: [calm_request, draft_message, tell_adult]
+    patterns: <parent>|family ... expect*|pressur*|pushing_me|straight_as|only_care*, never good? enough for my? <parent>, nothing i do ... <parent>, pressure from my? <parent>|family|home, <parent> ... disappointed, disappoint* my <parent>
+    reflections:
+      - It's tiring to feel measured by the people whose opinion matters most.
+      - Other people's hopes can be a heavy thing to carry around.
+    questions:
+      detail:
+        - What happens when you don't meet what they expect?
+        - How do their hopes compare with what you want?
+      thought:
+        - What do you fear they'd think if you fell short?
+      evidence:
+        - When have they shown they care about you apart from results?
+  compared_to_sibling:
+    summary: being compared within your family
+    actions: [calm_request, draft_message, note_wins]
+    patterns: compar* ... <sibling>|cousin|cousins, golden child, favourite|favorite child, <sibling> is the favourite|favorite, <parent> ... favour*|favor*|prefer*, love|loves|like|likes my ... <sibling> more, more like my|your <sibling>
+    reflections:
+      - Being measured against someone in your own family can make you feel unseen.
+    questions:
+      detail:
+        - What gets missed about you when that happens?
+        - When does the comparing tend to come up?
+      evidence:
+        - What's true about you that the comparison leaves out?
+  strict_rules:
+    summary: the rules at home
+    actions: [calm_request, draft_message, give_space]
+    patterns: strict|grounded|curfew|overprotective, <parent> ... wont|dont|doesnt|never let|lets|allow|trust, <parent> ... controlling, not allowed, took|taken|takes|taking|confiscated my phone|xbox|door, treat|treats me like a kid|child|baby
+    reflections:
+      - It's frustrating to feel ready for more freedom than you're given.
+      - Having so little say over your own life can really grate.
+    questions:
+      detail:
+        - What does it mean you miss out on?
+        - What reason do they give?
+      thought:
+        - What do you feel their rules say about how they see you?
+      evidence:
+        - What do you think they're worried about, even if you disagree?
+      goal:
+        - Which one bit of freedom would matter most to you?
+  no_privacy:
+    summary: not getting privacy at home
+    actions: [calm_request, draft_message, quiet_place]
+    patterns: went|goes|going|looked|looks|go through my phone|room|stuff|messages|things, read|reads|reading my diary|journal|messages|texts, no|zero|any privacy, track|tracks|tracking me|my, life360, without knocking
+    reflections:
+      - Having no space that's just yours can make it hard to relax at all.
+    questions:
+      detail:
+        - What's it done to the trust between you?
+        - What's been said about it since?
+      evidence:
+        - What do you think is driving it, even if it doesn't make it okay?
+  sibling_conflict:
+    summary: clashing with your brother or sister
+    actions: [step_away, calm_request, quiet_place]
+    patterns: <sibling> ... annoy*|fight*|argu*|steal*|stole|takes|taking|took|broke|mean|wont_leave|winds|winding|ruin*|driving_me, fight*|argu*|hate|sick_of ... <sibling>
+    reflections:
+      - Siblings know exactly where your buttons are, and you can't go home to get away.
+    questions:
+      detail:
+        - How does it usually start?
+        - What do the adults do when it happens?
+      evidence:
+        - When do the two of you get on, even briefly?
+  new_family:
+    summary: changes in who's in your family
+    actions: [calm_request, draft_message, quiet_place]
+    patterns: mum|dad ... new boyfriend|girlfriend|partner|wife|husband|baby|family, remarr*, stepdad|stepmum|boyfriend|girlfriend is? moved|moving in, mum|dad is dating|pregnant, hate|dont_like my stepdad|stepmum
+    reflections:
+      - New people in the family can make your own place in it feel less certain.
+    questions:
+      detail:
+        - What's different for you now?
+        - What do you miss about how it was before?
+  absent_parent:
+    summary: a parent not being there
+    actions: [draft_message, tell_adult, talk_to_friend]
+    patterns: <parent> ... never home|around|there|calls|visits|has_time|shows, <parent> ... always working|at_work|busy, <parent> ... cancel*|forgot_my|didnt_show|didnt_come|prison|jail, havent seen|heard ... dad|mum, <parent> doesnt|dont care|notice|love
+    reflections:
+      - Wanting more from a parent than you're getting is a deep kind of hurt.
+    questions:
+      detail:
+        - When do you feel the gap most?
+        - What would you like from them that you're not getting?
+  parent_argument:
+    summary: arguing at home
+    suggestion: { type: tip, id: argument-at-home }
+    actions: [calm_request, step_away, apologise]
+    patterns: fight*|argu*|row|fought|fell_out ... <parent>, <parent> ... fight*|argu*|yell*|shout*|scream*|nag*|on_my_back|on_at_me|mad_at_me|angry_at_me|angry_with_me|had_a_go|criticis*|criticiz*
+    reflections:
+      - Clashing with someone you live with leaves nowhere to cool off.
+      - Tension at home can hang in the air long after the words stop.
+    questions:
+      detail:
+        - How have things been between you since?
+        - What do you think it's really about, underneath?
+      evidence:
+        - What do you think was going on for them at that moment?

@@ -1,0 +1,227 @@
+title: 'Topic: friends'
+reviewedBy: null
+reviewedOn: null
+
+phrase: friends
+summary: how things are with friends
+suggestion: { type: article, id: why-texts-sound-cold }
+actions: [talk_in_person, send_message, give_space, draft_message, apologise, invite_someone]
+relatedTopics: [loneliness, social_media, overthinking, confidence, anger, romance, low_mood, sleep]
+personGroups: [friend]
+keywords:
+  strong: friend|friends|friendship|friendships|besties, my|our|the group
+  weak: drama, group chat, sleepover|party, hang|hanging|hung out
+reflections:
+  - When something's off with friends, it can colour the whole day.
+  - Friendships matter a lot, so they can take up a lot of headspace.
+questions:
+  situation:
+    - What's been happening with {person}?
+    - What's been happening between you?
+  detail:
+    - What's changed between you and {person}?
+    - How were things between you before this?
+  hardest:
+    - What hurts most about it?
+    - Which moment keeps coming back to you?
+  unsaid:
+    - What do you wish {person} understood?
+    - What would you say to them if it couldn't go wrong?
+  support:
+    - Who outside all this can you talk to?
+  comfort:
+    - What would help you feel steadier tonight, whatever they do?
+    - What's something you enjoy that has nothing to do with them?
+  thought:
+    - What are you telling yourself this means about the friendship?
+    - What do you imagine is going on in their head?
+  evidence:
+    - What else could explain it, even if it seems less likely?
+    - What do you know for sure, and what are you having to guess?
+  other_view:
+    - If this were happening to someone else, what would you say to them?
+    - What would someone who likes you and isn't involved say?
+  values:
+    - What matters most to you in a friend?
+    - What do you need from a friendship for it to feel good?
+  takeaway:
+    - What do you want to keep in mind next time you see them?
+  goal:
+    - How would you like things to be with {person}?
+    - How would you like things to be between you?
+  ideas:
+    - What's one move that's yours to make, whatever they do?
+
+situations:
+  worried_for_friend:
+    summary: being worried about a friend
+    actions: [check_in, tell_adult, write_it_down]
+    needsAdult: true
+    patterns: worried|worry|scared|concerned about|for my|a best? friend, friend is|seems|has_been|been so? sad|down|struggling|low|going_through, help|support my best? friend, therapist friend, friend ... vents|venting|dumps|dumping
+    reflections:
+      - Caring about a friend who's struggling can be heavy, and it isn't all yours to carry.
+    questions:
+      detail:
+        - What have you noticed about them?
+        - How much of this has been landing on you?
+      hardest:
+        - What's the hardest part of being the one who's there?
+      thought:
+        - What do you feel you're supposed to be doing?
+      evidence:
+        - Which parts can a friend help with, and which need an adult?
+      goal:
+        - What would you like for them, and for you?
+  hurt_a_friend:
+    summary: having hurt a friend
+    suggestion: { type: tip, id: argument-with-a-friend }
+    actions: [apologise, draft_message, give_space]
+    patterns: i upset|hurt|offended|betrayed|lied_to my|a best? friend, i said|did something ... friend, i was mean|horrible|rude ... friend, i told ... friends|her|his secret, i am|was|have_been a bad|terrible friend
+    reflections:
+      - It's uncomfortable to think you've hurt a friend, and it takes honesty to look at it.
+    questions:
+      detail:
+        - How have things been between you since?
+        - What was going on for you at the time?
+      hardest:
+        - Which part of it is hardest to sit with?
+      evidence:
+        - What else is true about the kind of friend you've been?
+  broken_trust:
+    summary: having your trust broken
+    actions: [talk_in_person, draft_message, give_space]
+    patterns: behind my back, told ... my secret|secrets, friend|she|he told everyone|people|the_whole, backstab*|two_faced, friend|friends ... lied|lying|betrayed, fake friend|friends, friend|friends ... fake, talking|talk|talks|talked|chatting shit|trash|crap|bad about me, bitching about me, leaked|shared|screenshotted|showed my|our messages|secret|secrets|texts|chat|private
+    reflections:
+      - When trust gets broken, it can make you question everything else too.
+      - That kind of thing hurts most from people who were meant to be on your side.
+    questions:
+      detail:
+        - How did you find out?
+        - What's happened between you since?
+      thought:
+        - What has this made you think about trusting people?
+      evidence:
+        - Who has shown you they can be trusted?
+      goal:
+        - What would you need from them now?
+  left_on_read:
+    summary: waiting for a reply that hasn't come
+    suggestion: { type: tip, id: left-on-read }
+    actions: [give_space, phone_away, send_message]
+    patterns: on read|delivered|opened|seen, not|never|stopped been? replying|replied|reply|replies|responding|responded|answering|texting_back|text_back|texted_back|texting_me, aired|airing, ignor* my texts|messages|message|snaps|calls, dry texts|texting|replies, being dry, hours|days|ages to reply
+    reflections:
+      - Silence after a message leaves a lot of room for your mind to fill.
+      - Waiting for a proper reply can make every buzz feel like a verdict.
+    questions:
+      detail:
+        - What was the last thing between you before it went quiet?
+        - How different is this from how they usually are?
+      hardest:
+        - What's the worst part of the waiting?
+      thought:
+        - What story is your mind telling about the silence?
+      evidence:
+        - When you're slow to reply to someone, what's usually the reason?
+  left_out:
+    summary: being left out
+    suggestion: { type: tip, id: feeling-left-out }
+    actions: [invite_someone, talk_in_person, enjoyable_activity]
+    patterns: left out, leave|leaves|leaving|left me out, wasnt|not|never|didnt get|been? invited|invite|invites|included|include, without me, uninvited|excluded|excluding|exclude, kicked|removed me? from|out|off ... group|chat, group_chat ... not_in, third wheel*, backup|second|last friend|choice|option, didnt ask|tell me to come
+    exceptions: excluded from school
+    reflections:
+      - Being left out hurts, whether or not anyone meant it to.
+      - It's a horrible feeling, being on the outside of your own people.
+    questions:
+      detail:
+        - What, if anything, have they said about it?
+        - How do they act when you're all together?
+      thought:
+        - What does your mind say about why it happened?
+      goal:
+        - What would help you feel more included?
+  friend_argument:
+    summary: falling out with a friend
+    suggestion: { type: tip, id: argument-with-a-friend }
+    actions: [send_message, apologise, give_space]
+    patterns: fight|argument|argued|arguing|fighting|row|fell_out|falling_out|fallen_out|beef|fought ... friend|friends, friend|friends ... fight|argument|argued|arguing|row|fell_out|fallen_out|fought, friend|friends is|are|got|was ... mad|angry|annoyed|upset|pissed at|with me
+    exceptions: friends are|keep|have|had ... each_other
+    reflections:
+      - Falling out with a friend can knock everything else off balance.
+      - Things being tense with a friend is hard to put down.
+    questions:
+      detail:
+        - What set it off?
+        - How did you leave things?
+      thought:
+        - Which bit of it does your mind keep replaying?
+      evidence:
+        - How do you think they'd tell the story?
+  friends_feuding:
+    summary: being caught between friends
+    actions: [prepare_no, talk_in_person, give_space]
+    patterns: friends ... each_other, two|2 ... friends ... fighting|fell_out|arguing|not_talking, friends are fighting, friends ... pick|choose|take ... side|sides, between two|my ... friends
+    reflections:
+      - When friends clash, the person in between often gets the worst of both sides.
+    questions:
+      detail:
+        - What is each of them expecting from you?
+      thought:
+        - What do you fear would happen if you stayed out of it?
+      evidence:
+        - How much of this is really yours to fix?
+  being_ignored:
+    summary: being shut out
+    suggestion: { type: tip, id: feeling-left-out }
+    actions: [send_message, give_space, talk_in_person]
+    patterns: friend|friends|group ... ignor*|avoiding|blanking|blanked|ghost*|blocked|silent_treatment|dropped_me|ditched|ditching, friend|friends ... not|stopped talk|talking|speaking|speak, friend|friends ... acting|being weird|off|cold|different|distant
+    reflections:
+      - Being shut out by a friend is confusing as well as painful.
+      - When a friend goes cold, it's hard to think about much else.
+    questions:
+      detail:
+        - What was going on just before it changed?
+        - What happens when you're around each other now?
+  drifting_apart:
+    summary: a friendship that's changing
+    actions: [invite_someone, send_message, say_hello]
+    patterns: drift*, growing|grown|grew apart, replaced|replacing me, being|been|feel replaced, friend ... new friend|friends|group|best_friend|girl, not as? close anymore, friend is? moving|moved|leaving, outgrow*, losing my best? friend|friends, friend ... no_time|only_hangs|always_with
+    reflections:
+      - A friendship changing can hurt, even when nobody's done anything wrong.
+      - It's hard to feel someone slipping further away.
+    questions:
+      detail:
+        - What do you miss most about how it was?
+        - When do you notice the distance most?
+      evidence:
+        - What signs are there that you still matter to them?
+  peer_pressure:
+    summary: feeling pushed to go along with things
+    suggestion: { type: tip, id: pressure-to-say-yes }
+    actions: [prepare_no, talk_in_person, tell_adult]
+    patterns: peer pressure, friend|friends ... pressur*|pushing|forcing|daring|dared, friend|friends want|wants|keep_telling|make|makes me to|do, say no to ... friend|friends
+    reflections:
+      - It's hard when fitting in and doing what feels right pull in different directions.
+    questions:
+      detail:
+        - What would you choose if nobody was watching?
+        - What happens when you hesitate?
+      thought:
+        - What do you expect would happen if you said no?
+      evidence:
+        - What's happened before when someone in the group said no?
+      goal:
+        - What would you like to be able to do next time?
+  one_sided:
+    summary: a friendship that doesn't feel fair
+    actions: [talk_in_person, prepare_no, give_space]
+    patterns: one sided, always ... text|texts|texting|message|reach_out|reaching_out first, toxic friend*, friend* ... toxic|using_me|uses_me|controlling|clingy|puts_me_down|cancel*|copies|copying|mean_to_me|bossy, only talks about herself|himself|themselves, only ... when <they> need|needs|want|wants
+    reflections:
+      - A friendship that takes more than it gives can wear you down.
+    questions:
+      detail:
+        - How do you usually feel after spending time with them?
+        - What's a recent moment that summed it up?
+      thought:
+        - What do you tell yourself when it happens?
+      evidence:
+        - Looking at the last month, what have you given and what have you had back?

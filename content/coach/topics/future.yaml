@@ -1,0 +1,128 @@
+title: 'Topic: the future'
+reviewedBy: null
+reviewedOn: null
+
+phrase: the future
+summary: what comes next for you
+suggestion: { type: article, id: you-are-not-finished }
+actions: [explore_option, ask_experience, compare_options, ten_minute_start]
+relatedTopics: [school, family, overthinking, confidence, friends, low_mood, sleep, loneliness]
+keywords:
+  strong: future, career|careers, university|apprenticeship*|gap_year, after school_ends|i_graduate|graduation|sixth_form|high_school, graduat*, with my life
+  weak: college|colleges, job|jobs, adult, next year, money
+reflections:
+  - The future is a lot to be asked about when you're still working out the present.
+  - Not being able to see what's ahead is uncomfortable.
+questions:
+  situation:
+    - Which part of the future is on your mind?
+    - What's got you thinking about what comes next?
+  detail:
+    - What's making it feel pressing right now?
+    - Which part feels most uncertain?
+  hardest:
+    - What's the heaviest part of not knowing?
+  unsaid:
+    - What would you like to say when people ask about your plans?
+  support:
+    - Who can you think out loud with, without being pushed?
+  comfort:
+    - What helps bring you back to just this week?
+  thought:
+    - When you picture it going wrong, what do you see?
+  evidence:
+    - How much of this could be changed later, if it turned out wrong?
+    - Who do you know whose path took a turn and worked out anyway?
+  other_view:
+    - What might you, ten years older, say to yourself now?
+  values:
+    - Job titles aside, what do you want your life to have in it?
+  takeaway:
+    - What's worth remembering when it feels as if everything has to be decided now?
+  goal:
+    - What would you like to be clearer about a month from now?
+  ideas:
+    - What's one small way you could find out more?
+
+situations:
+  others_plans:
+    summary: other people's plans for your life
+    actions: [calm_request, explore_option, compare_options]
+    patterns: <parent>|family want|wants|expect|expects me to be|become|study|do|go_to|take ... doctor|lawyer|engineer|medicine|law|university|college|business|engineering|dentist|accountant, not a real job|career
+    reflections:
+      - It's hard when the life people picture for you isn't the one you'd pick.
+    questions:
+      detail:
+        - What would you choose if it were only up to you?
+      thought:
+        - What do you fear would happen if you chose your own way?
+      evidence:
+        - What do you think they want for you underneath, and where does that overlap with what you want?
+  application_refused:
+    summary: not getting the place you wanted
+    patterns: rejected|rejection ... university|college|school|job|course|oxford|cambridge, didnt get in|into|the_job|an_offer|accepted, waitlisted|deferred
+    reflections:
+      - That's a door you'd pictured walking through, so of course it hurts.
+    questions:
+      detail:
+        - What had you been looking forward to about it?
+      hardest:
+        - What's the hardest part to let go of?
+      thought:
+        - What is your mind saying this means for you?
+      evidence:
+        - Which parts of what you wanted could be reached another way?
+  applications:
+    summary: applications and waiting
+    suggestion: { type: article, id: why-waiting-is-the-worst }
+    actions: [ten_minute_start, list_tasks, ask_experience]
+    patterns: ucas|personal_statement|college_apps|application|applications|applying, get|getting into ... university|college, find|get|getting a job
+    reflections:
+      - Applying for things can feel like sending yourself off to be marked.
+    questions:
+      detail:
+        - Where are you up to with it?
+  choosing_options:
+    summary: a choice about what to do next
+    suggestion: { type: article, id: why-you-cant-decide }
+    actions: [compare_options, ask_experience, explore_option]
+    patterns: pick|picking|choose|choosing|decide|deciding|chose|picked ... options|subjects|a_levels|gcses|major|course|courses|university|college|degree, college|university|sixth_form|apprenticeship or, which|what university|college|subjects|major
+    reflections:
+      - A choice like that can feel as if it locks in your whole life.
+    questions:
+      detail:
+        - Which way are you leaning, even slightly?
+        - What's pulling you in each direction?
+  no_direction:
+    summary: not knowing what you want to do
+    patterns: dont_know|no_idea|no_clue what i want to do|be|study, what to do with my life, what to do after, everyone ... figured_out|a_plan|knows_what_they, no plan|plans|direction|passion|goals for|in|$
+    reflections:
+      - Not knowing yet is much more common than it looks from outside.
+    questions:
+      detail:
+        - What do you find yourself drawn to, even if it doesn't look like a career?
+        - Where is the pressure to know coming from?
+  growing_up:
+    summary: growing up and moving on
+    patterns: growing|grow up, turning|turn 18|eighteen|20, being|becoming|be an adult, adulthood|adulting, leaving|leave home|school, i ... moving|move out|away, running out of time
+    reflections:
+      - Growing up means gaining things and leaving things, often both at once.
+    questions:
+      detail:
+        - What feels most daunting about it?
+        - What would you like to keep hold of?
+  world_worries:
+    summary: the state of the world
+    actions: [screen_break, talk_to_friend, find_group]
+    patterns: climate|global_warming|ww3, the news, state of the world, world is ending|burning|falling|so|a_mess|going, ai ... jobs|job, scared|worried ... war, afford a house
+    reflections:
+      - Caring about problems that big, with so little control over them, is heavy.
+    questions:
+      detail:
+        - When does it get to you most?
+      evidence:
+        - Which part of this is within your reach, and which is for many people to share?
+      goal:
+        - What would a bearable amount of caring about this look like?
+      ideas:
+        - What's one thing that might make you feel less powerless?

@@ -1,0 +1,122 @@
+title: 'Topic: grief and loss'
+reviewedBy: null
+reviewedOn: null
+
+# Grief is not a problem to solve, so the default is listening and no question disputes it.
+phrase: your loss
+summary: your loss
+suggestion: { type: article, id: feelings-that-look-alike }
+defaultPath: vent
+takesPriority: true
+actions: [remember_them, share_memory, write_it_down]
+relatedTopics:
+  [family, low_mood, sleep, school, friends, loneliness, anger, overthinking, confidence]
+personGroups: [family, friend, pet]
+keywords:
+  strong: grief|grieving|bereave*|mourning, funeral, passed away, died
+  weak: death|dead|dying|grave|ashes|heaven
+reflections:
+  - I'm sorry. Losing someone changes things in ways other people can't always see.
+  - I'm sorry. There's no right way to grieve, and no timetable.
+questions:
+  situation:
+    - Would you like to tell me who you've lost?
+  detail:
+    - What would you like me to know about {person}?
+    - What would you like me to know about them?
+  feeling:
+    - How is it sitting with you today?
+    - What's the feeling like at the moment?
+  hardest:
+    - When do you feel it most?
+    - Which moments are hardest?
+  unsaid:
+    - If you could say one thing to {person}, what would it be?
+    - Is there something you wish you could say to them?
+  support:
+    - Who can you talk about them with?
+  comfort:
+    - What brings you a little comfort when it hits?
+  thought:
+    - Which thought keeps coming back?
+  evidence:
+    - What do you think they'd want you to know?
+  other_view:
+    - What would you say to a friend going through this loss?
+  values:
+    - What did they give you that you want to carry on?
+  takeaway:
+    - What would you like to let yourself feel, or not feel, for now?
+  goal:
+    - What would make the next few days a little more bearable?
+  ideas:
+    - Is there something small you'd like to do, for them or for you?
+
+situations:
+  expecting_loss:
+    summary: knowing you're going to lose someone
+    actions: [draft_message, tell_adult, talk_to_friend]
+    patterns: <parent>|<relative>|<sibling>|<pet> is|might|is_going_to|will dying|die, hospice|terminal|palliative, <span> left|to_live, doesnt have long, being|getting|have_to_put|has_to_be ... put_down|down_tomorrow|to_sleep_tomorrow
+    exceptions: <span> left until|till|before|to_revise|of
+    reflections:
+      - I'm sorry. Knowing a loss is coming is its own kind of grief.
+    questions:
+      detail:
+        - What has this time been like for you?
+      goal:
+        - What feels important to do with the time there is?
+  pet_loss:
+    summary: losing your pet
+    patterns: <pet> ... died|passed|dead|put_down|put_to_sleep|run_over|hit_by, put ... <pet> down|to_sleep, lost my <pet>
+    reflections:
+      - I'm sorry. A pet is family, and part of every ordinary day.
+      - I'm sorry. Losing an animal you love is real grief.
+    questions:
+      detail:
+        - What was {person} like?
+        - What were they like?
+      evidence:
+        - What kind of life did they get to have with you?
+  anniversary:
+    summary: a date that brings the loss back
+    patterns: anniversary ... death|died|passed|passing, death anniversary, year|years since ... died|passed|lost, first christmas|birthday|holiday|eid|summer without, would have been ... birthday, mum|dad day ... without|died|hard
+    reflections:
+      - Certain dates can bring a loss right back up close.
+    questions:
+      detail:
+        - What's coming back to you most?
+  grieving_differently:
+    summary: grief not looking how you expected
+    patterns: havent|didnt|cant|not cried|cry ... died|funeral|passed, died|funeral|passed ... havent|didnt|cant|dont cried|cry|feel, should be over it
+    reflections:
+      - Grief doesn't always look like tears, or keep to a schedule. It doesn't measure how much you cared.
+    questions:
+      detail:
+        - What has it been like for you, on the inside?
+  no_goodbye:
+    summary: things left unsaid
+    patterns: never|didnt got|get to say goodbye|bye, didnt say goodbye, should_have visited, didnt visit
+    reflections:
+      - Not getting the goodbye you wanted is painful. A relationship is much more than its last moments.
+    questions:
+      detail:
+        - What's a time with them that you like to remember?
+  funeral:
+    summary: the funeral
+    patterns: funeral
+    reflections:
+      - I'm sorry. A funeral can make a loss feel very real, with everyone's feelings in one room.
+    questions:
+      detail:
+        - Which part of it is on your mind most?
+  bereavement:
+    summary: losing someone who matters to you
+    patterns: <parent>|<relative>|<sibling>|friend|teacher|classmate|someone|he|she ... died|passed_away|is_dead|was_killed, <parent>|<relative> passed $|last|in|on|yesterday|and|a|two|this, lost my <parent>|<relative>|<sibling>, death of my
+    exceptions: phone|battery|laptop|car|nearly|almost died, died laughing
+    reflections:
+      - I'm so sorry about {person}. There's no right way to feel after a loss like that.
+      - I'm so sorry. There's no right way to feel after a loss like that.
+    questions:
+      detail:
+        - What was {person} like, if you'd like to say?
+        - What were they like, if you'd like to say?

@@ -1,0 +1,127 @@
+title: 'Topic: identity'
+reviewedBy: null
+reviewedOn: null
+
+# No line here suggests a label, doubts one, or urges anyone to come out.
+phrase: who you are
+summary: working out who you are
+suggestion: { type: article, id: you-are-not-finished }
+defaultPath: vent
+takesPriority: true
+actions: [private_notes, draft_message, talk_to_friend]
+relatedTopics:
+  [
+    family,
+    friends,
+    romance,
+    loneliness,
+    confidence,
+    overthinking,
+    body_image,
+    low_mood,
+    school,
+    future,
+    sleep,
+  ]
+keywords:
+  strong: identity|sexuality|gender|lgbt*|pronouns|closeted, gay|lesbian|bisexual|bi|trans|transgender|nonbinary|non_binary|queer|asexual|pansexual|aromantic, who i am, real me|self
+  weak: religion|religious|faith|church|mosque|god, culture, personality
+reflections:
+  - Questions about who you are deserve time, and nobody else gets to rush them.
+  - You don't need to have it worked out to talk about it.
+questions:
+  situation:
+    - What have you been wondering about?
+  detail:
+    - What's been bringing it to the surface lately?
+  feeling:
+    - How does it feel to put it into words?
+    - What feelings come with it?
+  hardest:
+    - What's the hardest part to hold by yourself?
+    - Which part of this takes the most energy?
+  unsaid:
+    - What would you like people to understand, if it were safe to say?
+  support:
+    - Who, if anyone, feels safe to be yourself around?
+  comfort:
+    - When do you feel most like yourself?
+  thought:
+    - What do you find yourself worrying about most?
+  evidence:
+    - Which parts feel clear to you, and which are still open?
+  other_view:
+    - What would you want a friend in your position to hear?
+  values:
+    - What do you know matters to you, whatever else is uncertain?
+  takeaway:
+    - What would you like to give yourself permission for?
+  goal:
+    - What would help you feel a bit more at home in yourself?
+  ideas:
+    - What's one small step that would feel safe, at your own pace?
+
+situations:
+  not_accepted:
+    summary: not being accepted as you are
+    suggestion: { type: help, id: help-resources }
+    actions: [talk_to_friend, tell_adult, private_notes]
+    needsAdult: true
+    patterns: came out ... and|but ... phase|badly|wont|didnt|not|angry|cried|weird, outed, <parent>|family ... homophobic|transphobic, wont|dont|doesnt|refuse* to? accept_me|use_my_name|use_my_pronouns, deadnam*|misgender*, says|said|think|thinks it is a phase
+    reflections:
+      - You deserve to be accepted as you are. It hurts when that isn't certain, and your safety comes first.
+    questions:
+      detail:
+        - How are things for you day to day at the moment?
+  coming_out:
+    summary: whether and how to tell people
+    patterns: come|coming out to|as|$|but|and, to come out, in the closet, tell* ... i_am gay|bi|trans|lesbian|a_lesbian|queer|nonbinary|bisexual, know|knows i am gay|bi|trans|lesbian|queer|nonbinary, gay|bi|trans|lesbian|queer|nonbinary ... no_one_knows|havent_told|dont_know_how_to_tell|scared_to_tell
+    reflections:
+      - Whether, when and who to tell is completely yours to decide. There's no deadline.
+    questions:
+      detail:
+        - What do you hope would happen, and what do you worry might?
+      evidence:
+        - What have you seen of how they treat other people who are different?
+  questioning_gender:
+    summary: questions about your gender
+    patterns: i ... trans|transgender|nonbinary|non_binary|genderfluid, my gender, dont feel like a girl|boy, dysphori*, wrong body
+    reflections:
+      - Thanks for trusting me with that. You can explore gender at your own pace, with or without a label.
+    questions:
+      detail:
+        - What have you been noticing about what feels right, and what doesn't?
+  questioning_love:
+    summary: who you're attracted to
+    patterns: i am|might_be|could_be|may_be|was a? gay|lesbian|bi|bisexual|queer|asexual|ace|pan|pansexual|aromantic, am i a? gay|lesbian|bi|bisexual|straight|asexual|ace, my sexuality, i ... like girls|boys|guys|both, if i am straight, i am not straight
+    exceptions: call*|say|says|said ... gay
+    reflections:
+      - Thanks for trusting me with that. Only you can say what fits, and you can take all the time you need.
+    questions:
+      detail:
+        - What has it been like, having this on your mind?
+  faith_doubts:
+    summary: questions about what you believe
+    patterns: dont|not|stopped|if_i ... believe|believing in_god|anymore|in_it, losing|lost|questioning|doubting|leave|leaving my faith|religion, atheist, dont want to go to church|mosque|temple
+    reflections:
+      - Questioning what you believe can touch family and belonging too, so it's rarely simple.
+    questions:
+      detail:
+        - What has shifted for you?
+  between_cultures:
+    summary: living between cultures
+    patterns: two|both|between cultures|worlds, mixed race, biracial|whitewashed, not|too asian|black|white|indian|mexican|latina|latino|chinese|arab|british|american|western, my culture|heritage, immigrant
+    reflections:
+      - Belonging to more than one world can feel like never quite being enough for either.
+    questions:
+      detail:
+        - Where do you feel that pull most?
+  wearing_a_mask:
+    summary: not feeling like your real self
+    suggestion: { type: article, id: different-with-friends }
+    patterns: wearing|wear a mask, different person|personality with|around|depending, dont know who i am, who am i $|anymore, no|a|my_own personality, pretend* to be someone, cant be myself, feel|am so? fake, copy ... personalit*|whoever, lost myself
+    reflections:
+      - It's tiring to keep adjusting yourself and wonder which version is you.
+    questions:
+      detail:
+        - Where do you have to do the least pretending?

@@ -1,0 +1,122 @@
+title: 'Topic: loneliness'
+reviewedBy: null
+reviewedOn: null
+
+phrase: feeling alone
+summary: feeling on your own
+suggestion: { type: article, id: everyone-has-more-friends }
+actions: [say_hello, reconnect, find_group, invite_someone]
+relatedTopics: [friends, confidence, low_mood, school, social_media, overthinking, family]
+keywords:
+  strong: lonely|loneliness|isolated|loner|friendless|outcast|outsider, feel|am|always|so|all alone
+  weak: alone, no_one, by myself, on my own
+reflections:
+  - Feeling alone is painful, and far more people feel it than show it.
+  - Wanting more connection is about as human as it gets.
+questions:
+  situation:
+    - When do you feel it most?
+    - What does a lonely day look like for you?
+  detail:
+    - What kind of company do you miss most?
+    - Was there a time when it felt different?
+  hardest:
+    - Which part of the day feels emptiest?
+    - What's the hardest part about it?
+  unsaid:
+    - What do you wish people knew about you?
+    - What would people find out if they got to know you?
+  support:
+    - Who have you felt even a little bit close to, now or before?
+  comfort:
+    - What makes time on your own feel a bit better?
+  thought:
+    - What does your mind give as the reason you're on your own?
+    - What do you expect would happen if you reached out?
+  evidence:
+    - When has someone seemed pleased to have you around, even briefly?
+    - How much of this could be circumstances, and not you?
+  other_view:
+    - If you found out someone near you felt this way, what would you tell them?
+  values:
+    - What would you most want from a friendship?
+  takeaway:
+    - What would be a fairer thing to tell yourself when the loneliness hits?
+  goal:
+    - What would a slightly less lonely week have in it?
+  ideas:
+    - What's one low-pressure way you could be around someone?
+
+situations:
+  new_place:
+    summary: starting again somewhere new
+    actions: [say_hello, find_group, reconnect]
+    patterns: new school|town|city|country|college, i am the? new kid|girl|here|at, i|we|^ moved|changed|switched|transferred schools|school|house|here|to|away|countries, since we|i moved, dont know anyone
+    reflections:
+      - Starting again where everyone already seems to have their people is hard.
+      - A new place can take a long time to feel like yours.
+    questions:
+      detail:
+        - What do you miss from before?
+        - Who, if anyone, has seemed friendly so far?
+      evidence:
+        - How long did it take to feel at home in the last place?
+  alone_at_lunch:
+    summary: spending breaks on your own
+    actions: [find_group, say_hello, tell_adult]
+    patterns: sit|sat|sitting|eat|ate|eating|spend|lunch|break ... alone|by_myself|on_my_own, no_one to sit|eat|partner|pair, lunch|break in the toilet*|bathroom|library, alone at lunch|break|school, picked last
+    reflections:
+      - Breaks can be the longest part of the day when there's no one to spend them with.
+    questions:
+      detail:
+        - How do you get through that time at the moment?
+        - Who seems like they might be easy to sit near?
+  no_friends:
+    summary: not having people to call friends
+    patterns: no|zero real|close|actual? friends, dont have any|many? real|close? friends, cant|how_to|how_do_i|hard_to|struggle_to|want_to make new|any? friends, making friends, lost all my friends, no_one wants to be my friend, no_one likes me
+    reflections:
+      - Not having your people yet is lonely, and it isn't proof that you won't.
+      - Going through the days without a friend beside you is hard.
+    questions:
+      detail:
+        - Who do you talk to in a normal day, even briefly?
+        - What tends to happen when you're around people your age?
+  unseen:
+    summary: feeling invisible
+    patterns: invisible, no_one notices|noticed|talks_to|sees|texts|messages|checks_on|remembers|remembered|invites|asks_how|came_to|showed_up, everyone forgot|forgets, forgot my birthday, background character
+    exceptions: <parent> forgot
+    reflections:
+      - Feeling overlooked can hurt as much as being pushed away.
+      - It's painful when it seems that nobody's thinking of you.
+    questions:
+      detail:
+        - What would you like someone to notice?
+        - Who were you hoping would reach out?
+  alone_in_crowd:
+    summary: feeling alone even around people
+    suggestion: { type: article, id: when-everyone-is-pretending }
+    actions: [talk_to_friend, invite_someone, reconnect]
+    patterns: lonely|alone ... with_friends|with_my_friends|around_people|with_people|surrounded|crowd|room_full, have friends but, dont fit in, dont belong, no_one actually? gets|knows|understands me
+    reflections:
+      - You can be around people all day and still not feel known.
+    questions:
+      detail:
+        - Which side of you doesn't get to come out?
+        - When did you last feel that someone really got you?
+  no_confidant:
+    summary: having no one to talk to
+    actions: [reconnect, tell_adult, find_group]
+    patterns: no_one|anyone to talk|turn to, no_one i can talk|tell|trust
+    reflections:
+      - Having no one to tell makes everything else weigh more.
+    questions:
+      detail:
+        - What would you want to talk about, if someone were there?
+  empty_weekends:
+    summary: long stretches with no plans
+    patterns: weekend|weekends|summer|holidays|friday_night|saturday ... alone|no_plans|in_my_room|nothing_to_do|no_one, never have plans, no_one to hang|go|play
+    reflections:
+      - Free time can drag when it seems everyone else has somewhere to be.
+    questions:
+      detail:
+        - What would you like to be doing, if you had company?

@@ -1,0 +1,137 @@
+title: 'Topic: low mood'
+reviewedBy: null
+reviewedOn: null
+
+phrase: your mood
+summary: how low things have felt
+suggestion: { type: tip, id: feeling-flat }
+actions: [enjoyable_activity, short_walk, talk_to_friend, note_wins, reconnect]
+relatedTopics:
+  [
+    school,
+    friends,
+    family,
+    sleep,
+    loneliness,
+    confidence,
+    overthinking,
+    social_media,
+    future,
+    anger,
+    body_image,
+  ]
+keywords:
+  strong: my|low mood, i|^ am|feel|feeling|been|felt|have_been feeling? so|kind_of|a_bit|pretty? sad|down|low|depressed|miserable|unhappy|empty|numb|hopeless|flat|meh|blah, feel|feeling like? shit|crap|rubbish|awful|terrible
+  weak: sad|depressed|miserable|unhappy|sadness, cry|crying|cried, motivation, energy, pointless|hopeless
+reflections:
+  - Low patches can make everything feel further away.
+  - Your mood matters, whether or not there's an obvious reason for it.
+questions:
+  situation:
+    - What have the last few days been like?
+    - How has your mood been, and for how long?
+  detail:
+    - How long has it been like this?
+    - What was going on in your life when it started?
+  hardest:
+    - Which part of the day is heaviest?
+    - What takes the most effort right now?
+  unsaid:
+    - When people ask if you're okay, what would the honest answer be?
+  support:
+    - Who has noticed that you're not yourself?
+  comfort:
+    - What's one small comfort that still gets through, even a little?
+  thought:
+    - What does the low mood tell you about yourself or your life?
+  evidence:
+    - When was a recent moment that felt even slightly lighter?
+    - How does that thought look on one of your better days?
+  other_view:
+    - What would you say to someone you love who felt like this?
+  values:
+    - What still matters to you, even if you can't feel it much right now?
+  takeaway:
+    - What's a gentle thing you could tell yourself on a heavy day?
+  goal:
+    - If tomorrow were one notch better, what would you notice?
+  ideas:
+    - What's one very small thing that used to lift you a bit?
+
+situations:
+  lost_interest:
+    summary: not enjoying things as you used to
+    needsAdult: true
+    patterns: nothing ... fun|enjoyable|excites|interests|makes_me_happy|feels_good, dont enjoy|care_about anything|things|stuff, lost interest, used to love|enjoy|like, dont feel like myself|doing_anything
+    reflections:
+      - When things you used to enjoy go grey, it can feel like losing a bit of yourself.
+    questions:
+      detail:
+        - What did you use to look forward to?
+        - When did you first notice the change?
+  feeling_numb:
+    summary: things feeling flat
+    suggestion: { type: tip, id: feeling-flat }
+    patterns: i|^ ... numb|empty|hollow, dont|cant feel anything, feel nothing, going through the motions, autopilot, every day ... the same
+    exceptions: empty house|room|seat|chair|bed, house|room ... empty
+    reflections:
+      - Feeling flat or empty can be harder to explain than being sad.
+    questions:
+      detail:
+        - How long have things felt this way?
+        - When, if ever, does a bit of feeling get through?
+  no_energy:
+    summary: having no energy for anything
+    patterns: cant|hard_to|struggle_to get out of bed, no|zero motivation|energy, cant be bothered, in bed all day, rotting|bedrot*, everything feels|is ... effort|heavy|pointless, unmotivated
+    reflections:
+      - When your energy's gone, ordinary things turn into hills. That isn't laziness.
+    questions:
+      detail:
+        - What are you still managing, even just about?
+        - How long has it been this hard?
+  tearful:
+    summary: being close to tears a lot
+    suggestion: { type: tip, id: sad-for-no-reason }
+    patterns: keep|cant_stop|always|been crying, cry|crying|cried ... no_reason|every_night|every_day|all_the_time|all_day|over_nothing|to_sleep|at_everything|so_much, want to cry, feel like crying
+    reflections:
+      - Tears that keep coming usually mean you've been holding a lot.
+    questions:
+      detail:
+        - When do the tears tend to come?
+        - How long has it been like this?
+  sad_without_cause:
+    summary: feeling down without a clear reason
+    suggestion: { type: tip, id: sad-for-no-reason }
+    patterns: sad|down|low|unhappy|depressed|miserable ... no_reason|dont_know_why, should be happy, nothing is wrong but, life is fine|good but
+    reflections:
+      - Sadness doesn't need a reason to be real, though not having one can be confusing.
+    questions:
+      detail:
+        - How long has it been hanging around?
+        - Are there times of day when it's stronger?
+  lasting_low:
+    summary: feeling low for a long time
+    suggestion: { type: article, id: is-it-bad-enough }
+    actions: [tell_adult, enjoyable_activity, short_walk]
+    needsAdult: true
+    patterns: sad|down|low|unhappy|depressed|miserable ... weeks|months|all_the_time|ages|every_day|a_while|so_long, always so? sad|down|miserable|unhappy, cant remember ... happy, havent been|felt happy|ok
+    reflections:
+      - Feeling low for that long is wearing, and it deserves proper support.
+    questions:
+      detail:
+        - What has it changed about your everyday life?
+  bad_day:
+    summary: a rough day
+    actions: [enjoyable_activity, talk_to_friend, wind_down]
+    patterns: bad|worst|awful|terrible|horrible|rough|shit|crap|rubbish|shitty day|week, today sucked|was_awful|was_horrible|was_bad|was_shit|was_terrible, everything went|is_going wrong
+    reflections:
+      - Some days just pile one thing on top of another.
+    questions:
+      detail:
+        - Which bit of it got to you most?
+      hardest:
+        - Which moment would you most like to erase?
+      thought:
+        - What is your mind making of a day like this?
+      evidence:
+        - Was there any part of it that went okay?

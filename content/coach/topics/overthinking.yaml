@@ -1,0 +1,141 @@
+title: 'Topic: overthinking and worry'
+reviewedBy: null
+reviewedOn: null
+
+phrase: worry or overthinking
+summary: a mind that won't settle
+suggestion: { type: article, id: how-good-is-your-worry }
+actions: [worry_time, grounding, write_it_down, enjoyable_activity, phone_away]
+relatedTopics:
+  [
+    school,
+    friends,
+    sleep,
+    confidence,
+    future,
+    romance,
+    social_media,
+    family,
+    low_mood,
+    body_image,
+    loneliness,
+  ]
+keywords:
+  strong: overthink*|over_think*|overanalys*|overanalyz*|ruminat*|spiral*, my thoughts, my brain|mind|head wont|never|keeps|doesnt, in my own? head
+  weak: worry|worrying|worries, anxious|anxiety, thinking, panic*
+reflections:
+  - A mind that keeps going round is exhausting, even when you've done nothing all day.
+  - Worry can feel like problem-solving while it keeps you in one spot.
+questions:
+  situation:
+    - What has your mind been circling lately?
+    - What's the worry that's loudest today?
+  detail:
+    - When does it tend to start up?
+    - What do you usually do when it gets going?
+  hardest:
+    - What's the most tiring part of it?
+    - What does all that thinking crowd out?
+  unsaid:
+    - What do you wish people knew about what it's like in your head?
+  support:
+    - Who helps you get out of your head?
+  comfort:
+    - What absorbs you enough that your mind goes quiet for a while?
+  thought:
+    - If you boiled the worry down to one sentence, what would it say?
+  evidence:
+    - How have worries like this one tended to turn out?
+    - Is this a problem you can act on, or a what-if with no answer yet?
+  other_view:
+    - If a friend brought you this exact worry, what would you say?
+  values:
+    - What's the thing you care about that this worry is trying to protect?
+  takeaway:
+    - What could you tell yourself next time the loop starts?
+  goal:
+    - If your mind were a little quieter, what would you be doing more of?
+  ideas:
+    - What has interrupted the loop before, even for a few minutes?
+
+situations:
+  panic_surge:
+    summary: waves of panic
+    suggestion: { type: tip, id: panic-rising }
+    actions: [slow_breathing, grounding, tell_adult]
+    needsAdult: true
+    patterns: panic|anxiety attack|attacks, i am panicking $|right|and|help, cant calm down
+    reflections:
+      - Panic is frightening, and it does pass. If it's happening now, let each breath out slowly, and get someone nearby if you can.
+    questions:
+      detail:
+        - How are you doing right at this moment?
+      hardest:
+        - What's the most frightening part when it comes?
+      thought:
+        - What does the panic tell you is about to happen?
+      evidence:
+        - How has it ended, the other times?
+      goal:
+        - What would help you feel more prepared if it comes again?
+  replaying:
+    summary: replaying things that have happened
+    suggestion: { type: tip, id: cant-stop-replaying }
+    patterns: replay*|reliving, thinking|think|going_over|cringe|cringing|obsessing ... i_said|i_did|conversation*, go|going over ... everything|in_my_head, said something stupid|weird|wrong|dumb|awkward, analys*|analyz* every*
+    reflections:
+      - Replaying a moment feels as if it should fix it, but the scene never changes.
+      - Your mind keeps rewinding, and each replay makes it look bigger.
+    questions:
+      detail:
+        - Which moment does it keep going back to?
+        - What do you wish had happened instead?
+      thought:
+        - What do you fear the other people made of it?
+      evidence:
+        - How much do you remember of the awkward things other people said this week?
+  fearing_dislike:
+    summary: worrying what people think of you
+    suggestion: { type: article, id: one-message-four-feelings }
+    patterns: worry*|worried|think|thinking|convinced|paranoid|feel_like|scared|assume ... everyone|people ... hate|hates|mad|annoyed|judging|think|thinks, care too|so much ... think, secretly hate|hates, read|reading too_much? into
+    reflections:
+      - Trying to read everyone's mind is a job that never finishes.
+    questions:
+      detail:
+        - What kind of small thing can set that off?
+        - Whose opinion do you worry about most?
+      evidence:
+        - When you've been able to check before, how often were you right?
+  what_ifs:
+    summary: worrying about what might go wrong
+    patterns: what ifs, worst case, something bad ... happen*, imagin*|expect*|assum* the worst, worry|worrying|worried|anxious about everything, cant stop worrying, always|constantly worried|worrying|anxious, everything that could go wrong, anxious all the time, anxious for no reason
+    reflections:
+      - Living with what-ifs means going through bad things that haven't happened.
+      - Being on alert all the time is draining.
+    questions:
+      detail:
+        - Which what-if comes round most often?
+        - What do you do to try to feel sure?
+  indecision:
+    summary: going back and forth on decisions
+    suggestion: { type: article, id: why-you-cant-decide }
+    actions: [compare_options, talk_to_friend, give_space]
+    patterns: cant make ... decision*, indecisive, second guess*, back and forth, cant decide anything
+    reflections:
+      - Going back and forth can be more tiring than either choice would be.
+    questions:
+      detail:
+        - What are you trying to decide at the moment?
+      thought:
+        - What do you fear would happen if you chose wrong?
+      evidence:
+        - How much of this could be changed later if you needed to?
+  racing_mind:
+    summary: thoughts that won't switch off
+    suggestion: { type: article, id: the-white-bear }
+    patterns: brain|mind|head|thoughts ... wont|never|doesnt|dont stop|stops|shut|shuts|switch|slow|be_quiet|turn, racing thoughts|mind, mind|thoughts|brain is|are|keeps|keep|starts? racing|races|spinning|so_loud, cant switch|turn|shut ... off, too many thoughts, overthink* everything
+    reflections:
+      - When thoughts won't switch off, ordering them to stop tends to make them louder.
+    questions:
+      detail:
+        - What do the thoughts tend to be about?
+        - When is it at its loudest?

@@ -1,0 +1,67 @@
+title: 'Topic: good news'
+reviewedBy: null
+reviewedOn: null
+
+phrase: some good news
+summary: something that went well
+defaultPath: savour
+relatedTopics: [confidence]
+keywords:
+  strong: good|great news, something good|nice|great, i|^ am|feel|feeling|felt so|actually|pretty? happy|proud|excited|great|amazing|buzzing|relieved|grateful, proud of myself
+  weak: yay|finally, amazing|awesome
+reflections:
+  - Good things deserve some airtime too.
+  - Let's give the good stuff a moment.
+questions:
+  situation:
+    - What's the good thing?
+    - What's been going well?
+  detail:
+    - What was the best moment of it?
+    - What makes it mean something to you?
+
+situations:
+  good_result:
+    summary: a result to be pleased with
+    patterns: i|^ finally|actually? passed|aced|smashed|nailed, got an a $|on|in|star|for, got a 9|8|distinction, got full|top marks, got a? good|great grade|grades|mark|marks|results, grades went|are_going up, <exam>|presentation|interview|audition went so? well|great|good
+    exceptions: passed out|away, if|hope|wish|whether|think i passed
+    reflections:
+      - That's a result worth stopping to enjoy.
+      - Congratulations. That's good news.
+    questions:
+      detail:
+        - What was the moment you found out like?
+  got_picked:
+    summary: getting something you went for
+    patterns: i|we|^ finally|actually? made the team|squad|finals|final, i|^ finally? got the|a job|part|lead|role|solo|offer|scholarship|place, i|^ got accepted|picked_for|chosen|selected, i|^ got in|into ... university|college|choice|team|$, i|we|^ won, i scored
+    exceptions: got in|into ... fight|trouble|argument
+    reflections:
+      - Congratulations. You went for something, and it came off.
+    questions:
+      detail:
+        - What went through your head when you knew?
+  good_connection:
+    summary: a good moment with someone
+    patterns: made a? new? friend|friends today|at|$|and|in, we|friend_and_i|and_my_friend|and_my_best_friend|and_my_mum finally? made up, i|^ made up with, crush|she|he said yes, crush|she|he likes me back, asked me out, got invited
+    exceptions: no_one ... asked me out, if|whether|hope|wish|think ... likes me back
+    reflections:
+      - A good moment with another person can light up a whole week.
+    questions:
+      detail:
+        - What was the best part of it?
+  was_brave:
+    summary: doing something that took nerve
+    patterns: i|^ finally|actually? stood up for myself, i finally|actually spoke|did_it|asked_for_help|put_my_hand|raised_my_hand, came out ... went_well|supportive|accepted|so_nice, faced my fear
+    reflections:
+      - That sounds like it took some nerve, and you did it anyway.
+    questions:
+      detail:
+        - How was it, compared with what you expected?
+  good_day:
+    summary: a good day
+    patterns: had a|the|such_a|an pretty? good|great|best|amazing|nice|lovely day|week|weekend|time, today was|has_been|went so|actually|pretty|a? good|great|amazing|nice|fun|well, best day, feeling|feel|doing a_lot|much|so_much|way better
+    reflections:
+      - A good stretch is worth noticing while you're in it.
+    questions:
+      detail:
+        - What's made it good?

@@ -1,0 +1,197 @@
+title: 'Topic: dating and crushes'
+reviewedBy: null
+reviewedOn: null
+
+phrase: dating or a crush
+summary: your feelings for someone
+suggestion: { type: article, id: why-waiting-is-the-worst }
+actions: [draft_message, talk_to_friend, give_space, talk_in_person, send_message, mute_accounts]
+relatedTopics:
+  [friends, overthinking, confidence, social_media, loneliness, low_mood, sleep, anger, body_image]
+personGroups: [partner]
+keywords:
+  strong: <partner>, dating|relationship|relationships, in love, a|first date, kiss|kissed|kissing, flirt*, situationship|talking_stage
+  weak: this|a boy|girl|guy, love, prom|valentines, single
+reflections:
+  - Feelings about someone can take over a lot of your head.
+  - This kind of thing can be exciting and confusing at the same time.
+questions:
+  situation:
+    - What's been happening with {person}?
+    - What's the story so far?
+  detail:
+    - Where do things stand between you now?
+    - Which part of it are you turning over most?
+  hardest:
+    - What's the part that aches most?
+    - When does it hit you hardest?
+  unsaid:
+    - What would you tell them if you knew it would come out right?
+  support:
+    - Who in your life do you trust with this kind of thing?
+  comfort:
+    - What helps you feel like yourself, apart from them?
+    - What would give your heart a bit of a rest tonight?
+  thought:
+    - What are you telling yourself this says about you?
+    - What's the fear underneath it?
+  evidence:
+    - What have they really said or done, and what are you filling in?
+  other_view:
+    - If your closest friend were in this position, what would you tell them?
+  values:
+    - How do you want to be treated by someone you're with?
+    - What matters most to you in a relationship?
+  takeaway:
+    - What do you want to remember about yourself, however this goes?
+  goal:
+    - What are you hoping for, of the parts that are up to you?
+  ideas:
+    - What's one small move that would be fair to you and to them?
+
+situations:
+  pressured_by_partner:
+    summary: pressure in a relationship
+    suggestion: { type: help, id: help-resources }
+    actions: [tell_adult, prepare_no, talk_to_friend]
+    needsAdult: true
+    takesPriority: true
+    patterns: boyfriend|girlfriend|partner ... pressur*|pushing|controlling|wont_let|doesnt_let|checks_my|goes_through|tells_me_what|gets_mad_when|gets_angry_when|my_password|my_location, not ready ... sex|further|do_stuff, wants to ... sex|further|do_stuff, asking|asked|asks|wants ... nudes|pics
+    reflections:
+      - You get to decide what you're comfortable with. Someone who cares about you should respect that without pushing.
+    questions:
+      detail:
+        - What happens when you say no, or disagree?
+      thought:
+        - What do you worry would happen if you held your line?
+      evidence:
+        - What does your gut tell you about how you're being treated?
+      goal:
+        - What would you need in order to feel safe and respected?
+  cheated_on:
+    summary: trust and cheating
+    suggestion: { type: tip, id: heartbreak }
+    actions: [talk_to_friend, give_space, mute_accounts]
+    patterns: cheated|cheating on me, boyfriend|girlfriend|partner|ex ... cheat*, got|been cheated, boyfriend|girlfriend ... kissed|kissing someone|another|my
+    reflections:
+      - Cheating, or even the fear of it, shakes your trust as well as your heart.
+    questions:
+      detail:
+        - What do you know so far?
+        - Where do things stand between you now?
+      evidence:
+        - Which choices here were theirs, and not yours?
+  wanting_to_end:
+    summary: wondering whether to end a relationship
+    actions: [draft_message, talk_in_person, talk_to_friend]
+    patterns: i ... want|need|should|going|how to? break|end up|it_with|things, should i break up, how ... break up, i dont ... like|love my boyfriend|girlfriend, i ... lost|losing feelings
+    reflections:
+      - Thinking about ending things is hard, especially when you don't want to hurt someone.
+    questions:
+      detail:
+        - What's been telling you it isn't right?
+        - What's holding you back?
+      thought:
+        - What do you fear would happen if you were honest?
+      evidence:
+        - Which of their feelings are yours to manage, and which aren't?
+  breakup:
+    summary: a break-up
+    suggestion: { type: tip, id: heartbreak }
+    actions: [mute_accounts, talk_to_friend, enjoyable_activity]
+    patterns: broke|broken|break|breaking up, breakup|dumped, ended it|things with, he|she|boyfriend|girlfriend ended it|things, my ex, get over him|her, we split, boyfriend|girlfriend left me
+    exceptions: parents|dad|mum|school ... broke|breaking|break up
+    reflections:
+      - A break-up takes away a person and a whole set of daily habits at once.
+      - The end of a relationship is a real loss, whatever anyone says about your age.
+    questions:
+      detail:
+        - What have the days been like since?
+        - What's been on your mind most since it ended?
+      hardest:
+        - What do you miss most?
+      evidence:
+        - What's still true about you that the break-up didn't change?
+      goal:
+        - What would make the next few days a little easier to get through?
+  turned_down:
+    summary: liking someone who doesn't feel the same
+    suggestion: { type: tip, id: heartbreak }
+    actions: [talk_to_friend, enjoyable_activity, mute_accounts]
+    patterns: crush|he|she|girl|boy|guy rejected me, rejected by ... crush|girl|boy|guy, ^ i? got rejected $|today, friendzon*|friend_zon*, doesnt like me back, doesnt feel the same, turned me down, asked ... out ... no|laughed, crush|he|she likes someone|my|another, crush ... dating|has_a_girlfriend|has_a_boyfriend|going_out, as a friend $|and|but
+    reflections:
+      - It hurts when feelings don't come back the way you'd hoped.
+      - Wanting someone who doesn't want the same is a sore kind of disappointment.
+    questions:
+      detail:
+        - What's it been like being around them since?
+        - What had you been hoping for?
+      evidence:
+        - What can one person's feelings not tell you about yourself?
+      goal:
+        - What would make it easier to be around them?
+  mixed_signals:
+    summary: not knowing where you stand
+    suggestion: { type: tip, id: left-on-read }
+    actions: [send_message, give_space, phone_away]
+    patterns: mixed signals, hot and cold, leading|led me on, if he|she|they likes|like me, boyfriend|girlfriend|crush ... distant|ignor*|dry|on_read|on_delivered|not_repl*|hasnt_text*|acting_weird|ghost*, he|she|guy|girl|boy ... ghosted, situationship, where i|we stand
+    reflections:
+      - Not knowing where you stand with someone can be harder than a clear answer.
+    questions:
+      detail:
+        - What have you noticed that's making you unsure?
+        - How were things between you before?
+      thought:
+        - What does your mind say is going on?
+  jealous_in_love:
+    summary: jealousy in your relationship
+    suggestion: { type: article, id: why-checking-backfires }
+    actions: [talk_in_person, draft_message, phone_away]
+    patterns: jealous ... boyfriend|girlfriend, boyfriend|girlfriend ... jealous|other_girls|other_guys|other_boys|another_girl|another_guy|his_ex|her_ex
+    reflections:
+      - Jealousy can make small things look like evidence, for either person.
+    questions:
+      detail:
+        - What tends to set it off?
+        - What happens when the two of you talk about it?
+  couple_argument:
+    summary: arguing in your relationship
+    actions: [talk_in_person, give_space, apologise]
+    patterns: boyfriend|girlfriend|partner ... fight*|argu*|mad_at_me|upset_with, fight*|argu* ... boyfriend|girlfriend|partner
+    reflections:
+      - Arguing with someone you're that close to can make everything feel shaky.
+    questions:
+      detail:
+        - What does it tend to be about?
+        - How did you leave things?
+      evidence:
+        - How do you think it looked from their side?
+  never_dated:
+    summary: feeling behind with dating
+    actions: [kinder_voice, talk_to_friend, note_wins]
+    patterns: never had|been ... boyfriend|girlfriend|relationship|kiss|kissed|date, never dated|kissed, only ... single, everyone ... dating|relationship|relationships|boyfriend|girlfriend, no_one ... date_me|crush_on_me|asked_me_out|fancies
+    reflections:
+      - It can feel as if everyone's on a timetable and you've been left off it.
+    questions:
+      detail:
+        - When does that feeling get strongest?
+      unsaid:
+        - What do you wish people would stop saying or assuming?
+      evidence:
+        - How much do you really know about where everyone else is with this?
+  crush:
+    summary: liking someone
+    actions: [draft_message, send_message, talk_to_friend]
+    patterns: crush, i like|fancy this|a|my|someone boy|girl|guy|best|friend|$|in|and|but|at, caught|catching|have|got feelings, in love with, ask* <them>|someone|a_girl|a_boy|this_girl|this_guy out, tell <them> i like, boy|girl|guy|person i like
+    exceptions: i have feelings too
+    reflections:
+      - Liking someone can be lovely and nerve-racking in the same minute.
+      - A crush can turn the smallest moments into big events.
+    questions:
+      detail:
+        - What do you like about them?
+        - How are things between you at the moment?
+      hardest:
+        - What's the most nerve-racking part?
+      thought:
+        - What do you imagine happening if they knew?

@@ -1,0 +1,235 @@
+title: 'Topic: school'
+reviewedBy: null
+reviewedOn: null
+
+phrase: school
+summary: how school is going
+suggestion: { type: course, id: stress }
+actions:
+  [ask_teacher, list_tasks, ten_minute_start, practice_questions, phone_away, review_mistakes]
+relatedTopics: [family, future, confidence, overthinking, sleep, social_media, anger, low_mood]
+personGroups: [staff]
+keywords:
+  strong: ^ <hedge>? school, about|with|of school, <exam>, <work>, <subject>, grade|grades|gpa|marks, teacher|teachers, revise|revising|studying, detention*, report card, parents evening
+  weak: school, class|classes|lesson|lessons, college|sixth_form, study, fail*, results
+reflections:
+  - School takes up so much of the week that it's hard to leave at the gate.
+  - Okay, let's talk about school.
+questions:
+  situation:
+    - What's been going on at school?
+    - 'Which part of school is on your mind: the work, the people or something else?'
+  detail:
+    - Which part of that is weighing on you most?
+    - What's it like for you on a normal school day?
+  hardest:
+    - What's the part of this that follows you home?
+    - Which moment in the school day is hardest?
+  unsaid:
+    - What do you wish the adults around you understood about this?
+    - If you could be completely honest with your teachers, what would you say?
+  support:
+    - Who knows how school has been for you lately?
+  comfort:
+    - What helps you put school down for a bit?
+    - What would a proper break look like today?
+  thought:
+    - What does your mind say this means about you?
+    - What are you afraid will happen because of this?
+  evidence:
+    - What's happened at school before that doesn't fit that thought?
+    - How much of that is certain, and how much is a prediction?
+  other_view:
+    - If a classmate you liked were in this spot, what would you tell them?
+    - What might you say about this a year from now?
+  values:
+    - Marks aside, what matters to you here?
+    - What makes this matter so much to you?
+  takeaway:
+    - What would be a fair thing to tell yourself on the way in next time?
+  goal:
+    - If school felt a little better next week, what would be different?
+    - What would count as a small win with this?
+  ideas:
+    - What's one thing you could try, maybe something that's worked for you before?
+
+situations:
+  accused_of_cheating:
+    summary: being accused of cheating
+    actions: [draft_message, ask_teacher, tell_adult]
+    patterns: accus*|think|thinks|said|says|saying ... cheat*|plagiar*|copied|copying|used_chatgpt|used_ai|using_ai|using_chatgpt, flagged ... ai|plagiar*
+    exceptions: cheat* on me|her|him, <partner> ... cheat*
+    reflections:
+      - Being accused of that puts your honesty on the line, not only a mark.
+    questions:
+      detail:
+        - What have you had the chance to say about it so far?
+        - What's meant to happen next?
+      hardest:
+        - What stings most about the accusation?
+      goal:
+        - What outcome would feel fair to you?
+  exam_coming:
+    summary: the pressure of exams
+    suggestion: { type: tip, id: exam-nerves }
+    actions: [practice_questions, ten_minute_start, slow_breathing]
+    patterns: <exam> ... tomorrow|soon|coming|next_week|next_month|monday|tuesday|wednesday|thursday|friday|start|starts|this_week|season, <exam> is|are? in ... days|weeks|week|month|months|may|june|hours|hour, stress*|nervous|scared|worr*|anxious|panic*|freaking|dreading|terrified ... <exam>, <exam> ... stress*|nerves|anxiety|pressure, going_to fail ... <exam>|<subject>, havent ... revis*|studied, not ready|prepared ... <exam>
+    exceptions: failed|flunked|bombed ... <exam>
+    reflections:
+      - An exam on the way can take up your whole head.
+      - The run-up to an exam is often harder than the exam itself.
+    questions:
+      detail:
+        - Which part of it do you feel least ready for?
+        - How has preparing for it been going?
+      hardest:
+        - What's the worst bit of the build-up for you?
+      thought:
+        - When you picture the exam, what does your mind say will happen?
+      evidence:
+        - How have tests gone before, compared with what you feared beforehand?
+      goal:
+        - What would help you walk in feeling a bit more ready?
+  failed_test:
+    summary: a result you didn't want
+    suggestion: { type: tip, id: bad-grade }
+    actions: [review_mistakes, ask_teacher, practice_questions]
+    patterns: failed|flunked|bombed|flopped|messed_up|screwed_up|tanked ... <exam>|<subject>, bad|terrible|awful|low|worst|lowest|shit|rubbish|horrible grade|mark|result|results|score|report, got a|an d|e|f|fail, did so? bad|badly|terrible|awful|terribly|shit on|in, <exam> went so? bad|badly|terribl*|awful|horribl*, ^ i failed $, only got ... percent, got ... <exam>|results back
+    exceptions: driving test
+    reflections:
+      - A result like that can sit in your stomach all day.
+      - It's a horrible moment when a test doesn't go how you hoped.
+    questions:
+      detail:
+        - What were you hoping for?
+        - What do you think got in the way?
+      hardest:
+        - What stings most about that result?
+      thought:
+        - What is your mind telling you this result says about you?
+      evidence:
+        - What can one result not show about you?
+      goal:
+        - What would you like to go differently next time?
+  slipping_grades:
+    summary: struggling to keep up at school
+    suggestion: { type: article, id: why-learning-feels-bad }
+    actions: [ask_teacher, practice_questions, list_tasks]
+    patterns: grades|marks|gpa ... dropp*|slipp*|down|worse|bad|falling|tank*|terrible|suck, failing ... <subject>|class|classes|school|everything|subjects, dont|cant understand|get|do|follow ... <subject>|lessons|in_class, bad|terrible|rubbish|suck|struggling|lost at|in|with <subject>, <subject> is|makes ... hard|impossible|no_sense|confusing, bottom|lower set, moved down
+    reflections:
+      - It's stressful when lessons keep moving and you don't feel you're moving with them.
+      - Struggling with schoolwork can be quietly lonely.
+    questions:
+      detail:
+        - Where does it start to get away from you?
+        - What happens in class when you get stuck?
+      goal:
+        - Which one bit would you most like to get on top of?
+  workload:
+    summary: having too much to do
+    suggestion: { type: tip, id: too-much-to-do }
+    actions: [list_tasks, ten_minute_start, ask_teacher]
+    patterns: much|many|loads|tons|pile|drowning|mountain|buried ... <work>|work, <work> ... due|piling|overdue|late, behind on|in|with ... <work>|work|everything|school|class|classes, so|falling|fallen behind $|and|i, missing|late|overdue <work>, too|so much to do
+    reflections:
+      - When the work stacks up, even choosing where to start is a job.
+      - It's hard to rest with work hanging over you.
+    questions:
+      detail:
+        - Which piece is pressing on you most?
+        - What's on the pile right now?
+      hardest:
+        - What is all this work squeezing out of your life?
+      thought:
+        - When you look at the pile, what goes through your head?
+      evidence:
+        - Which parts really can't move, and which only feel that way?
+      goal:
+        - Which one thing would be the biggest relief to have done?
+  procrastination:
+    summary: finding it hard to get started
+    suggestion: { type: tip, id: cant-get-started }
+    actions: [ten_minute_start, phone_away, list_tasks]
+    patterns: procrast*, putting|put it|things|everything? off, cant ... start|focus|concentrate|motivate ... <work>|study*|revis*|class|work|lessons, cant make|get|bring|force myself ... <work>|study*|revis*|work|start, no|zero motivation ... <work>|study*|revis*|school, last minute, havent started, instead of revising|studying|doing
+    reflections:
+      - Knowing you need to start and not starting is its own kind of tiring.
+      - Putting work off is usually about how the task feels, not laziness.
+    questions:
+      detail:
+        - What happens in the moment you try to begin?
+        - Which task are you dodging most?
+      hardest:
+        - What's it like having it hang over you?
+      thought:
+        - What goes through your head just before you put it off?
+      evidence:
+        - When you have got started in the past, how did it compare with what you expected?
+      goal:
+        - What would you be pleased to have started by tomorrow?
+  presentation:
+    summary: having to speak in class
+    suggestion: { type: tip, id: speaking-in-class }
+    actions: [rehearse_aloud, slow_breathing, ask_teacher]
+    patterns: presentation|presentations, a|my speech, oral|speaking exam, read|reading out_loud|aloud, present|presenting|speak|speaking|talk ... front_of|assembly, public speaking
+    reflections:
+      - Speaking with everyone's eyes on you is one of the most common fears there is.
+      - Standing up in front of people can loom over a whole week.
+    questions:
+      detail:
+        - Which moment of it bothers you most?
+        - What happens for you when all eyes turn your way?
+      hardest:
+        - What's the worst part of being up there?
+      thought:
+        - What do you imagine people thinking while you speak?
+      evidence:
+        - When someone else stumbles in class, how long do you think about it?
+      goal:
+        - What would getting through it well enough look like?
+  teacher_conflict:
+    summary: trouble with a teacher
+    actions: [draft_message, tell_adult, ask_teacher]
+    patterns: teacher|teachers ... hates|hate|picks|picking|yelled|shouted|shouts|yells|unfair|rude|mean|embarrassed|humiliated|singles|singled|called_me|blames|blamed|has_it_in|doesnt_like, hate my ... teacher
+    reflections:
+      - It's hard when the problem is a teacher, because they hold most of the power.
+      - Things going badly with a teacher can sour a whole subject.
+    questions:
+      detail:
+        - What's it like walking into that lesson now?
+        - How did you respond at the time?
+      unsaid:
+        - If there were no consequences, what would you tell that teacher?
+      thought:
+        - What do you find yourself thinking after those lessons?
+      goal:
+        - How would you like that lesson to feel instead?
+  in_trouble:
+    summary: getting in trouble at school
+    actions: [draft_message, tell_adult, apologise]
+    patterns: detention|detentions|suspended|expelled|suspension, excluded from school, in trouble at school, sent|kicked out of class|lesson, in isolation, caught cheating|copying
+    reflections:
+      - Getting in trouble can leave you feeling like nobody wants your side.
+      - Trouble at school tends to follow you around for a while.
+    questions:
+      detail:
+        - What's your side of what happened?
+        - What led up to it?
+      hardest:
+        - What bothers you most about how it was handled?
+      goal:
+        - How would you like things to stand once this is over?
+  dreading_school:
+    summary: dreading school
+    suggestion: { type: tip, id: dreading-school }
+    actions: [tell_adult, stay_near_ally, slow_breathing]
+    patterns: dont want to go ... school|in_tomorrow|back_tomorrow, dread* ... school|monday, hate going_to? school, cant face school|going_in, sick ... before school, skipping|missing|missed|avoiding ... school
+    reflections:
+      - It's hard to have to keep turning up somewhere you don't want to be.
+      - Feeling that way about school can start the night before.
+    questions:
+      detail:
+        - Which part of the day do you least want to face?
+        - What is it about being there that gets to you?
+      thought:
+        - What do you expect to happen when you go in?
+      evidence:
+        - Which parts of the day turn out a bit better than you expect?

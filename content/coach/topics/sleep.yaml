@@ -1,0 +1,141 @@
+title: 'Topic: sleep'
+reviewedBy: null
+reviewedOn: null
+
+phrase: sleep
+summary: trouble with sleep
+suggestion: { type: tip, id: cant-sleep }
+actions: [wind_down, tomorrow_list, steady_waking, phone_away]
+relatedTopics:
+  [
+    overthinking,
+    school,
+    social_media,
+    low_mood,
+    family,
+    future,
+    friends,
+    anger,
+    romance,
+    confidence,
+  ]
+keywords:
+  strong: sleep|sleeping|slept|asleep|insomnia|sleepless|bedtime, awake, all nighter*
+  weak: tired|exhausted|sleepy|knackered, bed, nap|naps|napping, 1am|2am|3am|4am|5am, night|nights
+reflections:
+  - When sleep is off, everything else gets harder to handle.
+  - Sleep is one of those things that slips further away the harder you chase it.
+questions:
+  situation:
+    - What have your nights been like?
+    - What happens when you try to sleep?
+  detail:
+    - What does the last hour before bed usually look like?
+    - How is it affecting your days?
+  hardest:
+    - "What's the worst part: the night itself, or the day after?"
+  unsaid:
+    - What do you wish people understood about being this tired?
+  support:
+    - Who knows how little rest you've been getting?
+  comfort:
+    - What feels restful to you, even when it isn't sleep?
+  thought:
+    - What do you tell yourself when you see how late it is?
+  evidence:
+    - How have you got through the day after a bad night before?
+  other_view:
+    - What would you say to a friend who was lying awake thinking that?
+  values:
+    - What would you most like to have the energy for?
+  takeaway:
+    - What's a calmer thing you could tell yourself tonight?
+  goal:
+    - What would a slightly better night look like?
+  ideas:
+    - What's one thing you could change about your evening or morning?
+
+situations:
+  nightmares:
+    summary: bad dreams
+    suggestion: { type: tip, id: awake-at-night }
+    actions: [wind_down, grounding, tell_adult]
+    patterns: nightmares, a nightmare last|about|again, bad|scary|horrible dream|dreams, night terrors, sleep paralysis, scared to|of sleep|go_to_sleep|the_dark
+    reflections:
+      - Frightening nights can make bed feel like the last place you want to be.
+    questions:
+      detail:
+        - Without going into what you see, how are you when you wake up?
+      thought:
+        - What goes through your mind as bedtime gets close?
+      evidence:
+        - What helps you know you're safe once you're awake?
+  late_scrolling:
+    summary: staying up on a screen
+    suggestion: { type: tip, id: cant-stop-scrolling }
+    actions: [phone_away, wind_down, steady_waking]
+    patterns: up|awake ... on_my_phone|scrolling|gaming|watching|on_tiktok|playing, phone|scroll*|gaming|tiktok|youtube ... until|till|til ... 1|2|3|4|1am|2am|3am|4am|late, phone|scroll* ... in_bed|all_night
+    reflections:
+      - Late at night can feel like the only time that's yours, and screens never say stop.
+    questions:
+      detail:
+        - What do you get from that time that you don't get in the day?
+      thought:
+        - What do you tell yourself when you think about stopping?
+      evidence:
+        - How does the last hour of it compare with the first?
+  thoughts_at_night:
+    summary: a busy mind at night
+    suggestion: { type: tip, id: cant-sleep }
+    actions: [tomorrow_list, worry_time, wind_down]
+    patterns: sleep|asleep|awake|in_bed ... thinking|overthink*|brain|mind|thoughts|worrying, brain|mind|thoughts|overthink* ... at_night|keep_me_up|keeps_me_up|sleep
+    reflections:
+      - Bed is often the first quiet moment of the day, so every thought turns up at once.
+    questions:
+      detail:
+        - What does your mind go to when the light's off?
+      thought:
+        - Which thought is the hardest to put down at night?
+      evidence:
+        - How do those same thoughts look in the morning?
+  waking_at_night:
+    summary: waking in the night
+    suggestion: { type: tip, id: awake-at-night }
+    patterns: wake|waking|woke up? ... night|3am|4am|2am|5am|at_3|at_4, back to sleep, keep waking
+    reflections:
+      - Waking in the night is lonely, and everything looks bigger at that hour.
+    questions:
+      detail:
+        - What do you do once you're awake?
+  shifted_clock:
+    summary: a body clock that's out of step
+    suggestion: { type: article, id: your-body-clock }
+    actions: [steady_waking, short_walk, wind_down]
+    patterns: sleep|sleeping schedule|pattern|routine, cant wake|get up, sleep|slept|sleeping through ... alarm*, oversle*|nocturnal, sleep|sleeping all day, sleep|sleeping until|till|til
+    reflections:
+      - Teenage body clocks really do run late, and mornings don't make allowances.
+    questions:
+      detail:
+        - How different are your weekdays and weekends?
+        - What are mornings like for you?
+  daytime_tiredness:
+    summary: being tired all day
+    suggestion: { type: article, id: your-body-clock }
+    patterns: always|constantly so? tired|exhausted|sleepy, tired|exhausted all the|day, fall*|fell asleep in|at|during, dozed|dozing|nodding off, cant stay awake
+    reflections:
+      - Dragging yourself through the day on empty is miserable.
+    questions:
+      detail:
+        - What are your nights like at the moment?
+      thought:
+        - What do you tell yourself about being this tired?
+  lying_awake:
+    summary: not being able to get to sleep
+    patterns: cant|couldnt get_to|fall|go_to? sleep|asleep, lie|lying|lay|laying there? awake, hours|ages|forever to fall|get asleep|to_sleep, havent|barely|hardly|not been? slept|sleeping, still|wide awake, trouble|struggling sleeping|to_sleep|falling, hours of? sleep
+    reflections:
+      - Lying there while sleep won't come makes a night feel very long.
+      - Going short of sleep wears away at everything else.
+    questions:
+      detail:
+        - What seems to keep you awake?
+        - What do you usually do while you're lying there?

@@ -1,0 +1,122 @@
+title: 'Topic: social media'
+reviewedBy: null
+reviewedOn: null
+
+phrase: life online
+summary: how life online is affecting you
+suggestion: { type: tip, id: cant-stop-scrolling }
+actions: [screen_break, mute_accounts, phone_away, enjoyable_activity]
+relatedTopics:
+  [friends, body_image, confidence, sleep, loneliness, overthinking, school, low_mood, romance]
+keywords:
+  strong: instagram|tiktok|snapchat|social_media|socials|twitter|reels|bereal|tiktoks, followers|unfollowed|influencer*, scroll*|doomscroll*, screen time, screentime
+  weak: phone, online|youtube|discord|snap, post|posted|posts|posting, likes|views, story|stories
+reflections:
+  - Life online is real life, and it can get under your skin just the same.
+  - Phones can be good company and hard work at once.
+questions:
+  situation:
+    - What's been happening online?
+    - What's your time online been like lately?
+  detail:
+    - How do you tend to feel after you put the phone down?
+    - What keeps drawing you back to it?
+  hardest:
+    - What's the part that stays with you after you log off?
+  unsaid:
+    - If you could post the completely honest version, what would it say?
+  support:
+    - Who do you feel good around offline?
+  comfort:
+    - What feels good to do with your phone in another room?
+  thought:
+    - What do you end up thinking about yourself when you're on there?
+  evidence:
+    - What does a screen leave out of the picture?
+  other_view:
+    - What would you tell someone younger who felt this way about it?
+  values:
+    - What do you want more of in your life, on or off a screen?
+  takeaway:
+    - What would you like to remember next time you open the app?
+  goal:
+    - How would you like your time online to be different?
+  ideas:
+    - What's one small change that would put you more in charge of it?
+
+situations:
+  regretted_post:
+    summary: something you wish you hadn't sent
+    suggestion: { type: tip, id: cant-stop-replaying }
+    actions: [apologise, tell_adult, give_space]
+    patterns: i|^ posted|sent ... regret|wrong_person|wrong_chat|wrong_group|embarrassing|stupid|by_accident|shouldnt, regret posting|sending, got|getting|being cancelled, liked ... old photo|post|pic
+    reflections:
+      - That lurch after something's out there and can't be unsent is horrible.
+    questions:
+      detail:
+        - What's happened since it went out?
+      thought:
+        - What do you fear people are making of it?
+      evidence:
+        - How long do other people's slip-ups stay in your mind?
+      goal:
+        - What would help put this behind you?
+  chasing_likes:
+    summary: likes and follower counts
+    suggestion: { type: article, id: why-checking-backfires }
+    patterns: no|any|many|enough|few|more|less|only_got|barely ... likes|views|followers, no_one liked|likes|commented my, lost|losing followers, post|video flopped, delete* ... post|posts, unfollowed me, check* ... likes|views|who_viewed
+    exceptions: no one likes me
+    reflections:
+      - When there's a number on it, it's hard not to read it as a score for you.
+    questions:
+      detail:
+        - What were you hoping the response would be?
+        - How often do you find yourself checking?
+      evidence:
+        - When you scroll past a friend's post, what does it say about how much you like them?
+  comparing_lives:
+    summary: comparing your life with people's posts
+    suggestion: { type: tip, id: comparing-online }
+    actions: [mute_accounts, screen_break, note_wins]
+    patterns: compar* ... <app>|influencer*, <app> ... perfect|better_life|compar*|makes_me_feel|jealous, everyone ... <app> ... perfect|happy|fun|better|amazing, perfect life|lives, life|lives looks|look|seems|seem ... perfect|better|boring
+    reflections:
+      - It's hard to hold your ordinary day up against everyone's best bits.
+    questions:
+      detail:
+        - Which kind of post gets to you most?
+      evidence:
+        - What do you leave out of your own posts?
+  missing_out:
+    summary: seeing what you're missing
+    suggestion: { type: tip, id: comparing-online }
+    actions: [invite_someone, screen_break, mute_accounts]
+    patterns: fomo, missing out, snap map|maps, snapmap
+    reflections:
+      - Watching things happen without you, as they happen, is a very modern kind of ache.
+    questions:
+      detail:
+        - What do you feel you're missing most?
+  always_available:
+    summary: the pressure to always reply
+    actions: [screen_break, prepare_no, phone_away]
+    patterns: streaks|streak, pressure|have|expected to reply|post|respond, notifications, always be online|available
+    reflections:
+      - Being reachable all the time can feel like a job you never applied for.
+    questions:
+      detail:
+        - What do you think would happen if you went quiet for an evening?
+  endless_scrolling:
+    summary: scrolling more than you want to
+    suggestion: { type: tip, id: cant-stop-scrolling }
+    actions: [phone_away, screen_break, enjoyable_activity]
+    patterns: doomscroll*|doom_scroll*, cant stop scrolling|watching|checking_my_phone, addicted ... phone|<app>, phone|<app> addict*, hours ... <app>|phone|scrolling, screen_time|screentime, cant put|get ... phone, scroll* ... hours|all_day, too|so much time on, always on my phone
+    reflections:
+      - Those feeds are built to be hard to leave, so it isn't only about willpower.
+    questions:
+      detail:
+        - What's usually going on just before you pick it up?
+        - What would you rather that time went to?
+      thought:
+        - What do you tell yourself after a long scroll?
+      evidence:
+        - When is it easier to put down, and what's different then?
