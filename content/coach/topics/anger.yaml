@@ -50,7 +50,7 @@ situations:
   lashed_out:
     summary: losing your temper with someone
     actions: [apologise, step_away, notice_signs]
-    patterns: i|^ keep|always? snapped|snap|snapping|yelled|shouted|screamed|swore|yelling|shouting|blew_up|went_off|exploded at|on, i|^ ... lash*_out, i|^ ... lost|lose|losing my_temper|it_at|it_with, i ... take|took|taking it out on, said ... didnt mean
+    patterns: i|^ keep|always? snapped|snap|snapping|yelled|shouted|screamed|swore|yelling|shouting|blew_up|went_off|exploded at|on, i|^ ... lash_out|lashed_out|lashing_out, i|^ ... lost|lose|losing my_temper|it_at|it_with, i ... take|took|taking it out on, said ... didnt mean
     reflections:
       - Snapping takes a second, and the feeling afterwards can last all day.
       - It takes some honesty to look back at a moment when you lost it.

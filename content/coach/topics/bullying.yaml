@@ -101,7 +101,7 @@ situations:
         - How has it been affecting you away from the screen?
   prejudice:
     summary: being targeted for who you are
-    patterns: racist|racism|homophobic_comments|slur|slurs|sexist|islamophob*, fun_of|mock*|laugh*_at|tease*|bullied ... accent|religion|race|hijab|culture|disability|stutter|skin_colour|being_gay|being_trans
+    patterns: racist|racism|homophobic_comments|slur|slurs|sexist|islamophob*, fun_of|mock*|laugh*|tease*|bullied ... accent|religion|race|hijab|culture|disability|stutter|skin_colour|being_gay|being_trans
     reflections:
       - Being targeted for who you are is wrong. The problem is their behaviour, not you.
     questions:
