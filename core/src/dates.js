@@ -36,3 +36,18 @@ export function countDaysBetween(startDate, endDate) {
 export function getWeekday(localDate) {
   return new Date(localDate).getUTCDay();
 }
+
+/** Returns the first and the last date of the month that contains `localDate`. */
+export function getMonthRange(localDate) {
+  const [year, month] = localDate.split('-').map(Number);
+  return {
+    startDate: formatUtcDate(Date.UTC(year, month - 1, 1)),
+    endDate: formatUtcDate(Date.UTC(year, month, 0)),
+  };
+}
+
+/** Returns every date from `startDate` to `endDate`, both included. */
+export function listDates({ startDate, endDate }) {
+  const length = countDaysBetween(startDate, endDate) + 1;
+  return Array.from({ length }, (_, index) => addDays(startDate, index));
+}

@@ -11,13 +11,19 @@ export function getEntryTexts({ prompts, freeText }) {
 }
 
 /** Returns `tag` in its stored form: lower case, single spaces, no leading #. */
-export function normalizeTag(tag) {
+function normalizeTag(tag) {
   return tag
     .replace(/^[\s#]+/, '')
     .replace(/\s+/g, ' ')
     .trim()
     .toLowerCase()
     .normalize('NFC');
+}
+
+/** Returns `tags` followed by the new ones in `typedText`, where commas separate them. */
+export function addTags(tags, typedText) {
+  const typedTags = typedText.split(',').map(normalizeTag);
+  return [...new Set([...tags, ...typedTags.filter((tag) => !isBlank(tag))])];
 }
 
 export function validateTags(tags) {

@@ -1,0 +1,24 @@
+import Pill from './Pill.js';
+import Touchable from './Touchable.js';
+
+/** A Pill as a control. With `role` 'radio' or 'checkbox', pass `isChecked`. */
+const Chip = ({
+  label,
+  accessibilityLabel = label,
+  tone = 'neutral',
+  icon,
+  isChecked,
+  maxFontScale,
+  ...touchableProps
+}) => (
+  <Touchable label={accessibilityLabel} aria-checked={isChecked} {...touchableProps}>
+    <Pill
+      text={label}
+      icon={icon}
+      tone={isChecked ? 'selected' : tone}
+      maxFontScale={maxFontScale}
+    />
+  </Touchable>
+);
+
+export default Chip;

@@ -1,0 +1,30 @@
+import { useId } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
+
+import { useTheme } from '../theme/useTheme.js';
+
+const HeaderGlow = () => {
+  const { colors } = useTheme();
+  const gradientId = useId();
+
+  return (
+    <View aria-hidden style={styles.glow}>
+      <Svg width="100%" height="100%" viewBox="0 0 100 100" preserveAspectRatio="none">
+        <Defs>
+          <RadialGradient id={gradientId} cx="100" cy="0" r="100" gradientUnits="userSpaceOnUse">
+            <Stop offset="0" stopColor={colors.decorativeAccent} stopOpacity="0.75" />
+            <Stop offset="1" stopColor={colors.decorativeAccent} stopOpacity="0" />
+          </RadialGradient>
+        </Defs>
+        <Rect width="100" height="100" fill={`url(#${gradientId})`} />
+      </Svg>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  glow: { position: 'absolute', top: 0, right: 0, bottom: 0, width: '55%', pointerEvents: 'none' },
+});
+
+export default HeaderGlow;

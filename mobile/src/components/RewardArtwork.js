@@ -1,0 +1,3 @@
+const RewardArtwork = () => null;
+
+export default RewardArtwork;

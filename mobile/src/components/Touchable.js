@@ -1,0 +1,48 @@
+import { Pressable, StyleSheet } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { useThemedStyles } from '../theme/useTheme.js';
+
+/** The base of every control: a required accessibility label, a 48-point target, press feedback. */
+const Touchable = ({
+  label,
+  role = 'button',
+  isDisabled = false,
+  onPress,
+  style,
+  ...pressableProps
+}) => {
+  const styles = useThemedStyles(createStyles);
+  const isMotionReduced = useReducedMotion();
+  if (!label) throw new TypeError(`Touchable requires a non-empty label, received ${label}`);
+
+  return (
+    <Pressable
+      role={role}
+      aria-label={label}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      style={({ pressed }) => [
+        styles.target,
+        style,
+        pressed && styles.dimmed,
+        pressed && !isMotionReduced && styles.scaled,
+      ]}
+      {...pressableProps}
+    />
+  );
+};
+
+const createStyles = ({ sizes }) =>
+  StyleSheet.create({
+    target: {
+      minWidth: sizes.touchTarget,
+      minHeight: sizes.touchTarget,
+      maxWidth: '100%',
+      justifyContent: 'center',
+    },
+    dimmed: { opacity: 0.8 },
+    scaled: { transform: [{ scale: 0.97 }] },
+  });
+
+export default Touchable;

@@ -1,0 +1,3 @@
+import WelcomeScreen from '../../screens/auth/WelcomeScreen.js';
+
+export const accountRoutes = [{ name: 'Welcome', component: WelcomeScreen, stages: ['signedOut'] }];

@@ -1,0 +1,3 @@
+const MoodCheckInCard = () => null;
+
+export default MoodCheckInCard;

@@ -1,0 +1,3 @@
+const TodayRoutines = () => null;
+
+export default TodayRoutines;

@@ -1,0 +1,3 @@
+const TodayStepCard = () => null;
+
+export default TodayStepCard;

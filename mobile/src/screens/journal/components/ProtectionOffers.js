@@ -1,0 +1,3 @@
+const ProtectionOffers = () => null;
+
+export default ProtectionOffers;

@@ -1,0 +1,3 @@
+const StickerPicker = () => null;
+
+export default StickerPicker;

@@ -1,0 +1,3 @@
+export function createCoachService({ sendRequest }) {
+  return { requestReply: (request) => sendRequest('POST', '/coach/messages', request) };
+}

@@ -1,0 +1,82 @@
+import { countSummaryEvents, getSparkAmount, MAX_SPARK_EVENTS_PER_REQUEST } from '@stillspark/core';
+
+import { ignoreAppError } from '../appError.js';
+import { createTaskQueue } from '../taskQueue.js';
+import { createSparkLedger } from './sparkLedger.js';
+
+/** Awards sparks on the phone, and reconciles them with the server. */
+export function createSparkService({ client, storage, collections }) {
+  const ledger = createSparkLedger(storage);
+  const enqueueAward = createTaskQueue();
+  const enqueueSync = createTaskQueue();
+
+  async function loadSparks() {
+    const { summary, pendingEvents } = await ledger.readState();
+    return { summary, pendingEvents };
+  }
+
+  /** Resolves to the number of sparks that `event` adds: 0 when it was awarded before. */
+  const awardEvent = (event) =>
+    enqueueAward(async () => {
+      if (await ledger.hasEvent(event)) return 0;
+      await ledger.queueEvent(event);
+      return getSparkAmount(event.dedupeKey);
+    });
+
+  /**
+   * Saves `record`, then awards `event`. The intent is written first, so that `recoverAwards` can
+   * make the award after a crash or a failed write between the two.
+   */
+  const saveRecordWithAward = (collectionName, record, event) =>
+    enqueueAward(async () => {
+      const isNewEvent = !(await ledger.hasEvent(event));
+      const { id, date, enrollmentId } = record;
+      if (isNewEvent) {
+        await ledger.addIntent({ event, collectionName, keyFields: { id, date, enrollmentId } });
+      }
+      await collections[collectionName].saveRecord(record);
+      if (!isNewEvent) return 0;
+      await ledger.queueEvent(event).catch(ignoreAppError);
+      return getSparkAmount(event.dedupeKey);
+    });
+
+  const recoverAwards = () =>
+    enqueueAward(async () => {
+      const { awardIntents } = await ledger.readState();
+      for (const { event, collectionName, keyFields } of awardIntents) {
+        if (await collections[collectionName].findRecord(keyFields)) await ledger.queueEvent(event);
+      }
+      if (awardIntents.length > 0) await ledger.clearIntents();
+    });
+
+  /** Resolves to the number of events that the server holds. */
+  async function uploadEvents(events) {
+    let serverEventCount;
+    for (let index = 0; index < events.length; index += MAX_SPARK_EVENTS_PER_REQUEST) {
+      const batch = events.slice(index, index + MAX_SPARK_EVENTS_PER_REQUEST);
+      const response = await client.sendRequest('POST', '/spark-events', { events: batch });
+      await ledger.confirmEvents(batch, response.events);
+      serverEventCount = response.eventCount;
+    }
+    return serverEventCount;
+  }
+
+  async function downloadAllEvents() {
+    const { events } = await client.sendRequest('GET', '/spark-events');
+    await ledger.replaceConfirmedEvents(events);
+  }
+
+  /** Uploads the queue, and downloads the history only when the event counts differ. */
+  const syncSparks = () =>
+    enqueueSync(async () => {
+      const { pendingEvents, lastConfirmedEvent } = await ledger.readState();
+      if (pendingEvents.length === 0 && lastConfirmedEvent === null) return downloadAllEvents();
+      // Repeating a confirmed event changes nothing, and its response has the server's count.
+      const events = pendingEvents.length > 0 ? pendingEvents : [lastConfirmedEvent];
+      const serverEventCount = await uploadEvents(events);
+      const { summary } = await ledger.readState();
+      if (serverEventCount !== countSummaryEvents(summary)) await downloadAllEvents();
+    });
+
+  return { loadSparks, awardEvent, saveRecordWithAward, recoverAwards, syncSparks };
+}

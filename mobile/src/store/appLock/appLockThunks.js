@@ -1,0 +1,2 @@
+export const loadAppLock = () => async () => {};
+export const applyAppStateToLock = () => async () => {};

@@ -1,0 +1,2 @@
+export const loadEnrollments = () => async () => {};
+export const storeMergedEnrollments = () => async () => {};

@@ -1,0 +1,4 @@
+export const cancelAllReminders = () => async () => {};
+export const syncReminders = () => async () => {};
+export const enableReminders = () => async () => {};
+export const subscribeToReminderTaps = () => () => () => {};
