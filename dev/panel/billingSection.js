@@ -1,0 +1,3 @@
+export function buildBillingSection() {
+  return { title: 'Billing', actions: {} };
+}
