@@ -35,7 +35,7 @@ export async function createDevApi({ contentDirectory, ...overrides } = {}) {
     throw new Error(`The content cannot be published:\n${problems.map(formatProblem).join('\n')}`);
   }
 
-  const app = createApp(dependencies, { forceCloseConnections: true });
+  const app = createApp(dependencies, { logger: { level: 'error' }, forceCloseConnections: true });
   app.register(cors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'] });
   app.register(controlRoutes, dependencies);
 

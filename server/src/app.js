@@ -11,6 +11,8 @@ import {
   createPublicRateLimitHook,
   requireConsent,
 } from './http/hooks.js';
+import { linkPageRoutes } from './pages/linkPageRoutes.js';
+import { staticPageRoutes } from './pages/staticPageRoutes.js';
 import { createServices } from './services.js';
 import { sparkRoutes } from './sparks/routes.js';
 
@@ -35,8 +37,12 @@ export function createApp(dependencies, serverOptions = {}) {
   }
 
   registerRoutes({
+    guards: [],
+    routes: [healthRoutes, linkPageRoutes, staticPageRoutes],
+  });
+  registerRoutes({
     guards: [createPublicRateLimitHook(dependencies.rateLimits)],
-    routes: [healthRoutes, publicAuthRoutes, consentRoutes, deletionLinkRoutes],
+    routes: [publicAuthRoutes, consentRoutes, deletionLinkRoutes],
   });
   registerRoutes({
     guards: [authenticateRequest],

@@ -8,6 +8,9 @@ import {
   timeZoneField,
   tokenField,
 } from '../http/fields.js';
+import { ACCOUNT_DELETED_PAGE, LINK_SENT_PAGE } from '../pages/messagePages.js';
+import { createPageErrorHandler } from '../pages/pageErrorHandler.js';
+import { sendAcknowledgement } from '../pages/sendPage.js';
 import { serializeAccount } from './serializers.js';
 
 const onboardingBody = z.object({ focusAreas: focusAreasField, reminderTime: reminderTimeField });
@@ -49,14 +52,24 @@ export async function onboardingRoutes(app, { accountService }) {
   );
 }
 
-export async function deletionLinkRoutes(app, { dataRightsService }) {
-  app.post('/account/deletion/link', { schema: { body: linkBody } }, async (request, reply) => {
-    await dataRightsService.requestDeletionLink(request.body.email);
-    return reply.code(202).send({});
-  });
+export async function deletionLinkRoutes(app, { dataRightsService, config }) {
+  const errorHandler = createPageErrorHandler('delete_account', config);
 
-  app.post('/account/deletion/confirm', { schema: { body: tokenBody } }, async (request) => {
-    await dataRightsService.deleteAccountByLink(request.body.token);
-    return {};
-  });
+  app.post(
+    '/account/deletion/link',
+    { schema: { body: linkBody }, errorHandler },
+    async (request, reply) => {
+      await dataRightsService.requestDeletionLink(request.body.email);
+      return sendAcknowledgement(reply.code(202), LINK_SENT_PAGE);
+    },
+  );
+
+  app.post(
+    '/account/deletion/confirm',
+    { schema: { body: tokenBody }, errorHandler },
+    async (request, reply) => {
+      await dataRightsService.deleteAccountByLink(request.body.token);
+      return sendAcknowledgement(reply, ACCOUNT_DELETED_PAGE);
+    },
+  );
 }

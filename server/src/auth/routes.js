@@ -1,6 +1,9 @@
 import { z } from 'zod';
 
 import { emailField, passwordField, textField, timeZoneField, tokenField } from '../http/fields.js';
+import { LINK_SENT_PAGE } from '../pages/messagePages.js';
+import { createPageErrorHandler } from '../pages/pageErrorHandler.js';
+import { sendAcknowledgement } from '../pages/sendPage.js';
 
 const signUpBody = z.object({
   email: emailField,
@@ -26,7 +29,9 @@ const signInBody = z
 
 const linkBody = z.object({ email: emailField });
 
-export async function publicAuthRoutes(app, { rateLimits, signInService, signUpService }) {
+export async function publicAuthRoutes(app, { rateLimits, signInService, signUpService, config }) {
+  const errorHandler = createPageErrorHandler('sign_in', config);
+
   app.post('/auth/signup', { schema: { body: signUpBody } }, async (request, reply) => {
     await rateLimits.signUps.enforceLimit(request.ip);
     const signedInAccount = await signUpService.createAccount(request.body);
@@ -39,9 +44,9 @@ export async function publicAuthRoutes(app, { rateLimits, signInService, signUpS
       : signInService.signInWithLink(body),
   );
 
-  app.post('/auth/link', { schema: { body: linkBody } }, async (request, reply) => {
+  app.post('/auth/link', { schema: { body: linkBody }, errorHandler }, async (request, reply) => {
     await signInService.requestSignInLink(request.body.email);
-    return reply.code(202).send({});
+    return sendAcknowledgement(reply.code(202), LINK_SENT_PAGE);
   });
 }
 

@@ -1,18 +1,31 @@
 import { z } from 'zod';
 
 import { emailField, tokenField } from '../http/fields.js';
+import { CONSENT_DECISION_PAGES, LINK_SENT_PAGE } from '../pages/messagePages.js';
+import { createPageErrorHandler } from '../pages/pageErrorHandler.js';
+import { sendAcknowledgement } from '../pages/sendPage.js';
 
 const decisionBody = z.object({ token: tokenField, decision: z.enum(['grant', 'decline']) });
 const linkBody = z.object({ guardianEmail: emailField });
 
-export async function consentRoutes(app, { consentService }) {
-  app.post('/consent/confirm', { schema: { body: decisionBody } }, async (request) => {
-    await consentService.recordDecision(request.body);
-    return {};
-  });
+export async function consentRoutes(app, { consentService, config }) {
+  const errorHandler = createPageErrorHandler('consent', config);
 
-  app.post('/consent/link', { schema: { body: linkBody } }, async (request, reply) => {
-    await consentService.requestConsentLinks(request.body.guardianEmail);
-    return reply.code(202).send({});
-  });
+  app.post(
+    '/consent/confirm',
+    { schema: { body: decisionBody }, errorHandler },
+    async (request, reply) => {
+      await consentService.recordDecision(request.body);
+      return sendAcknowledgement(reply, CONSENT_DECISION_PAGES[request.body.decision]);
+    },
+  );
+
+  app.post(
+    '/consent/link',
+    { schema: { body: linkBody }, errorHandler },
+    async (request, reply) => {
+      await consentService.requestConsentLinks(request.body.guardianEmail);
+      return sendAcknowledgement(reply.code(202), LINK_SENT_PAGE);
+    },
+  );
 }

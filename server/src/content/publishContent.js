@@ -2,8 +2,8 @@ import { assignCourseVersions, findBreakingChanges, loadLibrary } from '@stillsp
 
 /**
  * Checks the library in `contentDirectory` (default: content/) and stores it as the next version.
- * Returns `{ status: 'refused', problems }`, or `{ status, version }` with the status 'published'
- * or 'unchanged'.
+ * Returns `{ status: 'refused', problems }`, or `{ status, version, library }` with the status
+ * 'published' or 'unchanged'.
  */
 export async function publishContent({ repositories, clock }, contentDirectory) {
   const { library: sourceLibrary, problems } = await loadLibrary(contentDirectory);
@@ -19,11 +19,11 @@ export async function publishContent({ repositories, clock }, contentDirectory) 
 
     const library = assignCourseVersions(publishedLibrary, sourceLibrary);
     if (JSON.stringify(library) === JSON.stringify(publishedLibrary)) {
-      return { status: 'unchanged', version: latestVersion };
+      return { status: 'unchanged', version: latestVersion, library };
     }
 
     const version = (latestVersion ?? 0) + 1;
     await contentBundles.insert({ version, library, publishedAt: clock.now().toISOString() });
-    return { status: 'published', version };
+    return { status: 'published', version, library };
   });
 }

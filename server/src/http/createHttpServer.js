@@ -1,8 +1,11 @@
+import formBody from '@fastify/formbody';
 import helmet from '@fastify/helmet';
 import Fastify from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
 
 import { ApiError } from '../apiError.js';
+import { NOT_FOUND_PAGE } from '../pages/messagePages.js';
+import { sendPage } from '../pages/sendPage.js';
 import { handleError } from './errorHandler.js';
 
 // The largest valid body is a full coach context in escaped emoji, just under 300 kB.
@@ -30,6 +33,11 @@ function allowEmptyJsonBody(app) {
   );
 }
 
+async function handleNotFound(request, reply) {
+  if (!request.headers.accept?.includes('text/html')) throw new ApiError('not_found');
+  return sendPage(reply.code(404), NOT_FOUND_PAGE);
+}
+
 /** Returns a Fastify instance with validation, error responses and security headers. */
 export function createHttpServer(serverOptions) {
   const app = Fastify({
@@ -41,9 +49,8 @@ export function createHttpServer(serverOptions) {
   allowEmptyJsonBody(app);
   app.setValidatorCompiler(validatorCompiler);
   app.setErrorHandler(handleError);
-  app.setNotFoundHandler(async () => {
-    throw new ApiError('not_found');
-  });
+  app.setNotFoundHandler(handleNotFound);
+  app.register(formBody);
   app.register(helmet, { contentSecurityPolicy: CONTENT_SECURITY_POLICY });
   app.addHook('onRequest', async (request, reply) => {
     reply.header('cache-control', 'no-store');

@@ -13,9 +13,16 @@ function toApiError(error) {
   return new ApiError('internal_error');
 }
 
+/** Sets the status and headers for `error`, logs it if unexpected, and returns it as an ApiError. */
+export function applyErrorStatus(error, reply) {
+  const apiError = toApiError(error);
+  if (apiError.code === 'internal_error') reply.log.error({ err: error }, 'request failed');
+  if (apiError.retryAfterSeconds) reply.header('retry-after', apiError.retryAfterSeconds);
+  reply.code(apiError.statusCode);
+  return apiError;
+}
+
 export function handleError(error, request, reply) {
-  const { code, message, field, statusCode, retryAfterSeconds } = toApiError(error);
-  if (code === 'internal_error') request.log.error({ err: error }, 'request failed');
-  if (retryAfterSeconds) reply.header('retry-after', retryAfterSeconds);
-  return reply.code(statusCode).send({ error: { code, message, field } });
+  const { code, message, field } = applyErrorStatus(error, reply);
+  return reply.send({ error: { code, message, field } });
 }

@@ -11,7 +11,7 @@ export function createAuthenticationHook(sessionService) {
 
 export function createPublicRateLimitHook(rateLimits) {
   return async (request) => {
-    if (request.method === 'POST') await rateLimits.publicRequests.enforceLimit(request.ip);
+    await rateLimits.publicRequests.enforceLimit(request.ip);
   };
 }
 

@@ -5,9 +5,12 @@ import { textField } from '../http/fields.js';
 
 const MAX_DEDUPE_KEY_LENGTH = 300;
 
+// JavaScript parses the year 0 and signed years, which PostgreSQL rejects.
+const isStorableDate = (value) => isLocalDate(value) && value >= '0001-01-01';
+
 const uploadedEvent = z.object({
   dedupeKey: textField.max(MAX_DEDUPE_KEY_LENGTH),
-  localDate: z.string().refine(isLocalDate, 'expected a date as YYYY-MM-DD'),
+  localDate: z.string().refine(isStorableDate, 'expected a date as YYYY-MM-DD'),
 });
 const uploadBody = z.object({
   events: z.array(uploadedEvent).min(1).max(MAX_SPARK_EVENTS_PER_REQUEST),

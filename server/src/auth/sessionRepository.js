@@ -1,0 +1,48 @@
+import { userTable } from '../account/userRepository.js';
+import { defineTable } from '../database/table.js';
+import { entitlementTable } from '../entitlement/entitlementRepository.js';
+
+const sessionTable = defineTable('sessions', ['tokenHash', 'userId', 'createdAt', 'lastUsedAt']);
+
+// Every authenticated request runs this, so it loads in one round trip all that most routes need.
+const FIND_ACCOUNT = `
+  SELECT sessions.created_at AS "signedInAt", sessions.last_used_at AS "lastUsedAt",
+         ${userTable.selectList}, ${entitlementTable.selectList}
+  FROM sessions
+  JOIN users ON users.id = sessions.user_id
+  LEFT JOIN entitlements ON entitlements.user_id = sessions.user_id
+  WHERE sessions.token_hash = $1`;
+
+export function createSessionRepository({ findRow, runStatement }) {
+  return {
+    insert: (session) => runStatement(sessionTable.insertSql, sessionTable.getValues(session)),
+
+    async findAccount(tokenHash) {
+      const row = await findRow(FIND_ACCOUNT, [tokenHash]);
+      if (!row) return null;
+      return {
+        session: { tokenHash, createdAt: row.signedInAt, lastUsedAt: row.lastUsedAt },
+        user: userTable.extractRecord(row),
+        entitlement: row.userId === null ? null : entitlementTable.extractRecord(row),
+      };
+    },
+
+    updateLastUse: (tokenHash, lastUsedAt) =>
+      runStatement('UPDATE sessions SET last_used_at = $2 WHERE token_hash = $1', [
+        tokenHash,
+        lastUsedAt,
+      ]),
+
+    deleteByHash: (tokenHash) =>
+      runStatement('DELETE FROM sessions WHERE token_hash = $1', [tokenHash]),
+
+    deleteByUserId: (userId, { exceptTokenHash = null } = {}) =>
+      runStatement('DELETE FROM sessions WHERE user_id = $1 AND token_hash IS DISTINCT FROM $2', [
+        userId,
+        exceptTokenHash,
+      ]),
+
+    deleteUnusedSince: (cutoff) =>
+      runStatement('DELETE FROM sessions WHERE last_used_at <= $1', [cutoff]),
+  };
+}
