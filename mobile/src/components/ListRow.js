@@ -42,7 +42,7 @@ const ListRow = ({
   if (!onPress) return <View style={styles.row}>{content}</View>;
   return (
     <Touchable
-      label={detail ? `${title}, ${detail}` : title}
+      label={[title, detail]}
       style={styles.row}
       onPress={onPress}
       {...touchableProps}

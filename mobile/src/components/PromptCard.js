@@ -19,8 +19,7 @@ const PromptCard = ({ caption, actionLabel, actionIcon }) => {
   return (
     <Card
       gradient="nightGradient"
-      label={actionLabel}
-      accessibilityHint={prompt.text}
+      label={[caption, prompt.text, actionLabel]}
       onPress={() => navigation.navigate('NewEntry')}
     >
       <Layout>

@@ -11,7 +11,7 @@ const SelectField = ({ label, valueText, icon = ChevronDown, onPress }) => {
   const styles = useThemedStyles(createStyles);
 
   return (
-    <Touchable label={`${label}, ${valueText}`} style={styles.field} onPress={onPress}>
+    <Touchable label={[label, valueText]} style={styles.field} onPress={onPress}>
       <AppText>{valueText}</AppText>
       <Icon icon={icon} size={20} />
     </Touchable>

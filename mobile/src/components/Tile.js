@@ -12,8 +12,7 @@ const Tile = ({ title, subtitle, icon, tone, isHighlighted = false, ...cardProps
 
   return (
     <Card
-      label={title}
-      accessibilityHint={subtitle}
+      label={[title, subtitle]}
       gradient={isHighlighted ? 'brandGradient' : undefined}
       style={styles.tile}
       {...cardProps}

@@ -3,7 +3,11 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { useThemedStyles } from '../theme/useTheme.js';
 
-/** The base of every control: a required accessibility label, a 48-point target, press feedback. */
+/**
+ * The base of every control: a required accessibility label, a 48-point target, press feedback.
+ * A control that shows several texts passes all of them as `label`, in order, because a screen
+ * reader speaks the label in place of the content. Empty items are left out.
+ */
 const Touchable = ({
   label,
   role = 'button',
@@ -14,12 +18,13 @@ const Touchable = ({
 }) => {
   const styles = useThemedStyles(createStyles);
   const isMotionReduced = useReducedMotion();
-  if (!label) throw new TypeError(`Touchable requires a non-empty label, received ${label}`);
+  const labelText = [label].flat().filter(Boolean).join(', ');
+  if (!labelText) throw new TypeError(`Touchable requires a non-empty label, received ${label}`);
 
   return (
     <Pressable
       role={role}
-      aria-label={label}
+      aria-label={labelText}
       disabled={isDisabled}
       onPress={() => onPress()}
       style={({ pressed }) => [

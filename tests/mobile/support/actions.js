@@ -1,8 +1,12 @@
 // Controls are found by role and label, as a screen reader finds them.
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { matchControlName } from '../../support/controlName.js';
+
+export const findControl = (role, name) => screen.findByRole(role, { name: matchControlName(name) });
+
 export async function pressControl(role, name) {
-  fireEvent.press(await screen.findByRole(role, { name }));
+  fireEvent.press(await findControl(role, name));
 }
 
 export const pressButton = (name) => pressControl('button', name);
@@ -18,5 +22,5 @@ export async function writeEntry(text) {
   await pressButton('Write');
   await fillField('Anything else?', text);
   await pressButton('Save');
-  await screen.findByRole('button', { name: 'Write' });
+  await findControl('button', 'Write');
 }

@@ -1,6 +1,8 @@
 import { createApiControls } from '@stillspark/dev/apiControls.js';
 import { testLogins } from '@stillspark/dev/testLogins.js';
 
+import { matchControlName } from '../controlName.js';
+
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
 
 /** Opens the preview at `url` as a fresh install, and returns the actions of a user and of the panel. */
@@ -18,7 +20,7 @@ export async function openPreviewApp(browser, url) {
   context.on('request', (request) => requestedUrls.push(request.url()));
   await page.goto(url);
 
-  const getControl = (role, name) => page.getByRole(role, { name, exact: true }).last();
+  const getControl = (role, name) => page.getByRole(role, { name: matchControlName(name) }).last();
   const getText = (text) => page.getByText(text, { exact: true }).filter({ visible: true }).first();
   const pressControl = (role, name) => getControl(role, name).click();
   const pressButton = (name) => pressControl('button', name);

@@ -26,22 +26,24 @@ const EntryRow = ({ entry, onDelete }) => {
   const navigation = useNavigation();
   const styles = useThemedStyles(createStyles);
   const { id, date } = entry;
+  const weekday = formatDate(date, 'weekdayShort');
+  const dayNumber = formatDate(date, 'day');
   const moodName = t(`common.moods.${entry.mood}`);
   const preview = getPreview(entry);
 
   return (
     <SwipeToDelete onDelete={() => onDelete(entry)}>
       <Card
-        label={t('journal.row', { date: formatDate(date, 'long'), mood: moodName, preview })}
+        label={[`${weekday} ${dayNumber}`, moodName, preview, ...entry.tags]}
         style={styles.card}
         onPress={() => navigation.navigate('EntryDetail', { entryKey: { id, date } })}
       >
         <Row gap="large">
           <Stack gap="none" align="center" style={styles.date}>
             <AppText variant="caption" color="textSecondary">
-              {formatDate(date, 'weekdayShort')}
+              {weekday}
             </AppText>
-            <AppText variant="heading">{formatDate(date, 'day')}</AppText>
+            <AppText variant="heading">{dayNumber}</AppText>
           </Stack>
           <Stack gap="tiny" isFlexible>
             <Row gap="small">
