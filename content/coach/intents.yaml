@@ -48,7 +48,7 @@ intents:
       - Sorry for making you repeat yourself.
   correction:
     effect: clarify
-    patterns: not what i said|meant|mean|asked|am_saying, i didnt|never say|said that|i|it|<they>|anything_about, you misunderstood|misread, you|your are? not listening|getting|understanding, you got|have ... wrong, ^ no? that is not it|right|true|the_point|the_problem|the_issue, ^ no? that_is? wrong $, ^ no? i meant, ^ no i mean|said, ^ no|what? it is not about, ^ no it is about|my|more, ^ no? im not ... im, you dont understand|get_it, ^ no not my|that_kind|like_that, who said
+    patterns: not what i said|meant|mean|asked|am_saying, i didnt|never say|said that|i|it|<they>|anything_about, you misunderstood|misread, you|your are? not listening|getting|understanding, you got|have ... wrong, ^ no? that is not it|right|true|the_point|the_problem|the_issue, ^ no? that_is? wrong $, ^ no? i meant, ^ no i mean|said, ^ no|what? it is not about school|friends|family|that|my|a|the|<them>, ^ no it is about|my|more, ^ no? im not ... im, you dont understand|get_it, ^ no not my|that_kind|like_that, who said
     exceptions: im not ... and|but|because|if|so|when|like im, im not sure|good|going
     reflections:
       - Sorry, I got that wrong.
@@ -154,3 +154,6 @@ signals:
     patterns: ^ think it through $, help|lets|can|want ... think it|this through
   plan:
     patterns: find a next step, lets|to|me make a plan
+  trouble:
+    patterns: but|except, not|never|no_one, worried|scared|nervous|sad|guilty|awful|terrible|horrible|bad|worse|worst|hate|hates|cry*|cried|empty|alone|lonely|jealous|died|sick|upset|angry|stress*|anxious|joke|wish|miss|should|supposed|pretend*|until|used_to|useless|failed|everyone_else
+    exceptions: cant stop smiling, cant wait|believe, was so? scared|nervous|worried, not going_to lie

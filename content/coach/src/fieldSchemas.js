@@ -36,9 +36,12 @@ function createLineSchema(maxWordCount) {
   return z
     .string()
     .min(1)
-    .refine((line) => countWords(line) <= maxWordCount, `must have at most ${maxWordCount} words`)
-    .refine((line) => !line.includes('!'), 'must have no exclamation mark')
-    .refine(hasKnownPlaceholders, 'has an unknown {placeholder}');
+    .refine((line) => countWords(line) <= maxWordCount, `Use at most ${maxWordCount} words.`)
+    .refine((line) => !line.includes('!'), 'Remove the exclamation mark.')
+    .refine(
+      hasKnownPlaceholders,
+      `Between { and }, write one of: ${Object.keys(MAX_PLACEHOLDER_WORDS).join(', ')}.`,
+    );
 }
 
 /** Accepts one line or a list of variants, and always yields a list. */
@@ -62,13 +65,16 @@ export function createPhraseSchema(placeholderName) {
 
 export function createStatementsSchema(maxWordCount) {
   return createVariantsSchema(
-    createLineSchema(maxWordCount).regex(/^[^?]+\.$/, 'must end in a full stop and ask nothing'),
+    createLineSchema(maxWordCount).regex(
+      /^[^?]+\.$/,
+      'End with a full stop, and ask no question here.',
+    ),
   );
 }
 
 export function createQuestionsSchema(maxWordCount) {
   return createVariantsSchema(
-    createLineSchema(maxWordCount).regex(/^[^?]+\?$/, 'must end in its only question mark'),
+    createLineSchema(maxWordCount).regex(/^[^?]+\?$/, 'Ask one question, and put it last.'),
   );
 }
 
@@ -78,7 +84,7 @@ export const quickReply = z.string().min(1).max(40);
 export const quickReplies = z.array(quickReply).min(1).max(6);
 export const wordList = createCommaListSchema(z.string().regex(/^[a-z0-9_^$*]+$/));
 export const patterns = createCommaListSchema(
-  z.string().regex(PATTERN, 'is not a valid pattern: see docs/coach.md'),
+  z.string().regex(PATTERN, 'This is not a valid pattern. See docs/coach.md.'),
 );
 export const suggestion = z.strictObject({
   type: z.enum(['tip', 'article', 'course', 'help']),

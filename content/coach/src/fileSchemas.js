@@ -13,7 +13,7 @@ import {
 } from './fieldSchemas.js';
 
 // Ids are stored in `dialogueActId`, which has at most 200 characters.
-const id = z.string().regex(/^[a-z_]{1,20}$/, 'must be 1 to 20 lower-case letters or underscores');
+const id = z.string().regex(/^[a-z_]{1,20}$/, 'Use 1 to 20 lower-case letters or underscores.');
 const flag = z.boolean().default(false);
 const path = z.enum(['vent', 'think', 'plan', 'savour']);
 

@@ -1,25 +1,22 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { parseDocument } from 'yaml';
+import { validateFields } from '../../src/validation.js';
+import { findDuplicateSituations, findIgnoredAlternatives } from './conflicts.js';
 import { DIRECTORY_SCHEMAS, FILE_SCHEMAS } from './fileSchemas.js';
 import { findBrokenReferences } from './references.js';
 
 const SCRIPT_DIRECTORY = path.join(import.meta.dirname, '..');
+const CROSS_FILE_CHECKS = [findBrokenReferences, findDuplicateSituations, findIgnoredAlternatives];
 
 function readScriptFile(directory, fileName, schema) {
   const file = `coach/${fileName}`;
   const document = parseDocument(readFileSync(path.join(directory, fileName), 'utf8'));
   if (document.errors.length > 0) {
-    return { problems: document.errors.map(({ message }) => ({ file, field: 'YAML', message })) };
+    return { problems: document.errors.map(({ message }) => ({ file, field: null, message })) };
   }
-  const { data, error } = schema.safeParse(document.toJS(), { reportInput: true });
-  const problems = (error?.issues ?? []).map(({ path: keys, input, message }) => ({
-    file,
-    field: keys.join('.'),
-    value: typeof input === 'object' ? undefined : input,
-    message,
-  }));
-  return { data, problems };
+  const { data, issues } = validateFields(schema, document.toJS());
+  return { data, problems: issues.map((issue) => ({ file, ...issue })) };
 }
 
 function readScript(directory) {
@@ -36,12 +33,13 @@ function readScript(directory) {
   }
   for (const [name, schema] of Object.entries(DIRECTORY_SCHEMAS)) {
     const entries = readdirSync(path.join(directory, name))
-      .filter((fileName) => fileName.endsWith('.yaml'))
+      .filter((fileName) => fileName.endsWith('.yaml') && !fileName.startsWith('.'))
       .sort()
       .map((fileName) => [path.parse(fileName).name, readData(`${name}/${fileName}`, schema)]);
     script[name] = Object.fromEntries(entries);
   }
-  return { script, problems: problems.length > 0 ? problems : findBrokenReferences(script) };
+  if (problems.length > 0) return { problems };
+  return { script, problems: CROSS_FILE_CHECKS.flatMap((findProblems) => findProblems(script)) };
 }
 
 /** Returns the script's problems as `{file, field, value, message}`. */

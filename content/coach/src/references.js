@@ -19,15 +19,15 @@ export function findBrokenReferences(script) {
     'word class': Object.keys(script.language.wordClasses),
   };
 
-  return listFiles(script).flatMap(({ name, data }) =>
+  return listFiles(script).flatMap(({ file, data }) =>
     listStrings(data).flatMap((string) =>
       listReferences(string)
         .filter(({ kind, id }) => !knownIds[kind].includes(id))
         .map(({ kind, id }) => ({
-          file: `coach/${name}.yaml`,
-          field: string.keys.join('.'),
+          file,
+          field: string.keys.slice(0, -1).join(' > '),
           value: id,
-          message: `is not a known ${kind}`,
+          message: `There is no ${kind} with this name.`,
         })),
     ),
   );

@@ -1,12 +1,15 @@
 import { DIRECTORY_SCHEMAS, FILE_SCHEMAS } from './fileSchemas.js';
 
-/** Returns each file of `script` as `{name, data}`, where `name` is its path without `.yaml`. */
+/** Returns each file of `script` as `{file, data}`, where `file` is its path in content/. */
 export function listFiles(script) {
-  const nestedFiles = Object.keys(DIRECTORY_SCHEMAS).flatMap((directory) =>
-    Object.entries(script[directory]).map(([id, data]) => ({ name: `${directory}/${id}`, data })),
+  const nestedEntries = Object.keys(DIRECTORY_SCHEMAS).flatMap((directory) =>
+    Object.entries(script[directory]).map(([id, data]) => [`${directory}/${id}`, data]),
   );
-  const rootFiles = Object.keys(FILE_SCHEMAS).map((name) => ({ name, data: script[name] }));
-  return [...nestedFiles, ...rootFiles];
+  const rootEntries = Object.keys(FILE_SCHEMAS).map((name) => [name, script[name]]);
+  return [...nestedEntries, ...rootEntries].map(([name, data]) => ({
+    file: `coach/${name}.yaml`,
+    data,
+  }));
 }
 
 /** Returns every string nested in `value` as `{keys, text}`, where `keys` is its path. */

@@ -9,8 +9,8 @@ actions: [step_away, notice_signs, slow_breathing, apologise, short_walk]
 relatedTopics:
   [family, friends, school, romance, sleep, low_mood, overthinking, social_media, confidence]
 keywords:
-  strong: anger|temper|rage|raging, i am|get|feel|got|was|getting so? angry|mad|furious|fuming|livid|pissed, ^ so? angry|furious|pissed|mad, makes|making me so? angry|mad
-  weak: angry|mad|furious, annoy*|irritat*, pisses|pissing, scream
+  strong: anger|temper|rage|raging, i am|get|feel|got|was|getting so? angry|mad|furious|fuming|livid|pissed, ^ so? angry|furious|pissed|mad, makes|making me so? angry|mad, seething|livid|furious, see|saw|seeing red, blood ... boil*, lose|losing|lost my cool|head|rag|shit, i ... lost|lose it, flip|flipped|flipping out, kick|kicked|kicking off, blow|blew|blowing up at|over|on|$, to|could explode|scream|yell, storm|stormed out|off, aggressive|snappy|irritable, wound|winding|winds me? up, heated, so frustrated|annoyed, 0 to 100, hate everyone
+  weak: angry|mad|furious, annoy*|irritat*, pisses|pissing, scream, frustrat*, patience, fists, slam*|smash*|threw|chucked|punch*|kicked, shout*|yell*|swore, meltdown, snap|snapped
 reflections:
   - Anger is a signal that something matters, even when it comes out louder than you'd like.
   - There's room for anger here. You don't have to tone it down.
@@ -62,6 +62,7 @@ situations:
         - What's been the worst part, afterwards?
       goal:
         - What would you like to put right, or do differently?
+    exceptions: didnt|not lose|snap|yell|shout
   broke_something:
     summary: anger coming out physically
     actions: [step_away, notice_signs, tell_adult]

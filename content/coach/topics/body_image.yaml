@@ -10,8 +10,8 @@ actions: [mute_accounts, kinder_voice, comfortable_clothes, enjoyable_activity]
 relatedTopics:
   [confidence, social_media, friends, family, romance, low_mood, overthinking, school, loneliness]
 keywords:
-  strong: ugly|unattractive|hideous, my body|looks|appearance|weight, how|way i look, body image, mirror|mirrors, fat|chubby|overweight|skinny|scrawny
-  weak: my <body>, prettier|thinner|skinnier|muscles|muscular|muscly|attractive, makeup
+  strong: ugly|unattractive|hideous, my body|looks|appearance|weight, how|way i look, body image, mirror|mirrors, fat|chubby|overweight|skinny|scrawny, my nose|thighs|belly|jawline|forehead|chin|hips|freckles|side_profile|reflection|figure|boobs|waist|lips, jawline|abs|cellulite|double_chin|braces|curvy|lanky|hairy|glow_up|looksmax*, be|was|were|not|feel pretty|attractive|handsome|beautiful $|like|enough|and, i look so? awful|bad|weird|horrible|terrible|huge|like, feel so|too? huge|big, trying|tried on clothes|dresses|jeans, jeans|dress ... fit, muscly|muscular
+  weak: my <body>, prettier|thinner|skinnier|muscles|muscular|muscly|attractive, makeup, outfit*|clothes|jeans|shorts|hoodie*|crop_top, selfie*|filter*, taller|shorter|bigger|smaller, scar|scars, gym, swimming|beach|pool, flaws, size, haircut
 reflections:
   - Feeling bad about how you look is hard, because you can't take a day off from your body.
   - Thoughts about appearance can be loud and very unkind.
@@ -110,7 +110,7 @@ situations:
         - How do you feel on days when you compare less?
   disliking_feature:
     summary: being unhappy with how you look
-    patterns: hate|cant_stand|dont_like|insecure_about|conscious_about|conscious_of|embarrassed_of|embarrassed_by|ashamed_of my <body>|looks|appearance|reflection, hate|dont_like how|the_way i look, my <body> is|are so|too|huge|weird|massive|ugly, i am|feel|look so? ugly|fat|hideous|gross|disgusting
+    patterns: hate|cant_stand|dont_like|insecure_about|conscious_about|conscious_of|embarrassed_of|embarrassed_by|ashamed_of my <body>|looks|appearance|reflection, hate|dont_like how|the_way i look, my <body> is|are so|too|huge|weird|massive|ugly, ^|and|but|because|think|like|know i am|feel|look so? ugly|fat|hideous|gross|disgusting
     exceptions: my chest|stomach|body is so|too tight|tired|sore, my face is so hot|red
     reflections:
       - It's painful to look at yourself and hear only criticism.

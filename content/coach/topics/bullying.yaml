@@ -26,8 +26,8 @@ relatedTopics:
     romance,
   ]
 keywords:
-  strong: bully|bullies|bullied|bullying|cyberbull*, harass*
-  weak: mean|nasty|cruel|horrible to me, laugh* at me
+  strong: bully|bullies|bullied|bullying|cyberbull*, harass*, gang|gangs|ganging|ganged up, torment*|taunt*|trolls|trolling|targeted|targeting, insult|insults|insulting|roast|roasting|imitate|imitating|mimic*|humiliate|humiliating|cornered|corner me|my|the, impression|impressions of me, wont leave me alone, follow|follows|followed|following me home|around, banter, nickname, my life hell, punchline, as a joke|dare, snigger*|snicker*, dirty looks, noises when|at, shout|shouts|yell|yells|say|saying|chant|write|wrote stuff|things at|about me, get|got|getting shoved|pushed|tripped|laughed_at|called, messing with me, in|into lockers|a_locker, against me
+  weak: mean|nasty|cruel|horrible to me, laugh* at me, they keep|always|all, these boys|girls|kids|guys|people, group of, older kids|boys|girls, popular, corridor|hallway|locker|bus, my bag, laugh*, whisper*, on purpose, freak|snitch, anonymous
 reflections:
   - Nobody deserves to be treated badly, and it isn't your fault.
   - Being targeted is serious, and you were right to bring it up.
@@ -111,7 +111,7 @@ situations:
   intimidation:
     summary: being pushed around or threatened
     patterns: shove|shoved|shoves|shoving|tripped|trip|trips|tripping|threaten* me, push|pushed|pushes|pushing me in|into|over|around|down, throw|throws|throwing|threw ... at me, <peers>|they ... take|took|steal|stole|hide|hid|taking|stealing|hiding my, wait|waiting for me after|outside, beat me up, jump me, threatening|threatened to
-    exceptions: <sibling>|<parent> ... shove*|push*|threw|throw*|threaten*
+    exceptions: <sibling>|<parent> ... shove*|push*|threw|throw*|threaten*, guilt trip|trips|tripping|tripped, i tripped|shoved, a|my|the|school|whole trip
     reflections:
       - That's not messing about, it's intimidation. You have a right to be safe.
     questions:
@@ -128,7 +128,7 @@ situations:
         - Who has stuck by you?
   name_calling:
     summary: being picked on
-    patterns: make|makes|making|made fun of me|my|how|the_way, pick|picks|picking|picked on me, get|getting|being|got picked_on|teased|mocked|made_fun, call|calls|calling|called me names|fat|ugly|weird|gay|stupid|a_freak|a_loser|a_slut|a_pig, tease|teases|teasing|mock|mocks|mocking me|my, <peers>|they keep|always|all? laugh|laughing|bark|barking at me, take|taking the piss|mick, jokes about me|my
+    patterns: make|makes|making|made fun of me|my|how|the_way, pick|picks|picking|picked on me, get|getting|being|got picked_on|teased|mocked|made_fun, call|calls|calling|called me names|fat|ugly|weird|gay|stupid|a_freak|a_loser|a_slut|a_pig, tease|teases|teasing|mock|mocks|mocking me|my, <peers>|they keep|always|all? laugh|laughing|bark|barking at me, take|taking the piss|mick, jokes about me|my, get|got laughed at
     exceptions: <sibling>|<parent>|<relative>|teacher|family ... mak*|made|pick*|call*|teas*|mock*|jokes, will|would|might|to laugh|make
     reflections:
       - Being picked on wears you down, even when people call it a joke. You don't deserve it.

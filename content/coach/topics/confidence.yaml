@@ -20,8 +20,8 @@ relatedTopics:
     romance,
   ]
 keywords:
-  strong: confidence|confident, self esteem|doubt|worth, shy|shyness, doubt* myself, believe in myself, insecure
-  weak: awkward, embarrass*, stupid|dumb|useless|failure|loser, team|audition|tryouts|match|solo
+  strong: confidence|confident, self esteem|doubt|worth, shy|shyness, doubt* myself, believe in myself, insecure, self belief, timid|introvert*|outgoing, tongue tied, chicken|chickened|chickening out, the guts|nerve|courage, inferior|inadequate|incompetent, put|putting myself down, eye contact, blush*|stammer*|mumbl*, go|turn bright? red, speak|speaking up, braver, worthless, not ... enough $|for|to, dont like myself, hand up, scared|afraid of being judged, i am the worst, compliment|compliments
+  weak: awkward, embarrass*, stupid|dumb|useless|failure|loser, team|audition|tryouts|match|solo, judged|judging, criticism, quiet, brave, talent*, nervous, stage, mess up, good at, suck at, myself, cringe
 reflections:
   - Self-doubt can make you hold back from things you'd really like to do.
   - Confidence tends to come and go with the situation.
@@ -125,6 +125,7 @@ situations:
       detail:
         - What happens inside just before you'd speak?
         - Who is it easiest to talk around?
+    exceptions: it|house|room|everything is so|too quiet|awkward, was|be|got|are so|too awkward|quiet
   perfectionism:
     summary: the fear of getting things wrong
     suggestion: { type: article, id: i-didnt-even-try }

@@ -21,8 +21,8 @@ relatedTopics:
   ]
 personGroups: [family]
 keywords:
-  strong: <parent>, <sibling>, family, at home, ^ home
-  weak: home|house, <relative>, chores
+  strong: <parent>, <sibling>, family, at home, ^ home, babysit*, foster, step dad|mum|sister|brother|siblings, in my|our house, going|go home, household
+  weak: home|house, <relative>, chores, downstairs, dishes, dinner, rent|bills, relatives, my room, allowed
 reflections:
   - Family stuff is hard to get a break from, because you live in it.
   - What happens at home tends to come with you everywhere else.

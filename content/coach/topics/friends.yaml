@@ -9,8 +9,8 @@ actions: [talk_in_person, send_message, give_space, draft_message, apologise, in
 relatedTopics: [loneliness, social_media, overthinking, confidence, anger, romance, low_mood, sleep]
 personGroups: [friend]
 keywords:
-  strong: friend|friends|friendship|friendships|besties, my|our|the group
-  weak: drama, group chat, sleepover|party, hang|hanging|hung out
+  strong: friend|friends|friendship|friendships|besties, best|close|closest friend, friend group, my|our|the group is|has|are|keeps|$, trio|squad|clique, fell|fallen|falling out, inside jokes
+  weak: drama, group chat, sleepover|party, hang|hanging|hung out, beef, silent treatment, ditch*|flak*, inseparable, everyone but|except me, my|our|the group, plans, pal|pals|homie*, we used to, took|take|taking her|his side, the girls|boys|lads
 reflections:
   - When something's off with friends, it can colour the whole day.
   - Friendships matter a lot, so they can take up a lot of headspace.
@@ -159,7 +159,7 @@ situations:
   friends_feuding:
     summary: being caught between friends
     actions: [prepare_no, talk_in_person, give_space]
-    patterns: friends ... each_other, two|2 ... friends ... fighting|fell_out|arguing|not_talking, friends are fighting, friends ... pick|choose|take ... side|sides, between two|my ... friends
+    patterns: friends ... hate|fighting|mad_at|talking_to|speaking_to|out_with|stand each_other, two|2 ... friends ... fighting|fell_out|arguing|not_talking, friends are fighting, friends ... pick|choose|take ... side|sides, between two|my ... friends
     reflections:
       - When friends clash, the person in between often gets the worst of both sides.
     questions:

@@ -8,8 +8,8 @@ suggestion: { type: article, id: you-are-not-finished }
 actions: [explore_option, ask_experience, compare_options, ten_minute_start]
 relatedTopics: [school, family, overthinking, confidence, friends, low_mood, sleep, loneliness]
 keywords:
-  strong: future, career|careers, university|apprenticeship*|gap_year, after school_ends|i_graduate|graduation|sixth_form|high_school, graduat*, with my life
-  weak: college|colleges, job|jobs, adult, next year, money
+  strong: future, career|careers, university|apprenticeship*|gap_year, after school_ends|i_graduate|graduation|sixth_form|high_school, graduat*, with my life, what i|they want to be|do, scholarship|degree|tuition|student_debt|student_loan*, trade school, dream job, in five|5|ten|10 years, when im older, rest of my life, my whole life, end up, amount to, my life is going, behind|fail in|at life, after year 11|13|12, when i leave, the army|military|navy, drop out, work experience, 9 to 5, adult life|stuff, any offers, childhood
+  weak: college|colleges, job|jobs, adult, next year, money, path|paths, plan, success*, options|choices, course, abroad, dream, offer|offers, applied, choose|decide
 reflections:
   - The future is a lot to be asked about when you're still working out the present.
   - Not being able to see what's ahead is uncomfortable.

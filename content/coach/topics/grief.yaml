@@ -13,8 +13,8 @@ relatedTopics:
   [family, low_mood, sleep, school, friends, loneliness, anger, overthinking, confidence]
 personGroups: [family, friend, pet]
 keywords:
-  strong: grief|grieving|bereave*|mourning, funeral, passed away, died
-  weak: death|dead|dying|grave|ashes|heaven
+  strong: grief|grieving|bereave*|mourning, funeral|memorial|cremat*|cemetery|the_wake|ashes|the_grave|her_grave|his_grave, passed away, <they> died|passed $|and|i|last|in, death in, since ... died|passed, lost someone, <they>|<relative>|<pet>|<parent> is|was gone, buried, better place, miscarriage, got|was killed, rip, miss my <relative>|<pet>
+  weak: death|dead|dying|grave|ashes|heaven, died, vet, cancer, gone, accident|crash, anniversary, miss, one more|last time, didnt make it, goodbye, would have
 reflections:
   - I'm sorry. Losing someone changes things in ways other people can't always see.
   - I'm sorry. There's no right way to grieve, and no timetable.
@@ -112,7 +112,7 @@ situations:
   bereavement:
     summary: losing someone who matters to you
     patterns: <parent>|<relative>|<sibling>|friend|teacher|classmate|someone|he|she ... died|passed_away|is_dead|was_killed, <parent>|<relative> passed $|last|in|on|yesterday|and|a|two|this, lost my <parent>|<relative>|<sibling>, death of my
-    exceptions: phone|battery|laptop|car|nearly|almost died, died laughing
+    exceptions: phone|battery|laptop|car|nearly|almost died, died laughing, character died
     reflections:
       - I'm so sorry about {person}. There's no right way to feel after a loss like that.
       - I'm so sorry. There's no right way to feel after a loss like that.

@@ -24,8 +24,8 @@ relatedTopics:
     sleep,
   ]
 keywords:
-  strong: identity|sexuality|gender|lgbt*|pronouns|closeted, gay|lesbian|bisexual|bi|trans|transgender|nonbinary|non_binary|queer|asexual|pansexual|aromantic, who i am, real me|self
-  weak: religion|religious|faith|church|mosque|god, culture, personality
+  strong: identity|sexuality|gender|lgbt*|pronouns|closeted, gay|lesbian|bisexual|bi|trans|transgender|nonbinary|non_binary|queer|asexual|pansexual|aromantic, who i am, real me|self, be|find|reinvent|recognise|recognize myself, what i am $|and, label|labels, playing a character|role|part, put|putting on an act, part of myself|me, masculine|feminine, two different people, where i am|come from, my values|beliefs, change|changing my name|personality|myself, someone elses life, true self, makes me me, stand for
+  weak: religion|religious|faith|church|mosque|god, culture, personality, pretend*, straight, hijab, traditional, adopted, accept*, half, values, version|versions, fake
 reflections:
   - Questions about who you are deserve time, and nobody else gets to rush them.
   - You don't need to have it worked out to talk about it.

@@ -8,8 +8,8 @@ suggestion: { type: article, id: everyone-has-more-friends }
 actions: [say_hello, reconnect, find_group, invite_someone]
 relatedTopics: [friends, confidence, low_mood, school, social_media, overthinking, family]
 keywords:
-  strong: lonely|loneliness|isolated|loner|friendless|outcast|outsider, feel|am|always|so|all alone
-  weak: alone, no_one, by myself, on my own
+  strong: lonely|loneliness|isolated|loner|friendless|outcast|outsider, feel|am|always|so|all alone, i have no_one, dont have anyone, no social life, on the outside, disconnected|cut_off, no_one ... texts|calls|picks|waits|talks|sits|wants|knows_my, fit in, click|connect with anyone, wish i had ... friend|friends|someone, single friend, by myself|on_my_own every|all|again|a_lot|$, without speaking|talking to anyone, like a ghost, i want friends
+  weak: alone, no_one, by myself, on my own, anyone, belong*, unwanted|forgotten, homeschool*, everyone has
 reflections:
   - Feeling alone is painful, and far more people feel it than show it.
   - Wanting more connection is about as human as it gets.
@@ -83,7 +83,7 @@ situations:
         - What tends to happen when you're around people your age?
   unseen:
     summary: feeling invisible
-    patterns: invisible, no_one notices|noticed|talks_to|sees|texts|messages|checks_on|remembers|remembered|invites|asks_how|came_to|showed_up, everyone forgot|forgets, forgot my birthday, background character
+    patterns: invisible, no_one notices|noticed|talks_to|sees_me|texts|messages|checks_on|remembers|remembered|invites|asks_how|came_to|showed_up, everyone forgot|forgets, forgot my birthday, background character
     exceptions: <parent> forgot
     reflections:
       - Feeling overlooked can hurt as much as being pushed away.
@@ -114,7 +114,7 @@ situations:
         - What would you want to talk about, if someone were there?
   empty_weekends:
     summary: long stretches with no plans
-    patterns: weekend|weekends|summer|holidays|friday_night|saturday ... alone|no_plans|in_my_room|nothing_to_do|no_one, never have plans, no_one to hang|go|play
+    patterns: weekend|weekends|summer|holidays|friday_night|saturday ... alone|no_plans|in_my_room|nothing_to_do, never have plans, no_one to hang|go|play
     reflections:
       - Free time can drag when it seems everyone else has somewhere to be.
     questions:

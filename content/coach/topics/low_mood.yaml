@@ -21,8 +21,8 @@ relatedTopics:
     body_image,
   ]
 keywords:
-  strong: my|low mood, i|^ am|feel|feeling|been|felt|have_been feeling? so|kind_of|a_bit|pretty? sad|down|low|depressed|miserable|unhappy|empty|numb|hopeless|flat|meh|blah, feel|feeling like? shit|crap|rubbish|awful|terrible
-  weak: sad|depressed|miserable|unhappy|sadness, cry|crying|cried, motivation, energy, pointless|hopeless
+  strong: my|low mood, i|^ am|feel|feeling|been|felt|have_been feeling? so|kind_of|a_bit|pretty? sad|down|low|depressed|miserable|unhappy|empty|numb|hopeless|flat|meh|blah, feel|feeling like? shit|crap|rubbish|awful|terrible, gloomy|tearful|miserable|slump|funk, dead inside, not happy|ok $|and|anymore, dont look forward, dont care ... anymore, dark place|cloud, cloud over, lost my spark, into tears, nothing matters|cheers, life ... grey|gray|sucks, sadness, my moods, feel off $|today, existing, dont want to do anything
+  weak: sad|depressed|miserable|unhappy|sadness, cry|crying|cried, motivation, energy, pointless|hopeless, heavy, grey|gray|dark, anymore, drained, meh|blah, sinking, down|low, anything, blur, broken, mood
 reflections:
   - Low patches can make everything feel further away.
   - Your mood matters, whether or not there's an obvious reason for it.
@@ -82,7 +82,7 @@ situations:
         - When, if ever, does a bit of feeling get through?
   no_energy:
     summary: having no energy for anything
-    patterns: cant|hard_to|struggle_to get out of bed, no|zero motivation|energy, cant be bothered, in bed all day, rotting|bedrot*, everything feels|is ... effort|heavy|pointless, unmotivated
+    patterns: cant|hard_to|struggle_to get out of bed, no|zero motivation|energy, cant be bothered, in bed all day, bed rotting, bedrot*, rotting in, everything feels|is ... effort|heavy|pointless, unmotivated
     reflections:
       - When your energy's gone, ordinary things turn into hills. That isn't laziness.
     questions:

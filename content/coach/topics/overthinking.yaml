@@ -21,8 +21,8 @@ relatedTopics:
     loneliness,
   ]
 keywords:
-  strong: overthink*|over_think*|overanalys*|overanalyz*|ruminat*|spiral*, my thoughts, my brain|mind|head wont|never|keeps|doesnt, in my own? head
-  weak: worry|worrying|worries, anxious|anxiety, thinking, panic*
+  strong: overthink*|over_think*|overanalys*|overanalyz*|ruminat*|spiral*, my thoughts, my brain|mind|head wont|never|keeps|doesnt, in my own? head, overanal*|catastroph*|dwell*|fixat*|worrier, scenario|scenarios, reassurance, think|thinking|worry way? too|so much, in circles|a_loop, on loop|repeat, over and over, my anxiety, ^ anxiety $, intrusive, reread*, keep thinking|wondering|imagining|worrying|panicking, my brain|mind is|goes|makes|takes|jumps, on my mind all
+  weak: worry|worrying|worries, anxious|anxiety, thinking, panic*, what if, brain|mind|head, thought|thoughts, analys*|analyz*|obsess*, paranoid, dread, on edge, assume*, go|going wrong, cant stop thinking, irrational
 reflections:
   - A mind that keeps going round is exhausting, even when you've done nothing all day.
   - Worry can feel like problem-solving while it keeps you in one spot.
@@ -64,7 +64,7 @@ situations:
     suggestion: { type: tip, id: panic-rising }
     actions: [slow_breathing, grounding, tell_adult]
     needsAdult: true
-    patterns: panic|anxiety attack|attacks, i am panicking $|right|and|help, cant calm down
+    patterns: panic|anxiety attack|attacks, i am panicking $|right|and|help, cant calm down $
     reflections:
       - Panic is frightening, and it does pass. If it's happening now, let each breath out slowly, and get someone nearby if you can.
     questions:

@@ -7,8 +7,8 @@ summary: something that went well
 defaultPath: savour
 relatedTopics: [confidence]
 keywords:
-  strong: good|great news, something good|nice|great, i|^ am|feel|feeling|felt so|actually|pretty? happy|proud|excited|great|amazing|buzzing|relieved|grateful, proud of myself
-  weak: yay|finally, amazing|awesome
+  strong: good|great news, something good|nice|great, i|^ am|feel|feeling|felt so|actually|pretty? happy|proud|excited|great|amazing|buzzing|relieved|grateful, proud of myself, went so? well|great|amazing|brilliantly|right, going well|great, was|were so|actually? lovely|brilliant|amazing|perfect|fun|friendly|great, feel|felt|feeling so? good|great|amazing|confident|content|nice, made my day, good mood, so happy|pleased|proud|excited|glad, life is good, cant stop smiling, proud of me, personal best, helped|worked loads|a_lot|$, best birthday|weekend|night, nice|lovely|fun|good|great talk|chat|evening|day|time, had fun
+  weak: yay|finally, amazing|awesome, happy|proud|excited|grateful|relieved|pleased|glad, good|great|nice|lovely|fun|best|sweetest|brilliant, love|loved, won|win, for once, actually, surprise*, better
 reflections:
   - Good things deserve some airtime too.
   - Let's give the good stuff a moment.
@@ -42,7 +42,7 @@ situations:
         - What went through your head when you knew?
   good_connection:
     summary: a good moment with someone
-    patterns: made a? new? friend|friends today|at|$|and|in, we|friend_and_i|and_my_friend|and_my_best_friend|and_my_mum finally? made up, i|^ made up with, crush|she|he said yes, crush|she|he likes me back, asked me out, got invited
+    patterns: made a? new? friend|friends today|at|$|and|in, we|friend_and_i|and_my_friend|and_my_best_friend|and_my_mum finally? made up, i|^ made up with, crush|she|he said yes, crush|she|he likes me back, crush asked me out, got invited
     exceptions: no_one ... asked me out, if|whether|hope|wish|think ... likes me back
     reflections:
       - A good moment with another person can light up a whole week.

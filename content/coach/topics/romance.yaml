@@ -10,8 +10,8 @@ relatedTopics:
   [friends, overthinking, confidence, social_media, loneliness, low_mood, sleep, anger, body_image]
 personGroups: [partner]
 keywords:
-  strong: <partner>, dating|relationship|relationships, in love, a|first date, kiss|kissed|kissing, flirt*, situationship|talking_stage
-  weak: this|a boy|girl|guy, love, prom|valentines, single
+  strong: <partner>, dating|relationship|relationships, in love, a|first date, kiss|kissed|kissing, flirt*, situationship|talking_stage, fancy|fancies, heartbreak|heartbroken|heart_is_broken, butterflies, long distance, boy|girl problems|trouble, get|getting|got back together|with, likes|into me, i still? like|love him|her, the ick, stood_up $, my league, going out with, make it official, confess*|rizz, shot my shot, we were|have_been together, hook*|made|making out with, be friends $
+  weak: this|a boy|girl|guy, love, prom|valentines, single, feelings, homecoming|the_dance, her|his number|snap, cute, he|she said ... love, couple|couples, miss him|her
 reflections:
   - Feelings about someone can take over a lot of your head.
   - This kind of thing can be exciting and confusing at the same time.
@@ -84,7 +84,7 @@ situations:
   wanting_to_end:
     summary: wondering whether to end a relationship
     actions: [draft_message, talk_in_person, talk_to_friend]
-    patterns: i ... want|need|should|going|how to? break|end up|it_with|things, should i break up, how ... break up, i dont ... like|love my boyfriend|girlfriend, i ... lost|losing feelings
+    patterns: i ... want|need|should|going|how to? break|end up|it_with|things, should i break up, how ... break up, i dont ... like|love my boyfriend|girlfriend, i am|have? lost|losing feelings
     reflections:
       - Thinking about ending things is hard, especially when you don't want to hurt someone.
     questions:
@@ -134,7 +134,7 @@ situations:
     summary: not knowing where you stand
     suggestion: { type: tip, id: left-on-read }
     actions: [send_message, give_space, phone_away]
-    patterns: mixed signals, hot and cold, leading|led me on, if he|she|they likes|like me, boyfriend|girlfriend|crush ... distant|ignor*|dry|on_read|on_delivered|not_repl*|hasnt_text*|acting_weird|ghost*, he|she|guy|girl|boy ... ghosted, situationship, where i|we stand
+    patterns: mixed signals, hot and cold, leading|led me on, if he|she|they likes|like me, boyfriend|girlfriend|crush ... distant|ignor*|dry|on_read|on_delivered|not_repl*|hasnt_text*|acting_weird|ghost*, he|she|guy|girl|boy ... ghosted, situationship, where i|we stand, he|she is losing feelings, boyfriend|girlfriend|crush ... to reply, what we are
     reflections:
       - Not knowing where you stand with someone can be harder than a clear answer.
     questions:

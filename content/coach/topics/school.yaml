@@ -10,8 +10,8 @@ actions:
 relatedTopics: [family, future, confidence, overthinking, sleep, social_media, anger, low_mood]
 personGroups: [staff]
 keywords:
-  strong: ^ <hedge>? school, about|with|of school, <exam>, <work>, <subject>, grade|grades|gpa|marks, teacher|teachers, revise|revising|studying, detention*, report card, parents evening
-  weak: school, class|classes|lesson|lessons, college|sixth_form, study, fail*, results
+  strong: ^ <hedge>? school, about|with|of school, <exam>, <work>, <subject>, grade|grades|gpa|marks, teacher|teachers, revise|revising|studying, detention*, report card, parents evening, resit*|retake*, attendance, textbook*|worksheet*|syllabus, semester, btec|epq|nea|ib|aps|ap_class*|honors|psat, top|bottom set, group project, results day, cramming, headteacher|principal|head_of_year, repeat the|a year, suspended|expelled, tutor|tutoring, school is|was|has
+  weak: school, class|classes|lesson|lessons, college|sixth_form, study, fail*, results, sir, notes, due, term, timetable, year 9|10|11|12|13, junior|senior|sophomore|freshman year, lab, hand|handed|turn|turned ... in, portfolio, memoris*|memoriz*, module|chapter|formula*|fractions|equations, percent, academic*
 reflections:
   - School takes up so much of the week that it's hard to leave at the gate.
   - Okay, let's talk about school.
@@ -165,6 +165,7 @@ situations:
         - When you have got started in the past, how did it compare with what you expected?
       goal:
         - What would you be pleased to have started by tomorrow?
+    exceptions: off going to bed
   presentation:
     summary: having to speak in class
     suggestion: { type: tip, id: speaking-in-class }
@@ -233,3 +234,4 @@ situations:
         - What do you expect to happen when you go in?
       evidence:
         - Which parts of the day turn out a bit better than you expect?
+    exceptions: dread* going home

@@ -9,8 +9,8 @@ actions: [screen_break, mute_accounts, phone_away, enjoyable_activity]
 relatedTopics:
   [friends, body_image, confidence, sleep, loneliness, overthinking, school, low_mood, romance]
 keywords:
-  strong: instagram|tiktok|snapchat|social_media|socials|twitter|reels|bereal|tiktoks, followers|unfollowed|influencer*, scroll*|doomscroll*, screen time, screentime
-  weak: phone, online|youtube|discord|snap, post|posted|posts|posting, likes|views, story|stories
+  strong: instagram|tiktok|snapchat|social_media|socials|twitter|reels|bereal|tiktoks, followers|unfollowed|influencer*, scroll*|doomscroll*, screen time, screentime, fyp|algorithm|viral|ratioed|tweet*|pinterest|twitch|youtube|brainrot|subscribers|follower|repost*, my feed|post|posts|story|account|channel|profile|comments, chronically online, on my phone, my phone less|is_ruining, check|checking my phone, app limit*, snap score, tagged, ^ my phone $, attention span, delet* the app, get|got|need|about ... likes
+  weak: phone, online|youtube|discord|snap, post|posted|posts|posting, likes|views, story|stories, app|apps, comments, videos|video, profile*, screen|screens, notification*, internet
 reflections:
   - Life online is real life, and it can get under your skin just the same.
   - Phones can be good company and hard work at once.
@@ -99,7 +99,7 @@ situations:
   always_available:
     summary: the pressure to always reply
     actions: [screen_break, prepare_no, phone_away]
-    patterns: streaks|streak, pressure|have|expected to reply|post|respond, notifications, always be online|available
+    patterns: streaks|streak, pressure|have|expected to reply|post|respond, many|constant notifications, always be online|available
     reflections:
       - Being reachable all the time can feel like a job you never applied for.
     questions:

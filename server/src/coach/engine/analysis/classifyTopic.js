@@ -1,18 +1,28 @@
-import { findAffirmedEntries } from './patterns.js';
+import { createLinearClassifier } from '@stillspark/core';
+import topicModel from './topic.model.json' with { type: 'json' };
+import { extractTopicFeatures, scoreTopics } from './topicFeatures.js';
 
-const KEYWORD_WEIGHTS = { strong: 2, weak: 1 };
-const SITUATION_WEIGHT = 3;
-const MIN_CONFIDENT_SCORE = 2;
+const MIN_CONFIDENT_PROBABILITY = 0.5;
+const MIN_CANDIDATE_PROBABILITY = 0.25;
 
+const classifier = createLinearClassifier(topicModel);
+
+/** Mistaking a problem for good news is the worst error, so any sign of trouble rules it out. */
+function allowsGoodNews({ feeling, signals }, scores) {
+  return scores.get('positive') >= 2 && !signals.has('trouble') && feeling?.isPleasant !== false;
+}
+
+/** Returns `topicId` when confident, and `candidateTopicId` when a topic is worth confirming. */
 export function classifyTopic(words, slots, script) {
-  const scores = new Map();
-  const addScore = (topicId, weight) => scores.set(topicId, (scores.get(topicId) ?? 0) + weight);
-  for (const keyword of findAffirmedEntries(script.indexes.keywords, words, script.language)) {
-    addScore(keyword.topicId, KEYWORD_WEIGHTS[keyword.strength]);
-  }
-  for (const { topicId } of slots.situations) addScore(topicId, SITUATION_WEIGHT);
+  const scores = scoreTopics(words, slots.situations, script);
+  const { label, probability } = classifier
+    .predictLabels(extractTopicFeatures(words, scores))
+    .find((prediction) => prediction.label !== 'positive' || allowsGoodNews(slots, scores));
+  if (label === 'other') return { topicId: null, candidateTopicId: null };
 
-  const [best] = [...scores].sort((first, second) => second[1] - first[1]);
-  if (!best) return { topicId: null, candidateTopicId: null };
-  return { topicId: best[1] >= MIN_CONFIDENT_SCORE ? best[0] : null, candidateTopicId: best[0] };
+  const hasSituation = slots.situations.some(({ topicId }) => topicId === label);
+  return {
+    topicId: hasSituation || probability >= MIN_CONFIDENT_PROBABILITY ? label : null,
+    candidateTopicId: probability >= MIN_CANDIDATE_PROBABILITY ? label : null,
+  };
 }

@@ -16,9 +16,6 @@ function parseElement(source, language) {
     .split('|')
     .flatMap((name) => (name.startsWith('<') ? language.wordClasses[name.slice(1, -1)] : name))
     .map((phrase) => standardizeWords(phrase.split('_'), language));
-  if (phrases.some((phrase) => phrase.length === 0)) {
-    throw new Error(`Pattern element "${source}" has an alternative that is in ignoredWords`);
-  }
   return { isGap: false, isOptional: source.endsWith('?'), phrases };
 }
 

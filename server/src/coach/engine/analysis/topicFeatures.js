@@ -1,0 +1,28 @@
+import { extractWordFeatures } from '@stillspark/core';
+import { findAffirmedEntries } from './patterns.js';
+
+const KEYWORD_WEIGHTS = { strong: 2, weak: 1 };
+const SITUATION_WEIGHT = 3;
+const SCORE_LEVELS = [1, 2, 3, 4, 5, 6];
+
+/** Returns the lexicon's score for each topic that `words` or `situations` point to. */
+export function scoreTopics(words, situations, script) {
+  const scores = new Map();
+  const addScore = (topicId, weight) => scores.set(topicId, (scores.get(topicId) ?? 0) + weight);
+  for (const keyword of findAffirmedEntries(script.indexes.keywords, words, script.language)) {
+    addScore(keyword.topicId, KEYWORD_WEIGHTS[keyword.strength]);
+  }
+  for (const { topicId } of situations) addScore(topicId, SITUATION_WEIGHT);
+  return scores;
+}
+
+/**
+ * Returns the classifier's features. The lexicon enters only as score levels, so a pattern that an
+ * editor adds takes effect without retraining.
+ */
+export function extractTopicFeatures(words, scores) {
+  const scoreFeatures = [...scores].flatMap(([topicId, score]) =>
+    SCORE_LEVELS.filter((level) => score >= level).map((level) => `${topicId}>=${level}`),
+  );
+  return [...extractWordFeatures(words), ...scoreFeatures];
+}
