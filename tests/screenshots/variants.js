@@ -3,10 +3,13 @@ import { PHONE_VIEWPORT } from '../support/preview/previewApp.js';
 const SETTLE_DELAY_MS = 250;
 const NARROW_VIEWPORT = { width: 320, height: 640 };
 
+// Tall enough to show what is below the first screenful.
+const TALL_NARROW_VIEWPORT = { width: 320, height: 1920 };
+
 const VARIANTS = [
   { name: 'light', colorScheme: 'light', viewport: PHONE_VIEWPORT, fontScale: 1 },
   { name: 'dark', colorScheme: 'dark', viewport: PHONE_VIEWPORT, fontScale: 1 },
-  { name: 'large-dark', colorScheme: 'dark', viewport: NARROW_VIEWPORT, fontScale: 2 },
+  { name: 'large-dark', colorScheme: 'dark', viewport: TALL_NARROW_VIEWPORT, fontScale: 2 },
   { name: 'large-light', colorScheme: 'light', viewport: NARROW_VIEWPORT, fontScale: 2 },
 ];
 
@@ -59,7 +62,7 @@ function setPanelHandleDisplay(page, display) {
     .evaluate((handle, value) => handle.style.setProperty('display', value), display);
 }
 
-/** Shows the current screen light and dark, at 390 × 844 and at 320 × 640 with doubled text. */
+/** Shows the current screen light and dark, at 390 × 844 and 320 wide with doubled text. */
 export async function visitVariants(page, visitVariant) {
   await setPanelHandleDisplay(page, 'none');
   for (const variant of VARIANTS) {

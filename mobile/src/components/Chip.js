@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+
 import Pill from './Pill.js';
 import Touchable from './Touchable.js';
 
@@ -11,7 +13,12 @@ const Chip = ({
   maxFontScale,
   ...touchableProps
 }) => (
-  <Touchable label={accessibilityLabel} aria-checked={isChecked} {...touchableProps}>
+  <Touchable
+    label={accessibilityLabel}
+    aria-checked={isChecked}
+    style={styles.target}
+    {...touchableProps}
+  >
     <Pill
       text={label}
       icon={icon}
@@ -20,5 +27,7 @@ const Chip = ({
     />
   </Touchable>
 );
+
+const styles = StyleSheet.create({ target: { paddingVertical: 3 } });
 
 export default Chip;

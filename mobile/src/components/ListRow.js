@@ -41,12 +41,7 @@ const ListRow = ({
 
   if (!onPress) return <View style={styles.row}>{content}</View>;
   return (
-    <Touchable
-      label={[title, detail]}
-      style={styles.row}
-      onPress={onPress}
-      {...touchableProps}
-    >
+    <Touchable label={[title, detail]} style={styles.row} onPress={onPress} {...touchableProps}>
       {content}
     </Touchable>
   );

@@ -26,9 +26,7 @@ describe('acceptance check 3: journal entry', () => {
     await saveEntryWithOneAnswer();
     await openTab('Journal');
 
-    expect(
-      await screen.findByLabelText('Mon 1, Okay, The bus was late'),
-    ).toBeOnTheScreen();
+    expect(await screen.findByLabelText('Mon 1, Okay, The bus was late')).toBeOnTheScreen();
   });
 
   test('awards 5 sparks for the first entry of the day', async () => {

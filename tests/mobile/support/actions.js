@@ -3,7 +3,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { matchControlName } from '../../support/controlName.js';
 
-export const findControl = (role, name) => screen.findByRole(role, { name: matchControlName(name) });
+export const findControl = (role, name) =>
+  screen.findByRole(role, { name: matchControlName(name) });
 
 export async function pressControl(role, name) {
   fireEvent.press(await findControl(role, name));

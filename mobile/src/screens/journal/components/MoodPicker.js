@@ -84,6 +84,7 @@ const MoodPicker = ({ mood, onChange }) => {
               variant={option === mood ? 'label' : 'detail'}
               color={option === mood ? 'text' : 'textSecondary'}
               isCentered
+              maxFontSizeMultiplier={1.1}
             >
               {t(`common.moods.${option}`)}
             </AppText>
@@ -96,7 +97,12 @@ const MoodPicker = ({ mood, onChange }) => {
 
 const createStyles = ({ sizes, spacing }) =>
   StyleSheet.create({
-    card: { gap: 0, paddingTop: spacing.large, paddingBottom: spacing.tiny },
+    card: {
+      gap: 0,
+      paddingTop: spacing.large,
+      paddingHorizontal: spacing.medium,
+      paddingBottom: spacing.tiny,
+    },
     slider: { height: sizes.touchTarget, marginHorizontal: spacing.medium },
     option: { paddingHorizontal: spacing.tiny },
   });

@@ -16,6 +16,7 @@ const SearchField = ({ query, onChange }) => {
       icon={Search}
       autoCapitalize="none"
       autoCorrect={false}
+      maxFontSizeMultiplier={1.5}
       enterKeyHint="search"
       value={query}
       onChangeText={onChange}

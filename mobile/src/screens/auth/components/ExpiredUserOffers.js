@@ -1,0 +1,3 @@
+const ExpiredUserOffers = () => null;
+
+export default ExpiredUserOffers;

@@ -1,0 +1,3 @@
+const AppLockRows = () => null;
+
+export default AppLockRows;

@@ -1,0 +1,3 @@
+const DataRows = () => null;
+
+export default DataRows;

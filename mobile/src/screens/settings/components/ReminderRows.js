@@ -1,0 +1,3 @@
+const ReminderRows = () => null;
+
+export default ReminderRows;

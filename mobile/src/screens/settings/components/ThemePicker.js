@@ -1,0 +1,3 @@
+const ThemePicker = () => null;
+
+export default ThemePicker;
