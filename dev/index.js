@@ -12,8 +12,10 @@ import { createAdjustableClock } from './standIns/clock.js';
 import { createSwitchableNetwork } from './standIns/network.js';
 import { createFakeReminderService } from './standIns/reminders.js';
 
-const apiUrl = process.env.EXPO_PUBLIC_API_URL;
 const isBrowser = Platform.OS === 'web';
+const apiUrl = isBrowser
+  ? process.env.EXPO_PUBLIC_PREVIEW_API_URL
+  : process.env.EXPO_PUBLIC_PHONE_API_URL;
 
 const clock = createAdjustableClock(phoneDevice.clock.getTimezone());
 phoneDevice.clock.subscribeToTicks(clock.emitTick);

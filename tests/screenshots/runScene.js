@@ -3,6 +3,7 @@ import path from 'node:path';
 
 import { createDevApi } from '@stillspark/dev/api/createDevApi.js';
 import { seedTestLogins } from '@stillspark/dev/api/seedTestLogins.js';
+import { createCoach } from '@stillspark/server';
 
 import { openPreviewApp } from '../support/preview/previewApp.js';
 import { startPreviewServer } from '../support/preview/previewServer.js';
@@ -18,7 +19,7 @@ export const SCENE_NAMES = readdirSync(SCENE_DIRECTORY).map(
 /** Plays a scene on a fresh API, and calls `inspectScreen` for each variant of each screen. */
 export async function runScene({ browser, sceneName, inspectScreen }) {
   const { default: playScene } = await import(path.join(SCENE_DIRECTORY, `${sceneName}.js`));
-  const api = await createDevApi();
+  const api = await createDevApi({ coach: createCoach() });
   const server = await startPreviewServer(await api.startListening());
   await seedTestLogins(api);
   const app = await openPreviewApp(browser, server.url);

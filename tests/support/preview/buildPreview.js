@@ -10,6 +10,11 @@ export const PREVIEW_DIRECTORY = path.join(REPOSITORY_ROOT, 'dev/dist');
 export async function buildPreview() {
   await promisify(execFile)('npx', ['expo', 'export', '--platform', 'web', '--no-minify'], {
     cwd: path.join(REPOSITORY_ROOT, 'dev'),
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_PUBLIC_API_URL: '/api' },
+    env: {
+      ...process.env,
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+      EXPO_PUBLIC_PREVIEW_API_URL: '/api',
+    },
   });
 }
