@@ -30,7 +30,7 @@ export async function createDevApi({ contentDirectory, ...overrides } = {}) {
   };
   const dependencies = { ...standIns, jobQueue: createImmediateJobQueue(createTasks(standIns)) };
 
-  const { status, problems } = await publishContent(dependencies, contentDirectory);
+  const { status, problems } = await publishContent(dependencies.repositories, contentDirectory);
   if (status === 'refused') {
     throw new Error(`The content cannot be published:\n${problems.map(formatProblem).join('\n')}`);
   }

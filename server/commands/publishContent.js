@@ -8,8 +8,8 @@ import { runWithDatabase } from './runWithDatabase.js';
 const [contentDirectory] = process.argv.slice(2);
 
 await runCommand(async () => {
-  const { status, problems, version, library } = await runWithDatabase((dependencies) =>
-    publishContent(dependencies, contentDirectory),
+  const { status, problems, version, library } = await runWithDatabase(({ repositories }) =>
+    publishContent(repositories, contentDirectory),
   );
   if (status === 'refused') {
     throw new Error([...problems.map(formatProblem), 'Nothing was published.'].join('\n'));

@@ -86,7 +86,7 @@ CREATE TABLE content_bundles (
   version integer PRIMARY KEY,
   -- Unlike jsonb, json keeps the key order, on which the comparison of two libraries relies.
   library json NOT NULL,
-  published_at timestamptz NOT NULL
+  published_at timestamptz NOT NULL DEFAULT now()
 );
 
 -- rate-limiter-flexible defines the names and order of these columns.

@@ -4,12 +4,7 @@ import path from 'node:path';
 
 import { DEFAULT_CONTENT_DIRECTORY } from '@stillspark/content';
 
-/** Copies content/, without its manifest, to a temporary directory that a test can edit. */
-export async function createContentCopy() {
-  const directory = await mkdtemp(path.join(tmpdir(), 'stillspark-content-'));
-  await cp(DEFAULT_CONTENT_DIRECTORY, directory, { recursive: true });
-  await rm(path.join(directory, 'published.json'), { force: true });
-
+export function createContentEditor(directory) {
   async function getStepPath(courseId, dayIndex) {
     const courseDirectory = path.join(directory, 'courses', courseId);
     const fileNames = await readdir(courseDirectory);
@@ -24,4 +19,12 @@ export async function createContentCopy() {
   }
 
   return { directory, getStepPath, setStepTitle, remove: () => rm(directory, { recursive: true }) };
+}
+
+/** Copies content/, without its manifest, to a temporary directory that a test can edit. */
+export async function createContentCopy() {
+  const directory = await mkdtemp(path.join(tmpdir(), 'stillspark-content-'));
+  await cp(DEFAULT_CONTENT_DIRECTORY, directory, { recursive: true });
+  await rm(path.join(directory, 'published.json'), { force: true });
+  return createContentEditor(directory);
 }

@@ -30,6 +30,7 @@ async function dumpRows(databaseUrl) {
 
 /** Creates a throwaway database without tables on the server of TEST_DATABASE_URL. */
 export async function createEmptyDatabase() {
+  if (!SERVER_URL) throw new Error('TEST_DATABASE_URL is not set.');
   const name = `stillspark_test_${randomBytes(8).toString('hex')}`;
   await runQuery(SERVER_URL, `CREATE DATABASE ${name}`);
   const { href: url } = Object.assign(new URL(SERVER_URL), { pathname: name });

@@ -10,11 +10,7 @@ import { startSmtpInbox } from './smtpInbox.js';
 /** Unlike `npm run content:publish`, this leaves the directory's manifest as it is. */
 async function publishToDatabase(databaseUrl, contentDirectory) {
   const pool = createPool(databaseUrl);
-  const dependencies = {
-    repositories: createPostgresRepositories(pool),
-    clock: { now: () => new Date() },
-  };
-  const { problems } = await publishContent(dependencies, contentDirectory);
+  const { problems } = await publishContent(createPostgresRepositories(pool), contentDirectory);
   await pool.end();
   assert.equal(problems, undefined);
 }

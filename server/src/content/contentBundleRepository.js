@@ -1,10 +1,6 @@
 import { defineTable } from '../database/table.js';
 
-const { selectList, insertSql, getValues } = defineTable('content_bundles', [
-  'version',
-  'library',
-  'publishedAt',
-]);
+const { selectList, insertSql, getValues } = defineTable('content_bundles', ['version', 'library']);
 
 export function createContentBundleRepository({ findRow, runStatement }) {
   return {

@@ -5,7 +5,7 @@ import { assignCourseVersions, findBreakingChanges, loadLibrary } from '@stillsp
  * Returns `{ status: 'refused', problems }`, or `{ status, version, library }` with the status
  * 'published' or 'unchanged'.
  */
-export async function publishContent({ repositories, clock }, contentDirectory) {
+export async function publishContent(repositories, contentDirectory) {
   const { library: sourceLibrary, problems } = await loadLibrary(contentDirectory);
   if (problems.length > 0) return { status: 'refused', problems };
 
@@ -23,7 +23,7 @@ export async function publishContent({ repositories, clock }, contentDirectory) 
     }
 
     const version = (latestVersion ?? 0) + 1;
-    await contentBundles.insert({ version, library, publishedAt: clock.now().toISOString() });
+    await contentBundles.insert({ version, library });
     return { status: 'published', version, library };
   });
 }

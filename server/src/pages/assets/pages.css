@@ -210,6 +210,7 @@ nav {
 }
 
 .centered {
+  text-wrap: balance;
   text-align: center;
 }
 
