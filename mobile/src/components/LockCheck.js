@@ -1,0 +1,3 @@
+const LockCheck = ({ children }) => children;
+
+export default LockCheck;
