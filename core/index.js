@@ -1,5 +1,6 @@
 export * from './src/age.js';
 export * from './src/content.js';
+export * from './src/courses.js';
 export * from './src/dates.js';
 export * from './src/entitlement.js';
 export * from './src/level.js';
