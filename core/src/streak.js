@@ -9,10 +9,15 @@ const getRunLength = (run) => countDaysBetween(run.startDate, run.endDate) + 1;
 
 /** Returns the runs that cover `existingRuns` and `activityDates`, which may be unordered. */
 export function buildActivityRuns(activityDates, existingRuns = []) {
+  if (activityDates.length === 0) return existingRuns;
+  // Only the runs that reach the day before the earliest new date can change.
+  const boundaryDate = addDays([...activityDates].sort()[0], -1);
+  const earlierRuns = existingRuns.filter((run) => run.endDate < boundaryDate);
   const singleDayRuns = activityDates.map((date) => ({ startDate: date, endDate: date }));
-  const sortedRuns = [...existingRuns, ...singleDayRuns].sort((first, second) =>
-    first.startDate < second.startDate ? -1 : 1,
+  const sortedRuns = [...existingRuns.slice(earlierRuns.length), ...singleDayRuns].sort(
+    (first, second) => (first.startDate < second.startDate ? -1 : 1),
   );
+
   const mergedRuns = [];
   for (const run of sortedRuns) {
     const previousRun = mergedRuns.at(-1);
@@ -22,7 +27,7 @@ export function buildActivityRuns(activityDates, existingRuns = []) {
       previousRun.endDate = run.endDate;
     }
   }
-  return mergedRuns;
+  return [...earlierRuns, ...mergedRuns];
 }
 
 /**

@@ -1,3 +1,4 @@
+import { createAppWindow } from './appWindow.js';
 import { createBiometrics } from './biometrics.js';
 import { createDocuments } from './documents.js';
 import { createEmitter } from './emitter.js';
@@ -42,6 +43,7 @@ export function createStandInDevice({ fileContents, storedValues, secureValues }
 
   return {
     appState: createAppState(),
+    appWindow: createAppWindow(),
     biometrics: createBiometrics(),
     documents: createDocuments(),
     files: createFiles(fileContents),

@@ -28,6 +28,7 @@ const SESSION_ROUTES = [
   'DELETE /account',
   'POST /account/verify-email',
   'GET /account/backup-key',
+  'GET /time',
   'GET /export',
 ];
 

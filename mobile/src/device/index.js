@@ -4,6 +4,7 @@ import { useKeepAwake } from 'expo-keep-awake';
 import { getLocales } from 'expo-localization';
 
 import { appState } from './appState.js';
+import { appWindow } from './appWindow.js';
 import { subscribeToBackButton } from './backButton.js';
 import { biometrics } from './biometrics.js';
 import { clock } from './clock.js';
@@ -18,6 +19,7 @@ import TimePicker from './TimePicker.js';
 /** Everything that the app needs from the phone. */
 export const phoneDevice = {
   appState,
+  appWindow,
   biometrics,
   clock,
   documents,

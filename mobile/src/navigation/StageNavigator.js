@@ -8,6 +8,7 @@ import { useEffect, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useDispatch, useSelector } from 'react-redux';
 
+import { useIsHiddenByLock } from '../hooks/useIsHiddenByLock.js';
 import { routeRequested, selectRequestedRoute } from '../store/session/sessionSlice.js';
 import { useTheme } from '../theme/useTheme.js';
 import { getStageRoutes, INITIAL_ROUTE_NAMES } from './routes/index.js';
@@ -33,7 +34,8 @@ const StageNavigator = ({ stage }) => {
   const navigationRef = useNavigationContainerRef();
   const isMotionReduced = useReducedMotion();
   const [isReady, setIsReady] = useState(false);
-  useRequestedRoute({ navigationRef, stage, isReady });
+  const isHidden = useIsHiddenByLock();
+  useRequestedRoute({ navigationRef, stage, isReady: isReady && !isHidden });
 
   const navigationTheme = {
     ...DefaultTheme,

@@ -6,6 +6,7 @@ export function createAccountService({ sendRequest }) {
     updateAccount: (changes) => sendRequest('PATCH', '/account', changes),
     verifyEmail: (token) => sendRequest('POST', '/account/verify-email', { token }),
     syncReceipt: (receipt) => sendRequest('POST', '/entitlement/sync', { receipt }),
+    fetchServerTimestamp: async () => Date.parse((await sendRequest('GET', '/time')).now),
     fetchExport: () => sendRequest('GET', '/export'),
     fetchBackupKey: async () => (await sendRequest('GET', '/account/backup-key')).backupKey,
   };

@@ -29,8 +29,8 @@ export function createUserServices(userId, { device, sendPublicRequest, onUnauth
     drafts,
     settings,
     sparks,
-    appLock: createAppLockService({ secureStorage, device }),
-    coach: createCoachService(client),
+    appLock: createAppLockService({ account, secureStorage, device }),
+    coach: createCoachService({ client, storage, records, drafts }),
     content: createContentService({ client, storage }),
     dataTransfer: createDataTransferService({
       userId,

@@ -3,7 +3,7 @@ import { applyAppStateToLock } from './appLock/appLockThunks.js';
 import { refreshClock } from './clockSlice.js';
 import { removeSharedFiles } from './dataTransferThunks.js';
 import { defineUserThunk } from './defineUserThunk.js';
-import { subscribeToReminderTaps } from './routines/reminderThunks.js';
+import { cancelAllReminders, subscribeToReminderTaps } from './routines/reminderThunks.js';
 import { openLink } from './session/linkThunks.js';
 import {
   launchStatusChanged,
@@ -31,6 +31,8 @@ export const launchApp =
     dispatch(launchStatusChanged('ready'));
     dispatch(completePendingRemovals()).catch(ignoreAppError);
     dispatch(removeSharedFiles()).catch(ignoreAppError);
+    // A sign-out that was interrupted may have left reminders behind.
+    if (session.getCurrentUserId() === null) dispatch(cancelAllReminders());
     const initialUrl = await device.links.getInitialUrl();
     if (initialUrl) dispatch(openLink(initialUrl));
   };

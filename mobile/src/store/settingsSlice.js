@@ -7,6 +7,8 @@ const DEFAULT_SETTINGS = {
   helpCountryCode: null,
   isNightlyReminderEnabled: true,
   hasSeenTrialEndPaywall: false,
+  celebratedLevel: 1,
+  acknowledgedLevel: 1,
   hasSeenLockOffer: false,
   lastBackupDate: null,
   lastBackupOfferDate: null,

@@ -40,11 +40,10 @@ export const synchronizeUser = () => async (dispatch, getState) => {
 
   if (selectAccountStage(getState()) === 'signedOut') return;
   if (selectRecordsErrorCode(getState()) !== null) await runInOrder(loadHomeRecords());
-  await runInOrder(refreshAccount());
+  await runInOrder(refreshAccount(), syncReminders());
   if (selectAccountStage(getState()) !== 'active') return;
   await Promise.all([
     runInOrder(syncSparks(), storeMergedEnrollments()),
     runInOrder(syncSubscription(), refreshContent(), resendCoachMessages()),
-    runInOrder(syncReminders()),
   ]);
 };

@@ -38,6 +38,9 @@ export async function accountRoutes(app, { accountService, dataRightsService, cl
 
   app.get('/account/backup-key', async ({ account }) => ({ backupKey: account.user.backupKey }));
 
+  // The app lock's reset waits by this clock, because a phone's clock can be set forward.
+  app.get('/time', async () => ({ now: clock.now() }));
+
   app.get('/export', async (request) => dataRightsService.exportData(request.account.user));
 
   app.delete('/account', async (request, reply) => {

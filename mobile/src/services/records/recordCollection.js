@@ -114,6 +114,8 @@ export function createRecordCollection({ collectionName, getKey, openRecordFiles
       runOnRecord(record, (recordFiles, location) => recordFiles.writeRecord(location, record)),
     removeRecord: (keyFields) =>
       runOnRecord(keyFields, (recordFiles, location) => recordFiles.deleteRecord(location)),
+    removeAllRecords: () =>
+      runOperation((recordFiles) => recordFiles.deleteDirectory(collectionName)),
     removePartition: (partition) =>
       runOperation((recordFiles) => recordFiles.deleteDirectory(`${collectionName}/${partition}`)),
   };

@@ -6,7 +6,8 @@ import { selectLocalDate } from '../clockSlice.js';
 export const sparksSlice = createSlice({
   name: 'sparks',
   initialState: { summary: EMPTY_SPARK_SUMMARY, pendingEvents: [] },
-  reducers: { sparksLoaded: (sparks, action) => action.payload },
+  // Freezing the payload keeps Immer from walking years of summary.
+  reducers: { sparksLoaded: (sparks, action) => Object.freeze(action.payload) },
 });
 
 export const { sparksLoaded } = sparksSlice.actions;
