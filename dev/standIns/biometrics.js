@@ -1,3 +1,10 @@
+/** A sensor that answers at once. `isAvailable` and `isMatch` set its answers. */
 export function createBiometrics() {
-  return {};
+  const biometrics = {
+    isAvailable: true,
+    isMatch: true,
+    checkAvailability: async () => biometrics.isAvailable,
+    authenticateUser: async () => biometrics.isAvailable && biometrics.isMatch,
+  };
+  return biometrics;
 }

@@ -1,3 +1,45 @@
-const DataRows = () => null;
+import { useNavigation } from '@react-navigation/native';
+import Archive from 'lucide-react-native/icons/archive';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import Download from 'lucide-react-native/icons/download';
+import Trash from 'lucide-react-native/icons/trash';
+import { useTranslation } from 'react-i18next';
+
+import ListRow from '../../../components/ListRow.js';
+import RowGroup from '../../../components/RowGroup.js';
+import { useLastBackupText } from '../../data/hooks/useLastBackupText.js';
+
+const DataRows = () => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const lastBackupText = useLastBackupText();
+
+  return (
+    <RowGroup title={t('data.title')}>
+      <ListRow
+        title={t('data.rows.backup')}
+        detail={lastBackupText}
+        icon={Archive}
+        onPress={() => navigation.navigate('Backup')}
+      />
+      <ListRow
+        title={t('data.rows.restore')}
+        icon={ArchiveRestore}
+        onPress={() => navigation.navigate('Restore')}
+      />
+      <ListRow
+        title={t('data.rows.export')}
+        icon={Download}
+        onPress={() => navigation.navigate('Export')}
+      />
+      <ListRow
+        title={t('data.rows.deleteAccount')}
+        icon={Trash}
+        tone="danger"
+        onPress={() => navigation.navigate('DeleteAccount')}
+      />
+    </RowGroup>
+  );
+};
 
 export default DataRows;

@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import Button from '../../../components/Button.js';
+import EmptyState from '../../../components/EmptyState.js';
+import ErrorNotice from '../../../components/ErrorNotice.js';
+import Header from '../../../components/Header.js';
+import LockCheck from '../../../components/LockCheck.js';
+import Screen from '../../../components/Screen.js';
+import { useToast } from '../../../components/ToastProvider.js';
+import { useAsyncAction } from '../../../hooks/useAsyncAction.js';
+
+/**
+ * A screen that checks the lock and then asks before `onConfirm` runs. `textKey` has the texts
+ * `header`, `title`, `description` (with `textValues`), `confirm` and `done`.
+ */
+const LockedConfirmation = ({ textKey, textValues, icon, tone = 'primary', userId, onConfirm }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const showToast = useToast();
+  const confirmation = useAsyncAction(async () => {
+    await onConfirm();
+    showToast({ text: t(`${textKey}.done`) });
+    navigation.goBack();
+  });
+
+  const footer = (
+    <>
+      <ErrorNotice errorCode={confirmation.errorCode} />
+      <Button
+        label={t(`${textKey}.confirm`)}
+        variant={tone}
+        isBusy={confirmation.isPending}
+        onPress={confirmation.runAction}
+      />
+      <Button label={t('common.cancel')} variant="text" onPress={navigation.goBack} />
+    </>
+  );
+
+  return (
+    <LockCheck userId={userId}>
+      <Screen isCentered header={<Header title={t(`${textKey}.header`)} />} footer={footer}>
+        <EmptyState
+          icon={icon}
+          tone={tone}
+          title={t(`${textKey}.title`)}
+          description={t(`${textKey}.description`, textValues)}
+        />
+      </Screen>
+    </LockCheck>
+  );
+};
+
+export default LockedConfirmation;

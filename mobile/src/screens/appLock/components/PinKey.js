@@ -1,0 +1,42 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import AppText from '../../../components/AppText.js';
+import Icon from '../../../components/Icon.js';
+import Touchable from '../../../components/Touchable.js';
+import { useThemedStyles } from '../../../theme/useTheme.js';
+
+const MIN_HEIGHT_FOR_LARGE_KEYS = 740;
+
+/** A digit, or with `icon` an action. Without `onPress` it is an empty cell of the pad. */
+const PinKey = ({ label, icon, isDisabled, onPress }) => {
+  const styles = useThemedStyles(createStyles);
+  const size = useWindowDimensions().height < MIN_HEIGHT_FOR_LARGE_KEYS ? 58 : 76;
+  const circle = { width: size, height: size, borderRadius: size / 2 };
+  if (!onPress) return <View style={circle} />;
+
+  return (
+    <Touchable
+      label={label}
+      isDisabled={isDisabled}
+      style={[styles.key, circle, !icon && styles.digit, isDisabled && styles.disabled]}
+      onPress={onPress}
+    >
+      {icon ? (
+        <Icon icon={icon} color="onGradient" size={28} />
+      ) : (
+        <AppText variant="display" color="onGradient">
+          {label}
+        </AppText>
+      )}
+    </Touchable>
+  );
+};
+
+const createStyles = ({ colors }) =>
+  StyleSheet.create({
+    key: { alignItems: 'center' },
+    digit: { backgroundColor: colors.gradientPill },
+    disabled: { opacity: 0.35 },
+  });
+
+export default PinKey;

@@ -1,0 +1,30 @@
+import Trash from 'lucide-react-native/icons/trash';
+import { useDispatch } from 'react-redux';
+
+import { eraseExpiredUser } from '../../store/session/sessionThunks.js';
+import { removeSharedFiles } from '../../store/dataTransferThunks.js';
+import LockedConfirmation from '../appLock/components/LockedConfirmation.js';
+
+const EraseWritingScreen = ({ route }) => {
+  const dispatch = useDispatch();
+  const { id, email } = route.params.expiredUser;
+
+  async function eraseWriting() {
+    await dispatch(eraseExpiredUser(id));
+    // An export made just before the erasure holds the same writing as plain text.
+    await dispatch(removeSharedFiles());
+  }
+
+  return (
+    <LockedConfirmation
+      textKey="data.erase"
+      textValues={{ email }}
+      icon={Trash}
+      tone="danger"
+      userId={id}
+      onConfirm={eraseWriting}
+    />
+  );
+};
+
+export default EraseWritingScreen;

@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+
+import AppText from '../../../components/AppText.js';
+import ListRow from '../../../components/ListRow.js';
+import Notice from '../../../components/Notice.js';
+import PageTitle from '../../../components/PageTitle.js';
+import RowGroup from '../../../components/RowGroup.js';
+import { useAnnouncement } from '../../../hooks/useAnnouncement.js';
+import { formatDate } from '../../../locales/formatDate.js';
+
+const NOTICE_TONES = {
+  updatedCount: 'primary',
+  unchangedCount: 'neutral',
+  excessRoutineCount: 'spark',
+  invalidCount: 'spark',
+};
+
+const RestorePreview = ({ summary }) => {
+  const { t } = useTranslation();
+  const addedCounts = Object.entries(summary.addedCounts);
+  const title = t(`data.restore.preview.${summary.hasChanges ? 'title' : 'noChanges'}`);
+  const description = summary.backupDate
+    ? t('data.restore.preview.backup', { date: formatDate(summary.backupDate, 'medium') })
+    : t('data.restore.preview.export');
+  useAnnouncement(title);
+
+  return (
+    <>
+      <PageTitle title={title} description={description} />
+      {addedCounts.length > 0 && (
+        <RowGroup>
+          {addedCounts.map(([collectionName, count]) => (
+            <ListRow
+              key={collectionName}
+              title={t(`data.collections.${collectionName}`)}
+              trailing={
+                <AppText variant="heading" color="primary">
+                  {count}
+                </AppText>
+              }
+            />
+          ))}
+        </RowGroup>
+      )}
+      {Object.entries(NOTICE_TONES)
+        .filter(([countName]) => summary[countName] > 0)
+        .map(([countName, tone]) => (
+          <Notice
+            key={countName}
+            tone={tone}
+            text={t(`data.restore.preview.${countName}`, { count: summary[countName] })}
+          />
+        ))}
+    </>
+  );
+};
+
+export default RestorePreview;
