@@ -14,6 +14,7 @@ const DEFAULT_SETTINGS = {
   lastBackupOfferDate: null,
   // Signed out only: the address that a sign-in link was last requested for.
   signInLinkEmail: null,
+  isPasswordResetRequested: false,
 };
 
 /** The signed-in user's settings, or the phone's own while nobody is signed in. */

@@ -1,6 +1,6 @@
 import TimePicker from '@stillspark/dev/standIns/TimePicker.js';
 import App from '@stillspark/mobile/App.js';
-import { cleanup, render, screen } from '@testing-library/react-native';
+import { cleanupAsync, render, screen } from '@testing-library/react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { forkApiServer } from '../../support/forkApiServer.js';
@@ -42,7 +42,7 @@ export async function createSignedInPhone(options) {
 /** Kills the app if it is running, launches it, and waits for its first screen. Returns its services. */
 export async function launchApp(phone, serviceOverrides) {
   const services = phone.startProcess(serviceOverrides);
-  cleanup();
+  await cleanupAsync();
   render(
     <SafeAreaProvider initialMetrics={SAFE_AREA_METRICS}>
       <App services={services} />
