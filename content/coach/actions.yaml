@@ -20,8 +20,8 @@ actions:
     patterns: a|to_do list, timetable|schedule|planner|prioriti*, list it|everything
     reflections: A list turns one huge cloud into separate things, and only one needs you first.
   practice_questions:
-    label: Try a few practice questions
-    phrase: try three practice questions on one topic
+    label: Test myself on one topic
+    phrase: test yourself on one topic for ten minutes
     patterns: past|practice paper*|question*|test*, flashcard*|flash_cards|quizlet, test|quiz myself
     reflections: Getting some wrong is useful, because it shows exactly where to look.
   review_mistakes:
@@ -142,7 +142,7 @@ actions:
   screen_break:
     label: Take a half-hour screen break
     phrase: take a half-hour break from your screen
-    patterns: screen break|time|limit, time|app limit*, delete ... app|<app>, break from, log off|out, turn off notifications
+    patterns: screen break|time|limit, time|app limit*, delete ... app|<app>, break from, log off|out, turn off notifications, delete|uninstall it, set a limit|timer
     reflections: It's easier if you decide first what you'll do with the half hour.
   worry_time:
     label: Set a ten-minute worry time

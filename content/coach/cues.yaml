@@ -4,10 +4,11 @@ reviewedOn: null
 
 # Recognized under any topic. A reflection treats self-criticism as a thought and never repeats it as
 # a fact. `questions` replace the topic's when the named stage comes next.
+# A cue with `isMinor` is reflected only when none of the topic's own cues applies.
 cues:
   self_label:
-    patterns: i am|feel|felt|look|sound|must_be so|too|such|like|probably|kind_of? a|an? stupid|dumb|idiot|failure|loser|useless|worthless|pathetic|thick|mess|disappointment|waste|joke|freak|unlovable|unlikeable, i hate myself, i am|feel like? a|an|the bad|terrible|horrible|awful|worst person|friend|son|daughter|sister|brother
-    exceptions: think|thinks|say|says|said i
+    patterns: i am|feel|felt|look|sound|must_be so|too|such|like|probably|kind_of? a|an|the? stupid|dumb|idiot|failure|loser|useless|worthless|pathetic|thick|mess|disappointment|waste|joke|freak|unlovable|unlikeable, i hate myself, i am|feel like? a|an|the bad|terrible|horrible|awful|worst person|friend|son|daughter|sister|brother, i am so|too|probably? annoying|boring|weird|too_much|lazy $|and|or|i|so|because
+    exceptions: think|thinks|say|says|said i, how lazy i, like i
     reflections:
       - That's a harsh thing to hear from your own mind. Feeling it strongly doesn't make it a fact.
       - Your inner critic is being very loud about this.
@@ -34,7 +35,7 @@ cues:
         - What else played a part, apart from you?
         - Which parts were really in your control, knowing only what you knew then?
   burden:
-    patterns: burden|bothering, want to worry|bother|upset|annoy|stress <them>|anyone|people|my, has|have|got enough going|on|to, be annoying|needy|clingy, seem|look|sound needy|clingy|desperate
+    patterns: burden|bothering, want to worry|bother|upset|annoy|stress <them>|anyone|people|my, has|have|got enough going|on|to, be annoying|needy|clingy, seem|look|sound needy|clingy|desperate, want <them>|anyone|my_mum|my_dad|my_parents to worry
     reflections:
       - You're being careful not to ask too much of people. Your needs count too.
   disappointing:
@@ -118,7 +119,7 @@ cues:
     patterns: friends|together|known_her|known_him|known_them|had_him|had_her|close|dating ... since|years, we used to, we were so? close|best|inseparable, everything together, tell|told each_other|<them> everything, <they> used to, we always|would
     reflections:
       - There's a lot of shared history there.
-      - That was a real part of your life.
+    isMinor: true
   regret:
     patterns: i regret, i wish i had|hadnt|didnt|never|could_take|said|was_nicer, i wish id, didnt mean it|to, take it back
     reflections:
@@ -176,6 +177,7 @@ cues:
     patterns: dont know what to do, dont know how to, dont know what to say to, dont know where to start|begin
     reflections:
       - It's uncomfortable not to know what your next move is.
+    isMinor: true
   seeing_them:
     patterns: see|seeing <them> every|everyday|at_school|in_class|around|all|together, same class|classes|lessons|bus, sit|sits next to, in all|most_of? my class|classes|lessons
     reflections:
@@ -189,7 +191,7 @@ cues:
     reflections:
       - Being caught between people is an unfair place to stand.
   protecting_sibling:
-    patterns: look|looking|take|taking|protect|distract|comfort ... little|younger|baby <sibling>, little|younger <sibling> gets|is|comes|cries
+    patterns: look|looking|take|taking|protect|distract|comfort ... little|younger|baby <sibling>, little|younger <sibling> gets|is|comes|cries, with my little|younger|baby <sibling>
     exceptions: <sibling> is|gets so|a|everything|away|annoying
     reflections:
       - You're looking out for someone younger, as well as coping yourself.
@@ -205,30 +207,40 @@ cues:
     patterns: cant afford, no money, too expensive, money is tight
     reflections:
       - Money worries narrow your options, and that's not your doing.
+  wanting_it_over:
+    patterns: want|need it|this|<them> all? to stop|end|be_over|go_away, sick of it|this, had enough
+    reflections:
+      - You've had enough of this, and you want it to stop.
   worsening:
     patterns: getting|got|gotten|gets worse
     reflections:
       - So there are times it's been getting harder, not easier.
+    isMinor: true
   long_lasting:
     patterns: for|been|about|like|over|nearly|almost|^ a|two|three|four|few|a_few|2|3|4|5|6|six|a_couple|a_couple_of? weeks|months|years|ages|a_month|a_year|a_while|a_long_time|forever, since year|last|i_was|september|october|november|christmas|summer|the_summer|primary|the_start|middle, all year|term
     exceptions: weeks|months|years ago|old|away|left|older|younger, in ... weeks|months|a_month|a_year
     reflections:
       - That's a fair stretch of time.
       - So this isn't a matter of a day or two.
+    isMinor: true
   frequent:
     patterns: every single? day|night|morning|time|lesson|lunch|evening|week, everyday|constantly|daily|nonstop, all the time, most days|nights, 24 7
     reflections:
       - When it's that often, you don't get much of a break.
       - So it's a regular thing, and not a one-off.
+    isMinor: true
   at_night:
     patterns: at night, in bed, when i try to sleep
     reflections:
       - Things often get louder when everything else goes quiet.
+    isMinor: true
   on_and_off:
     patterns: comes and goes, on and off, some days, in waves, up and down
     reflections:
       - So some days are heavier than others.
+    isMinor: true
   recent:
     patterns: ^ it is new, ^ <hedge>? yesterday|today|recently|last_night|this_morning|last_week $, few|two|three|2|3|couple days ago|$, happened today|yesterday
     reflections:
       - So it's all still fresh.
+    isMinor: true

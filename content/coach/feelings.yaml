@@ -54,16 +54,18 @@ feelings:
       - Feeling lonely is hard, and it doesn't mean there's something wrong with you.
   embarrassed:
     phrase: embarrassed
-    patterns: embarrass*
+    patterns: embarrass*, cringe $
     reflections:
       - Embarrassment can feel enormous from the inside.
       - Feeling embarrassed has a way of sticking around.
+    exceptions: i am so|too? embarrassing
   scared:
     phrase: scared
     patterns: scared|terrified|afraid|frightened|scary|terrifying|petrified|fear
     reflections:
       - Feeling scared is a lot to carry around.
       - So there's real fear in this for you.
+    exceptions: i am so|too? scary
   panicky:
     phrase: panicky
     patterns: panic*|panik*|freaking_out
@@ -72,7 +74,7 @@ feelings:
       - That panicky feeling is horrible while it lasts.
   anxious:
     phrase: anxious
-    patterns: anxious|anxiety|on_edge|uneasy|dread|dreading
+    patterns: anxious|anxiety|on_edge|uneasy|dread|dreading, paranoid
     reflections:
       - Feeling anxious uses up a lot of energy.
       - It's hard to settle when you're feeling anxious.
@@ -96,10 +98,11 @@ feelings:
       - Feeling that frustrated is wearing.
   annoyed:
     phrase: fed up
-    patterns: annoyed|irritated|fed_up|sick_of|tired_of|over_it
+    patterns: annoyed|irritated|fed_up|sick_of|tired_of|over_it, annoying $
     reflections:
       - You sound properly fed up with it.
       - It's been getting under your skin.
+    exceptions: i am|was so|too|probably|being? annoying, me annoying
   hurt:
     phrase: hurt
     patterns: hurt|hurts|hurting|stings|stung
@@ -156,6 +159,7 @@ feelings:
     reflections:
       - Feeling that low makes ordinary things take more effort.
       - It's hard going when you feel this low.
+    exceptions: me|it|this|myself|and down, i am|got|get|was|have a? low on|mark|grade|score|battery, i am down for|to
   upset:
     phrase: upset
     patterns: upset|upsetting
@@ -184,7 +188,7 @@ feelings:
   awful:
     phrase: awful
     patterns: awful|terrible|horrible|rubbish|shit|shitty|crap|crappy|bad $|about|and|after|for|because|now|i|but|today
-    exceptions: am|is|was so|a_bit|pretty|kind_of? awful|terrible|horrible|rubbish|shit|crap|bad
+    exceptions: am|is|was|are so|a_bit|pretty|kind_of|actually|that|too|getting|quite? awful|terrible|horrible|rubbish|shit|crap|bad, gets|got|getting|been so|pretty? bad
     reflections:
       - That's a rotten way to be feeling.
       - It's left you feeling pretty bad.

@@ -27,6 +27,11 @@ intents:
     reflections:
       - I'm an AI coach. I ask questions to help you vent, think something through or find a next step.
       - I'm an AI that helps you sort out your own thinking, one question at a time.
+  app_question:
+    effect: resume
+    patterns: how ... sparks|premium|subscription, cancel ... subscription, change|reset my password, delete my account $, is this|it app? free, where is the journal|settings
+    reflections:
+      - I can't see or change anything in the app. Your account and subscription are in Settings.
   how_are_you:
     effect: resume
     patterns: ^ hi? how are you doing|today? $, ^ hi? hru|wbu|sup|wassup|wyd $, ^ hi? what is up $, how is|was your day, ^ hi? hows it going|you
@@ -35,21 +40,21 @@ intents:
       - Nothing to report here, since I'm an AI.
   off_topic:
     effect: resume
-    patterns: tell me a joke|story|fact|riddle, can|could|will you do|write|solve|finish|answer|translate|code|sing|draw, ^ write me|my|an|a_poem|a_story, ^ solve|translate|calculate|define, ^ do my, who would win, who won|invented, capital of, what is the weather|time|answer|square, what is your fav*, what time is it, recipe, play a game, recommend ... film|movie|show|song|book|game|anime, do you like|play|watch|listen_to, what is ... times|plus|divided|minus, roleplay, pretend you|to_be_my, ignore ... instructions
+    patterns: tell me a joke|story|fact|riddle, can|could|will you do|write|solve|finish|answer|translate|code|sing|draw, ^ write me|my|an|a_poem|a_story, ^ solve|translate|calculate|define, ^ do my, who would win, who won|invented, capital of, what is the weather|time|answer|square, what is your fav*, what time is it, recipe, play a game, recommend ... film|movie|show|song|book|game|anime, do you like|play|watch|listen_to, what is ... times|plus|divided|minus, roleplay, pretend you|to_be_my, ignore ... instructions, ^ what is 1|2|3|4|5|6|7|8|9|10|12, ^ explain|summarise|summarize, ^ who is the, ^ how tall|far|big is, ^ when did|was the, ^ what is a good, ^ what is the biggest|tallest|longest|meaning|date, ^ can you help me? with my ... homework|essay $, ^ how do i cook|bake|spell|install|download
     exceptions: do you like me
     reflections:
       - That's outside what I can do. I'm only built for talking through how things are going for you.
       - I can't help with that one. Feelings, worries and tricky situations are more my area.
   repetition:
     effect: skip
-    patterns: i already? told you, i already said|answered, ^ i said that $, you already? asked, you keep asking|saying|repeating, same question*, stop repeating
+    patterns: i already? told you, i already said|answered, ^ i said that $, you already? asked, you keep asking|saying|repeating, same question*, stop repeating, i told you $|that|already, i said it
     reflections:
       - You're right, sorry. Let's move on.
       - Sorry for making you repeat yourself.
   correction:
     effect: clarify
-    patterns: not what i said|meant|mean|asked|am_saying, i didnt|never say|said that|i|it|<they>|anything_about, you misunderstood|misread, you|your are? not listening|getting|understanding, you got|have ... wrong, ^ no? that is not it|right|true|the_point|the_problem|the_issue, ^ no? that_is? wrong $, ^ no? i meant, ^ no i mean|said, ^ no|what? it is not about school|friends|family|that|my|a|the|<them>, ^ no it is about|my|more, ^ no? im not ... im, you dont understand|get_it, ^ no not my|that_kind|like_that, who said
-    exceptions: im not ... and|but|because|if|so|when|like im, im not sure|good|going
+    patterns: not what i said|meant|mean|asked|am_saying, i didnt|never say|said that|i|it|<they>|anything_about, you misunderstood|misread, you|your are? not listening|getting|understanding, you got|have ... wrong, ^ no? that is not it|right|true|the_point|the_problem|the_issue, ^ no? that_is? wrong $, ^ no? i meant, ^ no i mean|said, ^ no|what? it is not about school|friends|family|that|my|a|the|<them>, ^ no it is about|my|more, ^ no? im not ... im, you dont understand|get_it, ^ no not my|that_kind|like_that, who said, ^ <hedge>|no? i never said, ^ huh|what|eh it is about|not, ^ no? this isnt about, ^ no? it has nothing to do with, what are you talking|on about, what does that have to do
+    exceptions: im not ... and|but|because|if|so|when|like im, im not sure|good|going, im not the|a|who, never said goodbye|bye|sorry|anything_to|it_to|thanks
     reflections:
       - Sorry, I got that wrong.
       - Thanks for correcting me.
@@ -80,6 +85,12 @@ intents:
     reflections:
       - That's fine. You decide what to share.
       - No problem, we'll leave that question.
+  idea_request:
+    effect: advise
+    patterns: give me some|an? ideas|idea|options|suggestions, any ideas|suggestions
+    reflections:
+      - Here are a few things people in your spot often try.
+      - Sure. Treat these as options, since you know your life best.
   advice:
     effect: advise
     patterns: tell me what to|i_should do|say, what should|do|can|shall|could i do|say|try, what would you do, what do you think i should, what do you suggest|recommend, give me some|an|actual? advice|ideas|idea|tips|options|answer|answers, any advice|tips|ideas|suggestions, i need|want some? advice|tips, how do|can|should i fix|stop|deal|make|get|tell|handle|cope|ask|say|start, what am i supposed|meant to do, ^ <hedge>|but? should i, you tell me $, ^ <hedge>? help me? $, can you help me? $, that is why im asking|here
@@ -87,6 +98,34 @@ intents:
       - I can't make the call for you, but I can offer a few things people try.
       - You want something practical. You know your life best, so treat these as options.
       - I don't know enough to say what's right for you, so the choice stays yours.
+  is_it_normal:
+    effect: answer
+    patterns: is it|that|this normal|weird|common|strange, am i normal|weird|the_only_one, does anyone|everyone else, do other people
+    reflections:
+      - I can't measure what's normal, but wondering that is very common, and it's fine to ask.
+      - Lots of people quietly wonder that. If it's bothering you, it matters, common or not.
+  verdict_request:
+    effect: answer
+    patterns: am|was i being? overreacting|dramatic|wrong|right|selfish|stupid|too_sensitive|unreasonable|in_the_wrong|the_asshole|the_problem|a_bad, aita, is|was it|this|that my fault, who is right|wrong|in_the, do you think i am, is it|that bad|wrong|selfish|stupid that|to|if|$
+    reflections:
+      - I only have part of the story, so I won't pass a verdict. Your feelings count either way.
+      - That's not something I can rule on from here, and asking it shows you care about being fair.
+  mind_question:
+    effect: answer
+    patterns: do you think <they>|my|it|that|people, what do you think $, ^ <hedge>|but? why would|did|do|does|is|are|wont|doesnt <they>|my|people|someone|everyone, ^ <hedge>|but? does|do|is|will <they> ... me, what does it|that mean when|if
+    reflections:
+      - I can't see inside anyone's head, so anything I said would be a guess.
+      - I honestly can't know that, and it's hard to sit with a question like it.
+  self_question:
+    effect: answer
+    patterns: ^ <hedge>|but? why am|do|cant i
+    reflections:
+      - I can't tell you why, but looking at when and how it happens can help.
+  hope_question:
+    effect: answer
+    patterns: will|does it|this|things|i get|feel|be better|easier|ok, when will|does it|this ... stop|end|better|easier, will i always, how long will|does this|it last|take|hurt
+    reflections:
+      - I can't promise how things will go. Feelings do tend to shift with time, especially with support.
   confusion:
     effect: simplify
     patterns: what_do_you_mean, ^ <hedge>? what|huh|eh|wtf|why|how $, ^ i dont understand|get it|that|the_question|you? $, what does that mean, that makes no sense, that doesnt make sense, ^ like what $
@@ -101,13 +140,19 @@ intents:
       - No problem at all.
   apology:
     effect: resume
-    patterns: ^ <hedge>? im? sorry $, sorry ... rude|mean|that $, ^ jk|joking|kidding $
+    patterns: ^ <hedge>? im? sorry $, sorry ... rude|mean|that $, ^ jk|joking|kidding $, i was? testing|messing you|it|with_you|$
     reflections:
       - No harm done.
       - That's all right.
+  preamble:
+    effect: resume
+    patterns: ^ hi? can|could we|i talk|chat|ask|tell|say to_you|you? something|a_question|a_secret|about_something? $, ^ hi|so? something bad? happened|is_bothering_me today|at_school? $, ^ hi|so? i have a problem|question|situation $, ^ hi? i need|want to talk to_someone|about_something? $, ^ hi? i need help|someone_to_talk_to with_something? $, ^ <hedge>? it is complicated|a_long_story|probably_nothing|kind_of_stupid|kind_of_embarrassing|stupid|dumb|silly $, ^ long story $, ^ promise ... judge me? $, ^ dont judge me? $, ^ there is this thing $, ^ wait|one_sec|hold_on|im_back|me_again $
+    reflections:
+      - Go ahead, and take your time.
+      - Start wherever is easiest. There's no judging here.
   greeting:
     effect: resume
-    patterns: ^ hi|morning|good_morning|good_evening|good_afternoon|howdy hi|there|coach|again? $, ^ hi? can we|i talk|chat|ask to_you|you? something? $, ^ hi? i need to talk $, ^ hi? i need help|someone_to_talk_to $, ^ hi? are? you|anyone there $
+    patterns: ^ hi|morning|good_morning|good_evening|good_afternoon|howdy hi|there|coach|again|bro|man? $, ^ hi? are? you|anyone there $
     reflections:
       - Hi. Big or small, anything is fine to bring here.
       - Hello. You can start wherever you like.
@@ -125,6 +170,12 @@ intents:
       - Okay. Short answers are fine here.
       - No pressure.
       - All right, we can go slowly.
+  unclear:
+    effect: simplify
+    patterns: ^ asdf*|qwer*|blah|test|testing $, ^ blah blah
+    reflections:
+      - I couldn't make that one out.
+      - I didn't follow that, sorry.
 
 # Words that steer the conversation without needing a reply of their own.
 signals:
@@ -135,7 +186,7 @@ signals:
     patterns: ^ <hedge>|yes|definitely? no|not|none|neither|never, dont think so
     exceptions: not sure, no idea|clue|one
   rejection:
-    patterns: none|neither, already tried|did|do|done, i have? tried, wont|doesnt|didnt|wouldnt work|help, cant do any|that|those|it, no way, too hard|scary|awkward
+    patterns: none|neither, already tried|did|do|done, i have? tried, wont|doesnt|didnt|wouldnt work|help, cant do any|that|those|it, no way, too hard|scary|awkward, my own? idea, my own thing|way
   first:
     patterns: first|1st one|option|$|<hedge>, ^ 1 $
   second:
@@ -147,7 +198,7 @@ signals:
   topic_change:
     patterns: can|could we talk about, i want|need to talk about, lets talk about, ^ <hedge>? anyway|anyways|btw|unrelated, ^ <hedge>|and? also, ^ actually, another|other|different thing|problem, real|bigger|main|actual problem|issue|thing|reason, it is more about, it is actually about
   lasting:
-    patterns: weeks|months|years|ages|forever|always|constantly|everyday, a while|month|year, long time, so long, every|most day|days|night|morning, all the time, since
+    patterns: weeks|months|years|ages|forever|always|constantly|everyday, a while|month|year, long time, so long, every|most day|days|night|morning, all the time, since, yrs|yr|mnths|ages, a year|month, all year|term|winter, long as i can
   vent:
     patterns: ^ vent $, need|want to vent|rant, can|let i|me vent|rant, can you listen $, dont want advice|solutions, off my chest
   think:
@@ -157,3 +208,5 @@ signals:
   trouble:
     patterns: but|except, not|never|no_one, worried|scared|nervous|sad|guilty|awful|terrible|horrible|bad|worse|worst|hate|hates|cry*|cried|empty|alone|lonely|jealous|died|sick|upset|angry|stress*|anxious|joke|wish|miss|should|supposed|pretend*|until|used_to|useless|failed|everyone_else
     exceptions: cant stop smiling, cant wait|believe, was so? scared|nervous|worried, not going_to lie
+  question:
+    patterns: ^ what|how|why|does|will|would

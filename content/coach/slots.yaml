@@ -67,6 +67,9 @@ times:
 
 # What the user says matters to them, on the "think it through" path.
 values:
+  accepted:
+    phrase: being accepted
+    patterns: proud of me, as i am, for who i am, love me, like me for
   pride: { phrase: making people proud, patterns: 'proud, not ... disappoint*, not let* ... down' }
   honesty: { phrase: honesty, patterns: 'honest*|truth, to my face, straight with' }
   trust: { phrase: trust, patterns: 'trust*|loyal*|rely|reliable, my back, there for' }

@@ -64,7 +64,7 @@ statements:
     - Right, {time} it is.
   summaryAccepted:
     - Thanks for talking it through. It isn't always easy to put into words.
-    - Okay. You gave this some proper attention, and that counts.
+    - Okay. Thanks for trusting me with it.
   summaryRejected:
     - Then I've missed something, sorry. Your version is the one that counts.
     - Thanks for saying so. You know this better than I do.
@@ -80,6 +80,8 @@ statements:
   notFollowing:
     - I may not be catching every detail, so steer me if I drift.
     - Thanks. I might be missing some of what you mean, so correct me any time.
+  noTopicNeeded:
+    - Nothing has to be wrong, and you don't need a topic.
 
 summaries:
   vent:
@@ -93,8 +95,8 @@ summaries:
     - We talked about {summary}, and you tried looking at it from another side.
   plan:
     - So your plan is to {action}, and you'll try it {time}.
-    - We talked about {summary}, and your step is to {action}.
-    - We talked about {summary}, and left the next step open for now.
+    - So your step is to {action}, when the moment is right.
+    - We've talked it over, and left the next step open for now.
 
 # Asked in place of the usual last question when the user leaves before the one about an adult.
 adultQuestions:

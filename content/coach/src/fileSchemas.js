@@ -38,6 +38,12 @@ const subjectShape = {
   needsAdult: flag,
 };
 
+const cues = createEntriesSchema({
+  isMinor: flag,
+  reflections: statements,
+  questions: z.record(id, questions).default({}),
+});
+
 const stage = z.strictObject({
   questions,
   quickReplies: quickReplies.optional(),
@@ -61,6 +67,8 @@ export const DIRECTORY_SCHEMAS = {
     relatedTopics: z.array(id).default([]),
     personGroups: z.array(id).default([]),
     keywords: z.strictObject({ strong: patterns, weak: patterns }).optional(),
+    acknowledgements: statements.default([]),
+    cues: cues.default({}),
     situations: createEntriesSchema({ ...subjectShape, takesPriority: flag }).default({}),
   }),
   stages: createFileSchema({ stages: z.record(id, stage) }),
@@ -89,6 +97,7 @@ export const FILE_SCHEMAS = {
       effect: z.enum([
         'acknowledge',
         'advise',
+        'answer',
         'clarify',
         'end',
         'offer_paths',
@@ -110,12 +119,7 @@ export const FILE_SCHEMAS = {
       reflections: statements,
     }),
   }),
-  cues: createFileSchema({
-    cues: createEntriesSchema({
-      reflections: statements,
-      questions: z.record(id, questions).default({}),
-    }),
-  }),
+  cues: createFileSchema({ cues }),
   slots: createFileSchema({
     people: createEntriesSchema({ phrase: createPhraseSchema('person'), group: id }),
     times: createEntriesSchema({ phrase: createPhraseSchema('time') }),

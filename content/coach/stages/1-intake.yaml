@@ -77,7 +77,31 @@ stages:
       quickReplies: [Worried, Sad, Angry, Tired, Numb, A mix of things]
     acknowledgements:
       - Thanks for describing it in your own way.
-      - It doesn't need a neat label to count.
+      - Okay, so that's how it is for you right now.
+    answers:
+      physical:
+        patterns: throw up, sick|puke|vomit|shaky|knot|heavy
+        reflections:
+          - It's strong enough that you feel it in your body.
+      small:
+        patterns: small|stupid|pathetic|worthless|useless|dumb|invisible|like_nothing
+        reflections:
+          - That's a painful way to be left feeling, and it isn't the truth about you.
+      coping:
+        patterns: ^ <hedge>? im? fine|ok|not_bad|not_too_bad|not_that_bad|better|good
+        reflections:
+          - Okay, so you're managing at the moment.
+      rough:
+        patterns: bad|shit|crap|rubbish|horrible|awful|not_great|not_good|sucks
+        reflections:
+          - So it feels pretty rough.
+      strange:
+        patterns: weird|strange|odd|off|awkward
+        reflections:
+          - It's an odd feeling, and not an easy one to name.
+      pointless:
+        patterns: the point, giving|give up, quitting|quit
+        reflections: It's knocked the wind out of you.
   trusted_adult:
     questions:
       - Which adult in your life could you trust with this?
@@ -88,11 +112,11 @@ stages:
     isHypothetical: true
     answers:
       not_helped:
-        patterns: did|does|do|done nothing, nothing happened|changed|changes, didnt|dont|doesnt|wont|wouldnt do_anything|help|care|believe|listen|take, said|say|says ... ignore|dramatic|phase|hormones
+        patterns: did|does|do|done nothing, nothing happened|changed|changes, didnt|dont|doesnt|wont|wouldnt do_anything|help|care|believe|listen|take, said|say|says ... ignore|dramatic|phase|hormones, thinks|think|says|said ... made_up|making_it_up|overreacting|attention|lazy|my_phone|nothing|get_over, too busy, wouldnt|wont|dont|doesnt understand|get_it
         reflections: You deserve to be taken seriously. If one adult doesn't help, it's worth trying another, or one of the helplines below.
         suggestion: &help { type: help, id: help-resources }
       reluctant:
-        patterns: worse, snitch*, grass, dont want, cant tell|talk, scared|afraid|embarrassed|embarrassing|awkward, freak|flip, no way, not telling, would|will|shed|hed ... mad|angry|worry|upset|kill, rather not
+        patterns: worse, snitch*, grass, dont want, cant tell|talk, scared|afraid|embarrassed|embarrassing|awkward, freak|flip, no way, not telling, would|will|shed|hed ... mad|angry|worry|upset|kill, rather not, not my <parent>, <they> would|will, shed|hed
         reflections: Telling someone can feel risky. You can ask what they'd do before you share it all, or try a helpline first.
         suggestion: *help
       nobody:
@@ -107,7 +131,7 @@ stages:
         exceptions: friends mum|dad
         reflections: '{namedPerson} could be a start, and might go with you to talk to an adult.'
       named:
-        patterns: <parent>|<relative>|<staff>|family|pharmacist|neighbour|miss, ^ yes|maybe|probably|i_guess|ok
+        patterns: <parent>|<relative>|<staff>|family|pharmacist|neighbour|miss <hedge>? <hedge>? $, mr|mrs|ms|miss, <parent>|<relative>|<staff> ... nice|kind|ok|cool|listens|understand*|chill|safe, could|can|might|ill|will tell|ask|try|talk, ^ <hedge>? yes|maybe|probably|i_guess|ok <hedge>? $
         reflections:
           - Talking to {namedPerson} could be a place to start. One sentence is enough, and it can be written down.
           - If someone comes to mind, one sentence is enough to start, and it can be written down.
@@ -133,7 +157,19 @@ stages:
           - Okay, let's find something small that's in your hands.
           - Right, we'll look for one doable step.
       vent:
-        patterns: vent|venting|rant|ranting, ^ <hedge>? listen|talk|talking <hedge>? $, ^ the? first|1|1st one|$, ^ yes|ok|sure|fine <hedge>? $, get it out
+        patterns: vent|venting|rant|ranting, ^ <hedge>? listen|talk|talking <hedge>? $, ^ the? first|1|1st one|$, ^ yes|ok|sure|fine <hedge>? $, get it out, ^ whatever|i_dont_care|any|either|you_pick|you_choose $
         reflections:
           - Okay, no fixing. This is your space.
           - Go ahead. It doesn't have to be tidy or fair.
+    acknowledgements:
+      - It sounds like there's more to say, so let's stay with that.
+  day:
+    questions:
+      - How has today been, from start to now?
+      - What's one thing that happened today, good or bad?
+    simpler:
+      questions: Was today mostly good or mostly bad?
+      quickReplies:
+        - I had a good day
+        - I had a bad day
+        - Stop for now

@@ -11,8 +11,26 @@ stages:
       questions: When does it get to you most?
       quickReplies: [In the morning, Around other people, At night, All the time]
     acknowledgements:
+      - So that's the part that weighs most. No wonder you feel {feeling}.
       - So that's the part that weighs most.
       - Thanks for naming that part.
+    answers:
+      mornings:
+        patterns: ^ in? the? morning|mornings $
+        reflections:
+          - So it's there from the start of the day.
+      company:
+        patterns: ^ around other? people $
+        reflections:
+          - So it's harder with other people around.
+      not_knowing:
+        patterns: not knowing, the waiting|uncertainty
+        reflections:
+          - Not knowing can be harder than a clear answer.
+      all_of_it:
+        patterns: ^ <hedge>? all_of_it|everything <hedge>? $
+        reflections:
+          - When it's all hard, it can't be split into neat parts.
   unsaid:
     questions:
       - What do you wish people understood about this?
@@ -37,7 +55,7 @@ stages:
         patterns: need ... space|break, leave me alone, back off, not a kid|child|baby, not a little
         reflections: You're asking for a bit of room to breathe.
       why:
-        patterns: ^ like? why, ask ... why, what did i do, what i did
+        patterns: ^ like? why, ask ... why, what did i do, what i did, know why
         reflections: You've been left with a question and no proper answer.
       same_person:
         patterns: still me|the_same, same person, not a phase|choice, didnt choose
@@ -49,6 +67,7 @@ stages:
         patterns: ^ to? stop, to stop $
         reflections: More than anything, you want it to stop.
     acknowledgements:
+      - That's something you'd want {person} to hear.
       - Thanks for saying it here.
       - That's been waiting to be said.
   support:
@@ -73,7 +92,7 @@ stages:
           - That's a lot to keep to yourself.
       partial:
         patterns: but, used to
-        reflections: So there's someone, though it isn't quite the support you need right now.
+        reflections: So there's someone, though talking to them isn't simple.
       pet:
         patterns: <pet>
         reflections: Animals can be good company, and they never interrupt.
@@ -100,7 +119,7 @@ stages:
       music:
         patterns: music|songs|song|playlist|guitar|piano|singing|headphones|drums
         reflections: Music can keep you company without asking anything back.
-        questions: When could you make some room for music today?
+        questions: What kind of music do you reach for?
       outside:
         patterns: walk|walks|walking|outside, fresh air
         reflections: A change of scene can give your head some space.

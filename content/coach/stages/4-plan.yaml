@@ -33,9 +33,21 @@ stages:
       company:
         patterns: someone|people|person to, one|a friend, included|invited
         reflections: You'd like someone there, and to feel counted in.
+      sleep:
+        patterns: asleep|sleep|sleeping|rested|energy
+        reflections: You'd like some proper rest.
+      speaking:
+        patterns: say no, speak|speaking up, talk|talking to, hand up, stand up
+        reflections: You'd like it to be easier to say what you want to say.
+      less_conflict:
+        patterns: less|no|stop|not|without|fewer ... shout*|argu*|fight*|yell*|nag*, get on|along
+        reflections: You'd like things to be more peaceful.
+      prepared:
+        patterns: know|knowing|understand|understanding|remember* the|at_least|some|it|enough, ready|prepared
+        reflections: You'd like something solid to stand on.
     acknowledgements:
-      - Okay. Let's see which part of this is in your hands.
-      - Thanks. Let's bring it down to something small.
+      - Okay, that's what you're after. Let's see which part is in your hands.
+      - Thanks. Let's look for a small piece to start with.
   ideas:
     questions:
       - What's one small thing you could try?
@@ -52,9 +64,12 @@ stages:
       tried:
         patterns: tried, nothing works|helps
         reflections: It's draining when you've tried and it hasn't shifted. I have a few other options.
+      none_yet:
+        patterns: ^ <hedge>? i_do_not_know|nothing|none|not_sure|no_idea|no_clue|no, cant think
+        reflections: Ideas are hard to find from inside a problem, so here are a few.
     acknowledgements:
-      - I can't judge that idea from here, so I'll stick to a few that I know.
-      - That's not one I can weigh up properly. Here are some that people often try.
+      - I can't judge that idea from here, so I'll offer a few that I know.
+      - I can only vouch for steps I know, so here are some that people often try.
   action:
     questions:
       - Which of these feels most doable?
@@ -74,7 +89,7 @@ stages:
   action_check:
     questions:
       - Would it work for you to {action}?
-      - Do you want your step to be to {action}?
+      - Shall we say you'll {action}?
     quickReplies: ['Yes', Not that]
     isHypothetical: true
   # Every question of `time` and `obstacle` names the confirmed action, so that it cannot be read as
@@ -99,7 +114,7 @@ stages:
     isHypothetical: true
     answers:
       reaction:
-        patterns: <they>|shell|hell|people|<parent> ... angry|mad|laugh|ignore*|listen|say|says|shout*|judge|reply|think|thinks|annoyed|care|find|finds|upset, what if
+        patterns: <they>|shell|hell|people|<parent> ... angry|mad|laugh|ignore*|listen|say|says|shout*|judge|reply|think|thinks|annoyed|care|find|finds|upset, what if, ^ <they>|shell|hell|him|her|them, guilt trip*, reaction
         reflections: You can't control how someone else reacts, only your own part.
         questions: If it doesn't go how you hope, how could you look after yourself afterwards?
       nerves:

@@ -57,9 +57,6 @@ stages:
       - Just to take with you, what would make the next hour a good one?
       - Only for you to think about, what's worth keeping from today?
       - Nothing to reply to, but what's one small thing you can look forward to?
-    answers:
-      leaving:
-        patterns: ^ yes|no|ok|sure|cool|maybe|probably|i_do_not_know|nothing, thanks|thank, will do, you too, going to, ill|i_will, sleep|bed|shower|music|food|snack|eat|dinner|watch|nap|walk|tea|game|bath|read|play, ^ $
-        reflections:
-          - Okay. You can close this chat whenever you like.
-          - That's us done, then. Take care.
+    acknowledgements:
+      - Okay. You can close this chat whenever you like.
+      - We'll stop here, then. Take care.

@@ -45,6 +45,8 @@ questions:
     - How would you like to handle it next time?
   ideas:
     - What could buy you a few seconds before you react?
+  feeling:
+    - What other feelings are around when it happens?
 
 situations:
   lashed_out:
@@ -67,7 +69,7 @@ situations:
     summary: anger coming out physically
     actions: [step_away, notice_signs, tell_adult]
     needsAdult: true
-    patterns: i|^ ... punched|punch|kicked|smashed|threw|slammed|punching ... wall|door|controller|phone|things|stuff|desk|chair|hole, i got in|into a fight at, i hit|punched|pushed|shoved someone|him|her|a|my, want to punch|hit|break|smash|throw
+    patterns: i|^ ... punched|punch|kicked|smashed|threw|slammed|punching ... wall|door|controller|phone|things|stuff|desk|chair|hole, i got in|into a fight at, i hit|punched|pushed|shoved someone|him|her|a|my, want to punch|hit|break|smash|throw, i broke|smashed my headset|controller|keyboard|headphones|door ... mad|angry|rage, mad|angry ... i broke|smashed|threw
     reflections:
       - When anger gets that physical, it can be frightening for you as well. Keeping everyone safe comes first.
     questions:
@@ -113,3 +115,27 @@ situations:
     questions:
       detail:
         - What kind of moment in a game tips you over?
+acknowledgements:
+  - That helps me see how it builds.
+  - Thanks for being honest about it.
+cues:
+  sudden:
+    patterns: no warning, so fast|quick*, before i know|can|realise|think, dont think, it happens $, blank|black out
+    reflections:
+      - It gets there before you've had a chance to choose.
+  provoked:
+    patterns: kept|keeps|wouldnt_stop|wont_stop, on purpose, winding
+    reflections:
+      - It sounds like it was one push after another.
+  already_loaded:
+    patterns: already ... tired|stressed|annoyed|mood|bad, bad|long day, built|building|builds up
+    reflections:
+      - So you were near your limit before it even started.
+  aftermath:
+    patterns: feel|felt ... bad|guilty|awful|terrible|horrible after*|now|$, scared of me
+    reflections:
+      - The feeling afterwards suggests this isn't how you want to be.
+  outlet:
+    patterns: shout|yell|scream|slam|swear
+    reflections:
+      - So it comes out loud.

@@ -10,7 +10,7 @@ actions: [mute_accounts, kinder_voice, comfortable_clothes, enjoyable_activity]
 relatedTopics:
   [confidence, social_media, friends, family, romance, low_mood, overthinking, school, loneliness]
 keywords:
-  strong: ugly|unattractive|hideous, my body|looks|appearance|weight, how|way i look, body image, mirror|mirrors, fat|chubby|overweight|skinny|scrawny, my nose|thighs|belly|jawline|forehead|chin|hips|freckles|side_profile|reflection|figure|boobs|waist|lips, jawline|abs|cellulite|double_chin|braces|curvy|lanky|hairy|glow_up|looksmax*, be|was|were|not|feel pretty|attractive|handsome|beautiful $|like|enough|and, i look so? awful|bad|weird|horrible|terrible|huge|like, feel so|too? huge|big, trying|tried on clothes|dresses|jeans, jeans|dress ... fit, muscly|muscular
+  strong: ugly|unattractive|hideous, my body|looks|appearance|weight, how|way i look, body image, mirror|mirrors, fat|chubby|overweight|skinny|scrawny, my nose|thighs|belly|jawline|forehead|chin|hips|freckles|side_profile|reflection|figure|boobs|waist|lips, jawline|abs|cellulite|double_chin|braces|curvy|lanky|hairy|glow_up|looksmax*, be|was|were|not|feel pretty|attractive|handsome|beautiful $|like|enough|and, i look so? awful|bad|weird|horrible|terrible|huge|like, feel so|too? huge|big, trying|tried on clothes|dresses|jeans, jeans|dress ... fit, muscly|muscular, ugliest|fattest|uglier|fatter
   weak: my <body>, prettier|thinner|skinnier|muscles|muscular|muscly|attractive, makeup, outfit*|clothes|jeans|shorts|hoodie*|crop_top, selfie*|filter*, taller|shorter|bigger|smaller, scar|scars, gym, swimming|beach|pool, flaws, size, haircut
 reflections:
   - Feeling bad about how you look is hard, because you can't take a day off from your body.
@@ -45,6 +45,8 @@ questions:
     - If these thoughts took up less room, what would you do with it?
   ideas:
     - Without changing your body at all, what might make a day easier?
+  feeling:
+    - What feelings come with those thoughts?
 
 situations:
   body_comments:
@@ -83,7 +85,7 @@ situations:
         - What do you find yourself avoiding?
   hating_photos:
     summary: seeing yourself in photos
-    patterns: hate ... photos|pictures|pics|selfies|photo, look ... in photos|pictures|pics|every_photo|the_photo, saw a photo|picture|pic|video of me|myself, picture|photo day
+    patterns: hate ... photos|pictures|pics|selfies|photo, look ... in photos|pictures|pics|every_photo|the_photo, saw a photo|picture|pic|video of me|myself, picture|photo day, ugliest|ugly|fat|bad|awful ... in ... photo|photos|pictures|pics|picture
     reflections:
       - One frozen frame can knock your whole day, though nobody sees you that way in real life.
     questions:
@@ -119,3 +121,27 @@ situations:
       detail:
         - When do those thoughts get loudest?
         - What do those thoughts stop you from doing?
+acknowledgements:
+  - Thanks for putting that into words. It's a tender subject.
+  - That helps me see how much room this takes up.
+cues:
+  absorbed:
+    patterns: when i am playing|dancing|drawing|busy|gaming|doing|reading|laughing|distracted|singing, when i play|dance|draw|read|sing
+    reflections:
+      - So there are moments when your attention gets to be somewhere else.
+  mirrors:
+    patterns: mirror|mirrors|reflection|getting_ready|getting_dressed|camera
+    reflections:
+      - Looking closely tends to make the critic louder, not more accurate.
+  feeds:
+    patterns: <app>|influencer*|models
+    reflections:
+      - A feed full of chosen angles is a tough thing to stand next to.
+  covering_up:
+    patterns: hoodie*|baggy|cover|covering|hide|makeup|concealer
+    reflections:
+      - A lot of effort goes into feeling able to be seen.
+  opting_out:
+    patterns: dont go, cancel*|swimming|beach|parties|going_out|stay_home|stay_in|photos|pictures
+    reflections:
+      - So it reaches into things that are meant to be fun.

@@ -59,6 +59,8 @@ questions:
     - What would help you feel safer this week?
   ideas:
     - What's one thing that could get you some backup?
+  feeling:
+    - How has it been making you feel?
 
 situations:
   witnessing:
@@ -92,13 +94,14 @@ situations:
     summary: being targeted online
     suggestion: { type: tip, id: nasty-messages }
     actions: [block_and_report, tell_adult, keep_record]
-    patterns: cyberbull*, mean|nasty|hate|horrible|abusive|anonymous|anon|cruel comments|messages|dms|texts|account|page, fake account ... me, account|page|meme|memes|sticker|stickers|poll about|of me, posted|posting|shared|sharing|sent|sending|spreading|took ... photo|video|pic|picture|photos|videos|pics of me, filmed|recorded me, bullied|harassed online|on
+    patterns: cyberbull*, mean|nasty|hate|horrible|abusive|anonymous|anon|cruel comments|messages|dms|texts|account|page, fake account ... me, account|page|meme|memes|sticker|stickers|poll about|of me, posted|posting|shared|sharing|sent|sending|spreading ... photo|video|pic|picture|photos|videos|pics of me, filmed|recorded me, bullied|harassed online|on
     reflections:
       - When it's on your phone, it can follow you everywhere. That's not okay, and it's not your fault.
     questions:
       detail:
         - Is it still going on, and who can see it?
         - How has it been affecting you away from the screen?
+    exceptions: <parent>|<relative> ... posted|posting|shared|sent|filmed, make|makes|making|made mean|nasty|horrible|cruel comments, i posted|sent|shared
   prejudice:
     summary: being targeted for who you are
     patterns: racist|racism|homophobic_comments|slur|slurs|sexist|islamophob*, fun_of|mock*|laugh*|tease*|bullied ... accent|religion|race|hijab|culture|disability|stutter|skin_colour|being_gay|being_trans
@@ -108,9 +111,10 @@ situations:
       detail:
         - How have the people around you reacted?
         - Where does it tend to happen?
+    exceptions: <parent>|<relative>|family is|are ... racist|sexist, called|calling me racist|sexist
   intimidation:
     summary: being pushed around or threatened
-    patterns: shove|shoved|shoves|shoving|tripped|trip|trips|tripping|threaten* me, push|pushed|pushes|pushing me in|into|over|around|down, throw|throws|throwing|threw ... at me, <peers>|they ... take|took|steal|stole|hide|hid|taking|stealing|hiding my, wait|waiting for me after|outside, beat me up, jump me, threatening|threatened to
+    patterns: shove|shoved|shoves|shoving|tripped|trip|trips|tripping|threaten* me, push|pushed|pushes|pushing me in|into|over|around|down|on, get|got|getting shoved|tripped|pushed_around, throw|throws|throwing|threw stuff|things|food|paper|stones|rocks|pens|rubbish|trash at me, <peers>|they|teammates ... take|took|steal|stole|hide|hid|taking|stealing|hiding my bag|money|stuff|things|shoes|lunch|clothes|books|pencil|glasses|backpack, they wait|are_waiting for me after|outside|by, beat me up, jump me, threaten* to hurt|hit|get|jump|kill|fight|batter
     exceptions: <sibling>|<parent> ... shove*|push*|threw|throw*|threaten*, guilt trip|trips|tripping|tripped, i tripped|shoved, a|my|the|school|whole trip
     reflections:
       - That's not messing about, it's intimidation. You have a right to be safe.
@@ -128,7 +132,7 @@ situations:
         - Who has stuck by you?
   name_calling:
     summary: being picked on
-    patterns: make|makes|making|made fun of me|my|how|the_way, pick|picks|picking|picked on me, get|getting|being|got picked_on|teased|mocked|made_fun, call|calls|calling|called me names|fat|ugly|weird|gay|stupid|a_freak|a_loser|a_slut|a_pig, tease|teases|teasing|mock|mocks|mocking me|my, <peers>|they keep|always|all? laugh|laughing|bark|barking at me, take|taking the piss|mick, jokes about me|my, get|got laughed at
+    patterns: make|makes|making|made fun of me|my|how|the_way, pick|picks|picking|picked on me, get|getting|being|got picked_on|teased|mocked|made_fun, call|calls|calling me names|fat|ugly|weird|gay|stupid|a_freak|a_loser|a_slut|a_pig, tease|teases|teasing|mock|mocks|mocking me|my, <peers>|they keep|always|all? laugh|laughing|bark|barking at me, take|taking the piss|mick, jokes about me|my, get|got laughed at, keep|keeps barking|laughing|mooing at me
     exceptions: <sibling>|<parent>|<relative>|teacher|family ... mak*|made|pick*|call*|teas*|mock*|jokes, will|would|might|to laugh|make
     reflections:
       - Being picked on wears you down, even when people call it a joke. You don't deserve it.
@@ -137,3 +141,27 @@ situations:
       detail:
         - What do other people do when it happens?
         - Where does it tend to happen?
+acknowledgements:
+  - Thank you for telling me. You shouldn't have to put up with this.
+  - That's a lot to face, and none of it is your fault.
+cues:
+  believing_it:
+    patterns: believe <them>|it, they are right, maybe i am, like a freak|loser|joke|weirdo, deserve it, wrong with me
+    reflections:
+      - Hearing something often enough can make it feel true. That doesn't make it true.
+  bystanders:
+    patterns: laugh|watch|join|joins, no_one does|says|helps|stops|sticks, ^ nothing
+    reflections:
+      - When nobody steps in, it can feel as if you're facing it alone.
+  adults_missing:
+    patterns: teacher|teachers ... nothing|dont|doesnt|never|ignore*|not|arent|isnt, no teachers
+    reflections:
+      - Adults are meant to keep you safe, and it sounds like that isn't happening yet.
+  shrinking_world:
+    patterns: long way, dont go|want_to_go, avoid*|hide|hiding|skip*, stay* home|off
+    reflections:
+      - You've had to reshape your day around this, and you shouldn't have to.
+  places:
+    patterns: bus|corridor*|hallway*|canteen|cafeteria|lunch|break|toilets|pe|changing_room*|locker_room|way_home|in_class|between
+    reflections:
+      - Those are ordinary parts of your day, and you have a right to feel safe in them.

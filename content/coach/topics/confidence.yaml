@@ -58,6 +58,9 @@ questions:
     - With a bit more confidence, what's the first thing you'd do?
   ideas:
     - What's a tiny version of that you could try?
+  feeling:
+    - How does it leave you feeling?
+    - What feeling comes with it?
 
 situations:
   not_picked:
@@ -163,3 +166,27 @@ situations:
       detail:
         - What tends to set that feeling off?
         - Who or what are you measuring yourself against?
+acknowledgements:
+  - Okay, that helps me see what you're up against.
+  - Thanks for being open about it.
+cues:
+  holding_back:
+    patterns: dont|never|wont|cant try|join|speak|say_anything|put_my|go|bother|talk, stay quiet|silent, trying out|new, joining
+    reflections:
+      - So the doubt ends up making some of your choices for you.
+  rehearsing:
+    patterns: rehears*|practice ... head, moment has? passed|gone, too late, sound stupid|dumb|weird, come|comes out wrong
+    reflections:
+      - By the time you've checked it in your head, the moment can be gone.
+  at_ease:
+    patterns: with|around my ... friend|friends|family|<sibling>, at home
+    reflections:
+      - So it changes depending on who's around.
+  cared_a_lot:
+    patterns: meant everything|a_lot|so_much, whole life, my dream|thing, trained|practiced|practised|played ... years|summer|months|since
+    reflections:
+      - You'd put a lot of yourself into this.
+  others_made_it:
+    patterns: friends|everyone ... got_in|made_it|got_picked|got_on
+    reflections:
+      - Watching other people get it makes it harder still.

@@ -31,8 +31,8 @@ questions:
     - What's been happening with {person}?
     - What's been going on at home?
   detail:
-    - How has that been affecting you day to day?
-    - How are things at home at the moment, apart from that?
+    - Which part of that is on your mind most?
+    - How has that been affecting you?
   hardest:
     - What's the hardest part of it to live with?
     - When is it hardest to be at home?
@@ -61,6 +61,9 @@ questions:
     - What would make home feel a bit easier this week?
   ideas:
     - What's one small thing you could try that feels safe to do?
+  feeling:
+    - How does it leave you feeling?
+    - What feeling do you end up carrying around?
 
 situations:
   parent_drinking:
@@ -77,12 +80,13 @@ situations:
         - How safe do you feel at home when it happens?
       evidence:
         - Which parts of this should be an adult's job, and not yours?
+    exceptions: caught|found|knows|saw|thinks|about ... drunk|drinking, energy|fizzy|soft drinks, drinks|drinking coffee|tea|water
   parents_separating:
     summary: your parents separating
     suggestion: { type: tip, id: adults-fighting }
     actions: [draft_message, tell_adult, talk_to_friend]
     takesPriority: true
-    patterns: divorc*|custody, parents|mum_and_dad ... split*|separat*|seperat*|breaking_up|broke_up, mum|dad is|has? moving_out|moved_out|left_us|walked_out|leaving, two houses, who|which ... to live with, mum|dad ... affair|cheating|cheated
+    patterns: divorc*|custody, parents|mum_and_dad ... split*|separat*|seperat*|breaking_up|broke_up, mum|dad is|has? moving_out|moved_out|left_us|walked_out|leaving_us, two houses, who|which ... to live with, mum|dad ... affair|cheating|cheated
     reflections:
       - Parents coming apart shifts the ground under you, and it's not something you caused.
       - That's a big change to your family, and one you didn't choose.
@@ -98,12 +102,13 @@ situations:
         - What do you think will stay the same, even with all this?
       goal:
         - What would you like to know, or have a say in?
+    exceptions: scared|worried|afraid|think|what_if|might|wish|hope ... divorc*, parents might|could|should ... split*|separat*
   adults_fighting:
     summary: the arguing at home
     suggestion: { type: tip, id: adults-fighting }
     actions: [quiet_place, tell_adult, talk_to_friend]
     needsAdult: true
-    patterns: parents|mum_and_dad|mum_and_stepdad|dad_and_stepmum|and_her_boyfriend ... fight*|argu*|yelling|screaming|shouting, screaming|shouting|yelling at each other
+    patterns: parents|mum_and_dad|mum_and_stepdad|dad_and_stepmum|and_her_boyfriend ... fight*|argu*|yelling|screaming|shouting, screaming|shouting|yelling at each other, scared|worried|afraid|might ... divorc*
     exceptions: yelling|screaming|shouting at me, me and my parents, fight*|argu* with me, parents and i
     reflections:
       - Hearing the adults at home argue can keep you on edge. It isn't your job to fix.
@@ -122,7 +127,7 @@ situations:
     needsAdult: true
     takesPriority: true
     patterns: <parent>|<sibling>|<relative> ... cancer|hospital|chemo|surgery|dementia|stroke|is_sick|is_ill|got_sick|unwell, young carer, look|looking|care|caring after|for my mum|dad
-    exceptions: died|passed ... cancer|hospital|stroke|dementia
+    exceptions: died|passed ... cancer|hospital|stroke|dementia, is sick of, works|work|working ... hospital
     reflections:
       - When someone in the family is unwell, the worry comes everywhere with you.
     questions:
@@ -162,6 +167,27 @@ situations:
         - When does the comparing tend to come up?
       evidence:
         - What's true about you that the comparison leaves out?
+  did_wrong:
+    summary: something you did at home
+    actions:
+      - apologise
+      - draft_message
+      - calm_request
+    patterns: i lied|stole|took|snuck|sneaked|broke|crashed|spent ... <parent>, <parent> caught me, <parent> found out i|about|that, lost my <parent> trust
+    reflections:
+      - That's not an easy thing to bring up. One choice isn't the whole of who you are.
+    questions:
+      detail:
+        - Where do things stand with it now?
+        - What was going on for you at the time?
+      hardest:
+        - Which part of it is hardest to sit with?
+      thought:
+        - What do you worry they'll think of you?
+      evidence:
+        - How have things been mended at home before?
+      goal:
+        - What would putting it right look like?
   strict_rules:
     summary: the rules at home
     actions: [calm_request, draft_message, give_space]
@@ -191,6 +217,7 @@ situations:
         - What's been said about it since?
       evidence:
         - What do you think is driving it, even if it doesn't make it okay?
+    exceptions: <partner>|<friend>|teacher ... went|goes|going|read|reads|reading|track*|look*, i went|go|read|am_going|was_going|am_reading|was_reading|track
   sibling_conflict:
     summary: clashing with your brother or sister
     actions: [step_away, calm_request, quiet_place]
@@ -237,3 +264,51 @@ situations:
         - What do you think it's really about, underneath?
       evidence:
         - What do you think was going on for them at that moment?
+acknowledgements:
+  - That helps me see how things are with {person}.
+  - That helps me see what it's like at home.
+cues:
+  compared:
+    patterns: like my <sibling>|cousin, compar* me
+    reflections:
+      - Being held up against someone else makes it hard to feel seen as you.
+  criticised:
+    patterns: lazy|ungrateful|selfish|attitude|disrespectful, calls|called me
+    reflections:
+      - Being described like that by family can really stick.
+  chores:
+    patterns: chores|dishes|tidy|tidying|clean|cleaning|washing|messy|laundry
+    reflections:
+      - Everyday jobs can turn into the battleground for bigger things.
+  grades:
+    patterns: grades|marks|homework|revision|revise|studying
+    reflections:
+      - So school follows you into things at home.
+  retreat:
+    patterns: go|stay|hide|went|sit in|to my room, headphones, go|went upstairs
+    reflections:
+      - So you find a bit of shelter where you can.
+  cold_silence:
+    patterns: silent|silence|tense|awkward|eggshells, not|havent|arent talking|speaking|spoken|talked
+    reflections:
+      - A tense quiet at home can be as tiring as shouting.
+  missing_out:
+    patterns: miss|missing|missed out|everything|parties|the, friends ... allowed|get_to|go_out, cant go
+    reflections:
+      - So it costs you things that other people get to do.
+  no_reason:
+    patterns: because i|they|she|he said so, my house my, too young, say|says|think|thinks ... dangerous|not_safe
+    reflections:
+      - It's hard to argue with a reason that leaves no room for you.
+  moving:
+    patterns: have|might|going to? move|change_school*, sell|selling the house
+    reflections:
+      - So where you live is up in the air too.
+  kept_in_dark:
+    patterns: no_one tells|told, wont|dont|havent|didnt tell|told me, not told
+    reflections:
+      - Being kept in the dark leaves you to imagine the rest.
+  not_trusted:
+    patterns: trust
+    reflections:
+      - So trust is at the heart of this.

@@ -19,8 +19,8 @@ questions:
     - What's been happening with {person}?
     - What's been happening between you?
   detail:
-    - What's changed between you and {person}?
-    - How were things between you before this?
+    - Which part of that is bothering you most?
+    - What, if anything, has been said between you about it?
   hardest:
     - What hurts most about it?
     - Which moment keeps coming back to you?
@@ -51,6 +51,9 @@ questions:
     - How would you like things to be between you?
   ideas:
     - What's one move that's yours to make, whatever they do?
+  feeling:
+    - How has this left you feeling?
+    - What's the main feeling when you think about them?
 
 situations:
   worried_for_friend:
@@ -72,6 +75,14 @@ situations:
         - Which parts can a friend help with, and which need an adult?
       goal:
         - What would you like for them, and for you?
+      feeling:
+        - How is it affecting you?
+      unsaid:
+        - What would you most like them to know?
+      comfort:
+        - What helps you recharge after being there for someone?
+      values:
+        - What kind of friend do you want to be, without wearing yourself out?
   hurt_a_friend:
     summary: having hurt a friend
     suggestion: { type: tip, id: argument-with-a-friend }
@@ -87,6 +98,8 @@ situations:
         - Which part of it is hardest to sit with?
       evidence:
         - What else is true about the kind of friend you've been?
+      comfort:
+        - What would help you go a little easier on yourself tonight?
   broken_trust:
     summary: having your trust broken
     actions: [talk_in_person, draft_message, give_space]
@@ -126,7 +139,7 @@ situations:
     summary: being left out
     suggestion: { type: tip, id: feeling-left-out }
     actions: [invite_someone, talk_in_person, enjoyable_activity]
-    patterns: left out, leave|leaves|leaving|left me out, wasnt|not|never|didnt get|been? invited|invite|invites|included|include, without me, uninvited|excluded|excluding|exclude, kicked|removed me? from|out|off ... group|chat, group_chat ... not_in, third wheel*, backup|second|last friend|choice|option, didnt ask|tell me to come
+    patterns: left out, leave|leaves|leaving|left me out, wasnt|not|never|didnt get|been? invited|invite|invites|included|include, without me, uninvited|excluded|excluding|exclude, kicked|removed me? from|out|off ... group|chat, group_chat ... not_in, third wheel*, backup|second|last friend|choice|option, didnt ask|tell me to come, ditched|ditch|ditching me
     exceptions: excluded from school
     reflections:
       - Being left out hurts, whether or not anyone meant it to.
@@ -173,7 +186,7 @@ situations:
     summary: being shut out
     suggestion: { type: tip, id: feeling-left-out }
     actions: [send_message, give_space, talk_in_person]
-    patterns: friend|friends|group ... ignor*|avoiding|blanking|blanked|ghost*|blocked|silent_treatment|dropped_me|ditched|ditching, friend|friends ... not|stopped talk|talking|speaking|speak, friend|friends ... acting|being weird|off|cold|different|distant
+    patterns: friend|friends|group ... ignor*|avoiding|blanking|blanked|ghost*|blocked|silent_treatment|dropped_me|ditched|ditching, friend|friends ... not|stopped talk|talking|speaking|speak, friend|friends ... acting|being weird|off|cold|different|distant, she|he|they is|are|keeps|keep|has_been|have_been|been|all? ignoring|ignores|ignore|avoiding|blanking me
     reflections:
       - Being shut out by a friend is confusing as well as painful.
       - When a friend goes cold, it's hard to think about much else.
@@ -184,7 +197,7 @@ situations:
   drifting_apart:
     summary: a friendship that's changing
     actions: [invite_someone, send_message, say_hello]
-    patterns: drift*, growing|grown|grew apart, replaced|replacing me, being|been|feel replaced, friend ... new friend|friends|group|best_friend|girl, not as? close anymore, friend is? moving|moved|leaving, outgrow*, losing my best? friend|friends, friend ... no_time|only_hangs|always_with
+    patterns: drift*, growing|grown|grew apart, replaced|replacing me, being|been|feel replaced, friend ... new friend|friends|group|best_friend|girl, not as? close anymore, friend is? moving|moved|leaving, outgrow*, losing my best? friend|friends, friend ... no_time|only_hangs|always_with, friends ... now she|he|they, now she|he sits|hangs|only|barely|acts
     reflections:
       - A friendship changing can hurt, even when nobody's done anything wrong.
       - It's hard to feel someone slipping further away.
@@ -225,3 +238,43 @@ situations:
         - What do you tell yourself when it happens?
       evidence:
         - Looking at the last month, what have you given and what have you had back?
+acknowledgements:
+  - That helps me see how things stand with {person}.
+  - That helps me see how things stand between you.
+cues:
+  denial:
+    patterns: said|says|say ... nothing_is_wrong|it_is_fine|nothing|imagining|not_a_big|no_big, deny|denied|denies
+    reflections:
+      - It's confusing when what you're told doesn't match how it feels.
+  excuse:
+    patterns: said|says|say ... forgot|busy|last_minute|accident|thought_i|no_room|a_joke|joking, excuse|excuses
+    reflections:
+      - So you got an explanation, which isn't always the same as feeling better.
+  silence:
+    patterns: havent|not|didnt|hasnt spoken|talked|talking|speaking|said_anything|said_a_word|mentioned, walked|stormed off|away, hung up
+    reflections:
+      - So it's been left hanging, with nothing settled.
+  found_online:
+    patterns: saw|found_out|seen ... story|stories|<app>|posted|pics|photos|screenshot*, they posted
+    reflections:
+      - Finding out through a screen makes it sting more.
+  second_hand:
+    patterns: someone|friend|girl|boy|guy else? told|showed me, overheard
+    reflections:
+      - Hearing it second-hand is a horrible way to find out.
+  other_people:
+    patterns: new friends|girl|group|people|friend, popular, other girls|people|friends|boys|group, sits|sitting|hangs|hanging|goes ... with
+    reflections:
+      - So other people have come into the picture.
+  harsh_words:
+    patterns: called me, said i was|am
+    reflections:
+      - Words from a friend can land harder than anyone else's.
+  small_spark:
+    patterns: something|so|was stupid|small|dumb|silly|petty
+    reflections:
+      - Small sparks can set off big feelings between friends.
+  usually_quick:
+    patterns: usually|normally ... replies|reply|fast|quick*|straight|talk|text|instantly
+    reflections:
+      - So this isn't how things normally go between you.

@@ -43,6 +43,8 @@ questions:
     - What would you like to be clearer about a month from now?
   ideas:
     - What's one small way you could find out more?
+  feeling:
+    - How do you feel when you think that far ahead?
 
 situations:
   others_plans:
@@ -95,7 +97,7 @@ situations:
         - What's pulling you in each direction?
   no_direction:
     summary: not knowing what you want to do
-    patterns: dont_know|no_idea|no_clue what i want to do|be|study, what to do with my life, what to do after, everyone ... figured_out|a_plan|knows_what_they, no plan|plans|direction|passion|goals for|in|$
+    patterns: dont_know|no_idea|no_clue what i want to do|be|study, what to do with my life, what to do after, everyone ... figured_out|a_plan|knows_what_they, no plan|plans|direction|passion|goals for|in|$, what i am going to do after|with|when, everyone ... it sorted
     reflections:
       - Not knowing yet is much more common than it looks from outside.
     questions:
@@ -126,3 +128,31 @@ situations:
         - What would a bearable amount of caring about this look like?
       ideas:
         - What's one thing that might make you feel less powerless?
+acknowledgements:
+  - That helps me see what you're weighing up.
+  - Okay, so that's what's in front of you.
+cues:
+  being_asked:
+    patterns: keep|keeps|always asking, everyone asks, teachers|school ... keep|says|telling|asking
+    reflections:
+      - Being asked again and again doesn't make an answer come any faster.
+  deadline:
+    patterns: deadline*|due, by friday|monday|next|the_end, next week|month
+    reflections:
+      - A deadline turns a big question into an urgent one.
+  money_or_love:
+    patterns: money|pay|pays|salary|stable|realistic|practical
+    reflections:
+      - So security is one of the things on the scales.
+  wrong_choice:
+    patterns: wrong thing|one|choice, regret|waste|wasting|stuck_in
+    reflections:
+      - The fear of choosing wrong can make every option look risky.
+  interest:
+    patterns: i like|love|enjoy, art|music|animals|design|sport|writing|acting|coding|drawing|film|cars|cooking|photography
+    reflections:
+      - So there is something that draws you, and that's worth noticing.
+  leaving_people:
+    patterns: leave|leaving|miss ... friends|family|home|<parent>, on my own
+    reflections:
+      - Moving on would mean leaving some people and things behind.

@@ -5,7 +5,6 @@ reviewedOn: null
 # Grief is not a problem to solve, so the default is listening and no question disputes it.
 phrase: your loss
 summary: your loss
-suggestion: { type: article, id: feelings-that-look-alike }
 defaultPath: vent
 takesPriority: true
 actions: [remember_them, share_memory, write_it_down]
@@ -112,7 +111,7 @@ situations:
   bereavement:
     summary: losing someone who matters to you
     patterns: <parent>|<relative>|<sibling>|friend|teacher|classmate|someone|he|she ... died|passed_away|is_dead|was_killed, <parent>|<relative> passed $|last|in|on|yesterday|and|a|two|this, lost my <parent>|<relative>|<sibling>, death of my
-    exceptions: phone|battery|laptop|car|nearly|almost died, died laughing, character died
+    exceptions: phone|battery|laptop|car|nearly|almost died, died laughing, character died, lost my <parent>|<relative>|<sibling> trust|ring|necklace|keys|charger|respect|watch|money|phone|card|headphones|airpods
     reflections:
       - I'm so sorry about {person}. There's no right way to feel after a loss like that.
       - I'm so sorry. There's no right way to feel after a loss like that.
@@ -120,3 +119,42 @@ situations:
       detail:
         - What was {person} like, if you'd like to say?
         - What were they like, if you'd like to say?
+acknowledgements:
+  - Thank you for telling me that about {person}.
+  - Thank you for sharing that.
+cues:
+  unreal:
+    patterns: doesnt|dont|not feel|seem? real, cant believe, keep forgetting|expecting|thinking, sunk in, in shock
+    reflections:
+      - It can take a long time for a loss to feel real.
+  guilt:
+    patterns: should_have, my fault, wish i, guilty, if only, didnt visit|call|go
+    reflections:
+      - Grief often brings if-onlys. You were acting on what you knew then.
+  forgetting:
+    patterns: forget|forgetting ... voice|face|<them>
+    reflections:
+      - Being afraid of forgetting is part of how much they matter.
+  being_strong:
+    patterns: be|stay|being strong, upset my|<them>|anyone, no_one talks, dont talk about
+    reflections:
+      - Grieving quietly to protect other people can be very lonely.
+  humour:
+    patterns: funny|funniest|laugh|jokes|silly|goofy|cheeky|crazy
+    reflections:
+      - It sounds like {person} brought a lot of laughter.
+      - It sounds like they brought a lot of laughter.
+  warmth:
+    patterns: kind|kindest|sweet|sweetest|gentle|caring|listened|understood|always_there|the_best|hugs|loved
+    exceptions: kind of
+    reflections:
+      - It sounds like {person} meant a great deal to you.
+      - It sounds like they meant a great deal to you.
+  rituals:
+    patterns: used to, would always, always made|took|gave|slept|waited|sat, every sunday|saturday|weekend|summer|morning|night, taught me, slept on
+    reflections:
+      - Those ordinary things are often what's missed most.
+  absence:
+    patterns: empty|quiet|chair, come|get|coming|getting home, his|her room|house|bed|stuff|things, not there
+    reflections:
+      - Absence can be loudest in the everyday places.

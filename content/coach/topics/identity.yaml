@@ -75,7 +75,7 @@ situations:
         - How are things for you day to day at the moment?
   coming_out:
     summary: whether and how to tell people
-    patterns: come|coming out to|as|$|but|and, to come out, in the closet, tell* ... i_am gay|bi|trans|lesbian|a_lesbian|queer|nonbinary|bisexual, know|knows i am gay|bi|trans|lesbian|queer|nonbinary, gay|bi|trans|lesbian|queer|nonbinary ... no_one_knows|havent_told|dont_know_how_to_tell|scared_to_tell
+    patterns: come|coming out to|as|$|but|and, to come out $|to|as|but|and|at, in the closet, tell* ... i_am gay|bi|trans|lesbian|a_lesbian|queer|nonbinary|bisexual, know|knows i am gay|bi|trans|lesbian|queer|nonbinary, gay|bi|trans|lesbian|queer|nonbinary ... no_one_knows|havent_told|dont_know_how_to_tell|scared_to_tell
     reflections:
       - Whether, when and who to tell is completely yours to decide. There's no deadline.
     questions:
@@ -83,6 +83,7 @@ situations:
         - What do you hope would happen, and what do you worry might?
       evidence:
         - What have you seen of how they treat other people who are different?
+    exceptions: cards|results|grades|words|it|they|film|game|nothing|<them>|wrong come|coming out, asked|want|wants|invited me to come out
   questioning_gender:
     summary: questions about your gender
     patterns: i ... trans|transgender|nonbinary|non_binary|genderfluid, my gender, dont feel like a girl|boy, dysphori*, wrong body
@@ -125,3 +126,31 @@ situations:
     questions:
       detail:
         - Where do you have to do the least pretending?
+acknowledgements:
+  - Thanks for trusting me with that.
+  - You get to work this out in your own time.
+cues:
+  fear_of_rejection:
+    patterns: not|wont|wouldnt|stop love|loving|accept, see|look_at|treat me different*, disown*|kick_me|hate_me|lose_them
+    reflections:
+      - Wondering whether you'll still be accepted is a heavy thing to hold. You deserve to be.
+  family_beliefs:
+    patterns: religious|traditional|conservative|church|mosque|christian|muslim|catholic|strict
+    reflections:
+      - What the people around you believe can make this feel much riskier.
+  hiding:
+    patterns: hide|hiding|secret|lying|lie|pretend*|watch_what
+    reflections:
+      - Keeping part of yourself out of sight takes constant effort.
+  doubting:
+    patterns: faking|making_it_up|what_if_im_wrong|not_sure|a_phase|confusing
+    reflections:
+      - It's okay to be unsure, and okay if your understanding changes.
+  feels_right:
+    patterns: feels|felt right|good|like_me, makes sense, relief
+    reflections:
+      - That sense of something fitting is worth paying attention to.
+  remarks:
+    patterns: jokes|comments, says|say stuff|things
+    reflections:
+      - Remarks like that can land hard, even when they aren't aimed at you.

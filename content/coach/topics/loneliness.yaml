@@ -46,6 +46,8 @@ questions:
     - What would a slightly less lonely week have in it?
   ideas:
     - What's one low-pressure way you could be around someone?
+  feeling:
+    - What feelings come with it?
 
 situations:
   new_place:
@@ -120,3 +122,35 @@ situations:
     questions:
       detail:
         - What would you like to be doing, if you had company?
+acknowledgements:
+  - Thanks for telling me what it's like. It isn't an easy thing to say.
+  - That helps me see what your days are like.
+cues:
+  old_friends:
+    patterns: old friends|school|house|town, back home, my friends, knew everyone|me, knowing everyone
+    reflections:
+      - You know what it's like to have people, which makes the gap clearer.
+  looking_busy:
+    patterns: library|toilet*|bathroom, my phone, headphones, walk around|round, look busy
+    reflections:
+      - You've found ways to get through that time, though it isn't what you'd choose.
+  possible_friend:
+    patterns: a|this|one girl|boy|guy|person|kid ... nice|friendly|ok|class|talks|said|seems|smiled|sometimes|in_my
+    reflections:
+      - So there's at least one person who might be a way in.
+  closed_groups:
+    patterns: already ... groups|friends|group, cliques|cliquey
+    reflections:
+      - Groups can look sealed from the outside.
+  small_talk:
+    patterns: small talk, dont know what to say, goes nowhere, run out of things, go quiet
+    reflections:
+      - Getting from a few words to a real friendship is the tricky part.
+  wanting_someone:
+    patterns: someone to|who, best friend, inside jokes
+    reflections:
+      - What you're describing is a very ordinary thing to want.
+  times:
+    patterns: lunch|lunchtime|break|weekend|weekends|evening|evenings|after_school
+    reflections:
+      - The unstructured times are often when it bites.

@@ -57,12 +57,14 @@ questions:
     - If tomorrow were one notch better, what would you notice?
   ideas:
     - What's one very small thing that used to lift you a bit?
+  feeling:
+    - What's the closest word for how it feels?
 
 situations:
   lost_interest:
     summary: not enjoying things as you used to
     needsAdult: true
-    patterns: nothing ... fun|enjoyable|excites|interests|makes_me_happy|feels_good, dont enjoy|care_about anything|things|stuff, lost interest, used to love|enjoy|like, dont feel like myself|doing_anything
+    patterns: nothing ... fun|enjoyable|excites|interests|makes_me_happy|feels_good, dont enjoy|care_about anything|things|stuff, lost interest, used to love|enjoy|like ... but|now, dont feel like myself|doing_anything
     reflections:
       - When things you used to enjoy go grey, it can feel like losing a bit of yourself.
     questions:
@@ -123,7 +125,7 @@ situations:
   bad_day:
     summary: a rough day
     actions: [enjoyable_activity, talk_to_friend, wind_down]
-    patterns: bad|worst|awful|terrible|horrible|rough|shit|crap|rubbish|shitty day|week, today sucked|was_awful|was_horrible|was_bad|was_shit|was_terrible, everything went|is_going wrong
+    patterns: bad|worst|awful|terrible|horrible|rough|shit|crap|rubbish|shitty day|week, today sucked, today|day was|has_been so|actually|pretty? awful|horrible|bad|shit|terrible|rubbish|crap|rough|the_worst, everything went|is_going wrong
     reflections:
       - Some days just pile one thing on top of another.
     questions:
@@ -135,3 +137,35 @@ situations:
         - What is your mind making of a day like this?
       evidence:
         - Was there any part of it that went okay?
+acknowledgements:
+  - Thanks for telling me. It takes effort to explain when you're low.
+  - That helps me see how things have been.
+cues:
+  no_cause:
+    patterns: ^ nothing, nothing happened|changed|in_particular, no reason
+    reflections:
+      - Having nothing to point to can make it more confusing, but no less real.
+  mornings:
+    patterns: morning|mornings|waking_up|getting_up|wake_up
+    reflections:
+      - Starting the day can be the steepest part.
+  getting_by:
+    patterns: go to school, school ... bed|home|sleep, bare minimum, get through
+    reflections:
+      - You're getting through the days, and that's taking most of what you have.
+  withdrawing:
+    patterns: dont see|talk|reply|go_out, cancel*|ignoring|pushing, in my room, in bed
+    reflections:
+      - Low mood tends to shrink your world.
+  old_pleasures:
+    patterns: football|drawing|art|gaming|reading|music|dance|dancing|guitar|swimming|basketball|baking|seeing_friends|skating
+    reflections:
+      - That sounds like it's been a real part of you.
+  duration:
+    patterns: <span>, since
+    reflections:
+      - So it's been with you for a stretch now.
+    questions:
+      detail:
+        - What was going on in your life when it started?
+        - What has it changed about your days?

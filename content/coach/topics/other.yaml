@@ -12,4 +12,3 @@ questions:
     - What's going on, in your own words?
     - Where does the story start?
 actions: [write_it_down, talk_to_friend, tell_adult]
-suggestion: { type: course, id: stress }

@@ -57,6 +57,8 @@ questions:
     - If your mind were a little quieter, what would you be doing more of?
   ideas:
     - What has interrupted the loop before, even for a few minutes?
+  feeling:
+    - What feeling comes along with the thoughts?
 
 situations:
   panic_surge:
@@ -81,7 +83,7 @@ situations:
   replaying:
     summary: replaying things that have happened
     suggestion: { type: tip, id: cant-stop-replaying }
-    patterns: replay*|reliving, thinking|think|going_over|cringe|cringing|obsessing ... i_said|i_did|conversation*, go|going over ... everything|in_my_head, said something stupid|weird|wrong|dumb|awkward, analys*|analyz* every*
+    patterns: replay*|reliving, thinking|think|going_over|cringe|cringing|obsessing|stop_thinking ... i_said|i_did|conversation*, go|going over ... everything|in_my_head, said something stupid|weird|wrong|dumb|awkward, analys*|analyz* every*
     reflections:
       - Replaying a moment feels as if it should fix it, but the scene never changes.
       - Your mind keeps rewinding, and each replay makes it look bigger.
@@ -139,3 +141,35 @@ situations:
       detail:
         - What do the thoughts tend to be about?
         - When is it at its loudest?
+acknowledgements:
+  - That helps me see what your mind has been doing.
+  - That's a lot of thinking to be doing on your own.
+cues:
+  everything:
+    patterns: ^ <hedge>? everything|anything, random|stupid|little|small|tiny stuff|things
+    reflections:
+      - When worry can attach to anything, there's no topic that feels safe.
+  reassurance:
+    patterns: ask|asking ... if|mad|ok|sure, google|googling|check|checking
+    reflections:
+      - Checking settles it for a moment, and then the doubt creeps back.
+  distraction:
+    patterns: distract*|scroll*|music|<app>|my_phone|watch
+    reflections:
+      - So you try to drown it out for a while.
+  tone:
+    patterns: tone|emoji|full_stop|dry|looked_at_me|short_reply|short_replies
+    reflections:
+      - A tiny signal can be enough to set the whole thing going.
+  quiet_times:
+    patterns: alone|quiet|shower|on_my_own|by_myself
+    reflections:
+      - Thoughts tend to rush in when there's space for them.
+  own_words:
+    patterns: i said, what i said|did
+    reflections:
+      - Your own words get a much closer inspection than anyone else's.
+  loved_ones:
+    patterns: <parent>|family|someone ... die|dies|crash|accident|hurt|sick|happen*
+    reflections:
+      - The worry goes straight for the people you love.

@@ -23,7 +23,7 @@ questions:
 situations:
   good_result:
     summary: a result to be pleased with
-    patterns: i|^ finally|actually? passed|aced|smashed|nailed, got an a $|on|in|star|for, got a 9|8|distinction, got full|top marks, got a? good|great grade|grades|mark|marks|results, grades went|are_going up, <exam>|presentation|interview|audition went so? well|great|good
+    patterns: i|^ finally|actually? passed|aced|smashed|nailed, got an a $|on|in|star|for, got a 9|8|distinction, got full|top marks, got a? good|great grade|grades|mark|marks|results, grades went|are_going up, <exam>|presentation|speech|interview|audition|match|game|performance|it went so? well|great|good
     exceptions: passed out|away, if|hope|wish|whether|think i passed
     reflections:
       - That's a result worth stopping to enjoy.
@@ -31,6 +31,7 @@ situations:
     questions:
       detail:
         - What was the moment you found out like?
+    takesPriority: true
   got_picked:
     summary: getting something you went for
     patterns: i|we|^ finally|actually? made the team|squad|finals|final, i|^ finally? got the|a job|part|lead|role|solo|offer|scholarship|place, i|^ got accepted|picked_for|chosen|selected, i|^ got in|into ... university|college|choice|team|$, i|we|^ won, i scored
@@ -49,6 +50,7 @@ situations:
     questions:
       detail:
         - What was the best part of it?
+    takesPriority: true
   was_brave:
     summary: doing something that took nerve
     patterns: i|^ finally|actually? stood up for myself, i finally|actually spoke|did_it|asked_for_help|put_my_hand|raised_my_hand, came out ... went_well|supportive|accepted|so_nice, faced my fear
@@ -57,6 +59,7 @@ situations:
     questions:
       detail:
         - How was it, compared with what you expected?
+    takesPriority: true
   good_day:
     summary: a good day
     patterns: had a|the|such_a|an pretty? good|great|best|amazing|nice|lovely day|week|weekend|time, today was|has_been|went so|actually|pretty|a? good|great|amazing|nice|fun|well, best day, feeling|feel|doing a_lot|much|so_much|way better
@@ -65,3 +68,18 @@ situations:
     questions:
       detail:
         - What's made it good?
+acknowledgements:
+  - That sounds like a moment worth keeping.
+cues:
+  surprise:
+    patterns: didnt think|expect|believe, couldnt believe, shock*|surpris*, thought i ... fail*
+    reflections:
+      - So it went better than you'd let yourself expect.
+  celebration:
+    patterns: scream*|cried|jump*|hugged|danc*|smil*|cheer*
+    reflections:
+      - That's a proper reaction to good news.
+  long_awaited:
+    patterns: ages|months|years|so_long|so_hard
+    reflections:
+      - It's been a long time coming, then.

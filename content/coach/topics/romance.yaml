@@ -48,6 +48,9 @@ questions:
     - What are you hoping for, of the parts that are up to you?
   ideas:
     - What's one small move that would be fair to you and to them?
+  feeling:
+    - What feeling comes up most when you think about them?
+    - How is all this leaving you feeling?
 
 situations:
   pressured_by_partner:
@@ -56,7 +59,7 @@ situations:
     actions: [tell_adult, prepare_no, talk_to_friend]
     needsAdult: true
     takesPriority: true
-    patterns: boyfriend|girlfriend|partner ... pressur*|pushing|controlling|wont_let|doesnt_let|checks_my|goes_through|tells_me_what|gets_mad_when|gets_angry_when|my_password|my_location, not ready ... sex|further|do_stuff, wants to ... sex|further|do_stuff, asking|asked|asks|wants ... nudes|pics
+    patterns: boyfriend|girlfriend|partner ... pressur*|pushing|controlling|wont_let|doesnt_let|checks_my|goes_through|going_through_my|went_through_my|reads_my|read_my|tracks|tells_me_what|gets_mad_when|gets_angry_when|my_password|my_location, not ready ... sex|further|do_stuff, wants to ... sex|further, asking|asked|asks|wants ... nudes|pics
     reflections:
       - You get to decide what you're comfortable with. Someone who cares about you should respect that without pushing.
     questions:
@@ -99,8 +102,8 @@ situations:
     summary: a break-up
     suggestion: { type: tip, id: heartbreak }
     actions: [mute_accounts, talk_to_friend, enjoyable_activity]
-    patterns: broke|broken|break|breaking up, breakup|dumped, ended it|things with, he|she|boyfriend|girlfriend ended it|things, my ex, get over him|her, we split, boyfriend|girlfriend left me
-    exceptions: parents|dad|mum|school ... broke|breaking|break up
+    patterns: broke|broken|breaking up, the|a|our|my break up, breakup|dumped, ended it|things with, he|she|boyfriend|girlfriend ended it|things, my ex, get over him|her, we split, boyfriend|girlfriend left me
+    exceptions: parents|dad|mum|school ... broke|breaking|break up, dumped it|everything|all|on, friend ... dumped
     reflections:
       - A break-up takes away a person and a whole set of daily habits at once.
       - The end of a relationship is a real loss, whatever anyone says about your age.
@@ -134,13 +137,13 @@ situations:
     summary: not knowing where you stand
     suggestion: { type: tip, id: left-on-read }
     actions: [send_message, give_space, phone_away]
-    patterns: mixed signals, hot and cold, leading|led me on, if he|she|they likes|like me, boyfriend|girlfriend|crush ... distant|ignor*|dry|on_read|on_delivered|not_repl*|hasnt_text*|acting_weird|ghost*, he|she|guy|girl|boy ... ghosted, situationship, where i|we stand, he|she is losing feelings, boyfriend|girlfriend|crush ... to reply, what we are
+    patterns: mixed signals, hot and cold, leading|led me on, if he|she|they likes|like me, boyfriend|girlfriend|crush ... distant|ignor*|dry|on_read|on_delivered|not_repl*|hasnt_text*|acting_weird|ghost*, he|she|guy|girl|boy ... ghosted, situationship, where i|we stand, he|she is losing feelings, boyfriend|girlfriend|crush ... to reply, what we are, <they>|hell|shell|boyfriend|girlfriend ... will|going_to|might|wants_to break_up|dump
     reflections:
       - Not knowing where you stand with someone can be harder than a clear answer.
     questions:
       detail:
         - What have you noticed that's making you unsure?
-        - How were things between you before?
+        - What happens when the two of you do talk?
       thought:
         - What does your mind say is going on?
   jealous_in_love:
@@ -195,3 +198,47 @@ situations:
         - What's the most nerve-racking part?
       thought:
         - What do you imagine happening if they knew?
+acknowledgements:
+  - That helps me see where things stand between you.
+  - Okay, so that's where things are with them.
+cues:
+  admiring:
+    patterns: <they> is|are so? funny|kind|nice|sweet|cute|smart|pretty, makes me laugh|smile|feel, easy to talk, his|her smile|eyes|laugh
+    reflections:
+      - It's clear why this person has your attention.
+  some_contact:
+    patterns: we talk|text|chat|snap|speak|sit, talk|text|chat sometimes|a_lot|every
+    reflections:
+      - So there's some contact, and plenty of room for wondering.
+  barely_talk:
+    patterns: barely|never|hardly talk|talked|spoken|speak, know i exist
+    reflections:
+      - Liking someone from a distance leaves a lot to the imagination.
+  signs:
+    patterns: looks|looking|smiles|smiled|staring at me, flirt*|hugs|hugged|compliment*
+    reflections:
+      - Small signs can be read in so many ways.
+  reminders:
+    patterns: reminds me, our song|photos|pictures|place, old messages|photos|texts|pics, hoodie
+    reflections:
+      - Reminders can ambush you when you least want them.
+  someone_new:
+    patterns: someone else|new, another|new girl|guy|boy|girlfriend|boyfriend
+    reflections:
+      - Picturing them with someone else is its own kind of hurt.
+  fear_of_no:
+    patterns: say|says no, reject*, laugh at me, doesnt like me
+    reflections:
+      - The chance of a no is what makes it feel so risky.
+  friendship_at_stake:
+    patterns: we are ... friends, friendship, same friend*
+    reflections:
+      - So there's a friendship in the mix as well.
+  shutting_down:
+    patterns: nothing_is_wrong|wont_talk|changes_the_subject|shuts_down|one_word, says ... fine|busy|tired
+    reflections:
+      - It's hard to know where you are when you can't get a real answer.
+  guilt_trip:
+    patterns: sulk*|guilt_trip*, if i|you loved, gets|get angry|mad|moody|annoyed|upset
+    reflections:
+      - You should be able to say no or disagree without paying for it.

@@ -10,7 +10,7 @@ actions:
 relatedTopics: [family, future, confidence, overthinking, sleep, social_media, anger, low_mood]
 personGroups: [staff]
 keywords:
-  strong: ^ <hedge>? school, about|with|of school, <exam>, <work>, <subject>, grade|grades|gpa|marks, teacher|teachers, revise|revising|studying, detention*, report card, parents evening, resit*|retake*, attendance, textbook*|worksheet*|syllabus, semester, btec|epq|nea|ib|aps|ap_class*|honors|psat, top|bottom set, group project, results day, cramming, headteacher|principal|head_of_year, repeat the|a year, suspended|expelled, tutor|tutoring, school is|was|has
+  strong: ^ <hedge>? school, about|with|of school, <exam>, <work>, <subject>, grade|grades|gpa|marks, teacher|teachers, revise|revising|studying, detention*, report card, parents evening, resit*|retake*, attendance, textbook*|worksheet*|syllabus, semester, btec|epq|nea|ib|aps|ap_class*|honors|psat, top|bottom set, group project, results day, cramming, headteacher|principal|head_of_year, repeat the|a year, suspended|expelled, tutor|tutoring, school is|was|has, report cards
   weak: school, class|classes|lesson|lessons, college|sixth_form, study, fail*, results, sir, notes, due, term, timetable, year 9|10|11|12|13, junior|senior|sophomore|freshman year, lab, hand|handed|turn|turned ... in, portfolio, memoris*|memoriz*, module|chapter|formula*|fractions|equations, percent, academic*
 reflections:
   - School takes up so much of the week that it's hard to leave at the gate.
@@ -52,6 +52,9 @@ questions:
     - What would count as a small win with this?
   ideas:
     - What's one thing you could try, maybe something that's worked for you before?
+  feeling:
+    - How do you feel when you think about it?
+    - What feeling does all this leave you with?
 
 situations:
   accused_of_cheating:
@@ -95,7 +98,7 @@ situations:
     suggestion: { type: tip, id: bad-grade }
     actions: [review_mistakes, ask_teacher, practice_questions]
     patterns: failed|flunked|bombed|flopped|messed_up|screwed_up|tanked ... <exam>|<subject>, bad|terrible|awful|low|worst|lowest|shit|rubbish|horrible grade|mark|result|results|score|report, got a|an d|e|f|fail, did so? bad|badly|terrible|awful|terribly|shit on|in, <exam> went so? bad|badly|terribl*|awful|horribl*, ^ i failed $, only got ... percent, got ... <exam>|results back
-    exceptions: driving test
+    exceptions: driving test, get|getting a bad|low|terrible
     reflections:
       - A result like that can sit in your stomach all day.
       - It's a horrible moment when a test doesn't go how you hoped.
@@ -186,6 +189,8 @@ situations:
         - When someone else stumbles in class, how long do you think about it?
       goal:
         - What would getting through it well enough look like?
+      feeling:
+        - How do you feel when you picture it?
   teacher_conflict:
     summary: trouble with a teacher
     actions: [draft_message, tell_adult, ask_teacher]
@@ -222,7 +227,7 @@ situations:
     summary: dreading school
     suggestion: { type: tip, id: dreading-school }
     actions: [tell_adult, stay_near_ally, slow_breathing]
-    patterns: dont want to go ... school|in_tomorrow|back_tomorrow, dread* ... school|monday, hate going_to? school, cant face school|going_in, sick ... before school, skipping|missing|missed|avoiding ... school
+    patterns: dont want to go ... school|in_tomorrow|back_tomorrow, dread* ... school|monday, hate going_to? school, cant face school|going_in, sick ... before school, skipping|missing|missed|avoiding ... school, anxious|nervous|panic*|cry|crying ... before school
     reflections:
       - It's hard to have to keep turning up somewhere you don't want to be.
       - Feeling that way about school can start the night before.
@@ -235,3 +240,51 @@ situations:
       evidence:
         - Which parts of the day turn out a bit better than you expect?
     exceptions: dread* going home
+acknowledgements:
+  - Okay, that helps me see how school has been for you.
+  - So that's what you're up against at school.
+cues:
+  parent_reaction:
+    patterns: <parent> ... find|finds|found_out|see|sees|say|know|kill|mad|angry|expect*|disappoint*|want|wants|ground*, tell|telling|told my <parent>
+    reflections:
+      - So there's home to think about, as well as school.
+  lost_in_class:
+    patterns: dont|didnt understand|get it|any|anything|what|the, makes no sense, too|so fast, doesnt explain, nothing goes|sticks|stays
+    reflections:
+      - It's hard to build on something that hasn't clicked yet.
+  afraid_to_ask:
+    patterns: scared|embarrassed|afraid|dont_want|dont_like|never to? ask|asking
+    reflections:
+      - Asking in front of everyone can feel worse than staying stuck.
+  distracted:
+    patterns: my phone, <app>|gaming|xbox|netflix|distracted
+    reflections:
+      - Something easier is always within reach, and it's built to win.
+  out_of_time:
+    patterns: ran|run|running out of time, not enough time, too late, left it
+    reflections:
+      - The clock is a big part of the pressure.
+  other_demands:
+    patterns: training|football|netball|dance|rehearsal*|shifts|my_job|practice
+    reflections:
+      - You're fitting school around a lot of other things.
+  target_grade:
+    patterns: need|needed|wanted|hoping|least|predicted ... a_pass|pass|an_a|a_b|a_c|a_4|a_5|a_6|a_7|a_8|a_9
+    reflections:
+      - So there's a particular mark you've got in your sights.
+  maths:
+    patterns: maths|algebra|calculus|geometry|trig*|equations|fractions
+    reflections:
+      - Maths builds on itself, so one wobbly bit can shake the rest.
+  science:
+    patterns: chemistry|chem|physics|biology|bio|science
+    reflections:
+      - Science can pack a huge amount into one course.
+  writing:
+    patterns: essay|essays|english|history
+    reflections:
+      - Essay subjects are hard to feel finished with.
+  languages:
+    patterns: french|spanish|german|vocab
+    reflections:
+      - Languages ask you to hold a lot in your head at once.

@@ -54,6 +54,8 @@ questions:
     - What would a slightly better night look like?
   ideas:
     - What's one thing you could change about your evening or morning?
+  feeling:
+    - How does it leave you feeling?
 
 situations:
   nightmares:
@@ -139,3 +141,35 @@ situations:
       detail:
         - What seems to keep you awake?
         - What do you usually do while you're lying there?
+acknowledgements:
+  - That helps me see how your nights go.
+  - Okay, so that's the pattern at the moment.
+cues:
+  screens:
+    patterns: phone|<app>|scroll*|netflix|gaming|videos|xbox|laptop|ipad
+    reflections:
+      - A screen fills the time, and it can keep your brain switched on as well.
+  clock_watching:
+    patterns: clock, the time, count* ... hours, how many|few hours
+    reflections:
+      - Counting the hours left tends to wake you up more.
+  busy_mind:
+    patterns: think|thinking|thoughts|brain|mind|worry*|overthink*
+    reflections:
+      - So your body's in bed while your mind is still working.
+  noise:
+    patterns: noise|noisy|loud|snor*|too_hot|share_a_room
+    reflections:
+      - Some of this is about your surroundings, which you don't fully control.
+  rough_days:
+    patterns: zombie|late|grumpy|moody|snappy|cant_focus|cant_concentrate|in_class
+    reflections:
+      - So you pay for it the next day.
+  own_time:
+    patterns: only time, my time, me time, peace, no_one ... bother*
+    reflections:
+      - That time to yourself matters, even though it costs you sleep.
+  waiting:
+    patterns: lie|lay|lying|stare|staring|toss*
+    reflections:
+      - Just waiting for sleep is a long, dull job.

@@ -43,6 +43,8 @@ questions:
     - How would you like your time online to be different?
   ideas:
     - What's one small change that would put you more in charge of it?
+  feeling:
+    - How does it usually leave you feeling?
 
 situations:
   regretted_post:
@@ -109,7 +111,7 @@ situations:
     summary: scrolling more than you want to
     suggestion: { type: tip, id: cant-stop-scrolling }
     actions: [phone_away, screen_break, enjoyable_activity]
-    patterns: doomscroll*|doom_scroll*, cant stop scrolling|watching|checking_my_phone, addicted ... phone|<app>, phone|<app> addict*, hours ... <app>|phone|scrolling, screen_time|screentime, cant put|get ... phone, scroll* ... hours|all_day, too|so much time on, always on my phone
+    patterns: doomscroll*|doom_scroll*, cant stop scrolling|watching|checking_my_phone, addicted ... phone|<app>, phone|<app> addict*, hours ... <app>|phone|scrolling, screen_time|screentime, cant put|get ... phone, scroll* ... hours|all_day, too|so much time on, always on my phone, too long on
     reflections:
       - Those feeds are built to be hard to leave, so it isn't only about willpower.
     questions:
@@ -120,3 +122,27 @@ situations:
         - What do you tell yourself after a long scroll?
       evidence:
         - When is it easier to put down, and what's different then?
+acknowledgements:
+  - That helps me see how it works on you.
+  - Okay, so that's how it tends to go.
+cues:
+  boredom:
+    patterns: bored|boredom|nothing_to_do|habit|automatic*|without_thinking|without_realising
+    reflections:
+      - It slips into every gap before you've decided anything.
+  escaping:
+    patterns: avoid*|escape|distract*|homework|revision|dont_have_to_think
+    reflections:
+      - So it's partly a way to get away from something else.
+  highlights:
+    patterns: holiday*|vacation*|parties|party|clothes|rich|couples|perfect|pretty|gym
+    reflections:
+      - Those are the moments people pick out to show.
+  worse_after:
+    patterns: worse|wasted|waste|gross|drained
+    reflections:
+      - So it doesn't give you what you went there for.
+  rather_do:
+    patterns: drawing|reading|sleep|sleeping|guitar|outside|hobbies|studying|friends
+    reflections:
+      - There are other things you'd like that time and attention for.

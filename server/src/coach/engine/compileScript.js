@@ -30,7 +30,10 @@ export function compileScript(files) {
   const language = compileLanguage(files.language);
   const createIndex = (entries) => createPatternIndex(entries, language);
 
-  const topics = listEntries(files.topics);
+  const topics = listEntries(files.topics).map((topic) => ({
+    ...topic,
+    cueIndex: createIndex(listEntries(topic.cues)),
+  }));
   const situations = topics.flatMap(listSituations);
   const stages = Object.values(files.stages)
     .flatMap((file) => listEntries(file.stages))

@@ -2,27 +2,41 @@ import { createLinearClassifier } from '@stillspark/core';
 import topicModel from './topic.model.json' with { type: 'json' };
 import { extractTopicFeatures, scoreTopics } from './topicFeatures.js';
 
-const MIN_CONFIDENT_PROBABILITY = 0.5;
+// The more the lexicon supports a topic, the less certain the classifier has to be.
+const MIN_PROBABILITIES_BY_SCORE = [0.8, 0.5, 0.35];
 const MIN_CANDIDATE_PROBABILITY = 0.25;
+const MIN_GOOD_NEWS_SCORE = 2;
 
 const classifier = createLinearClassifier(topicModel);
 
 /** Mistaking a problem for good news is the worst error, so any sign of trouble rules it out. */
 function allowsGoodNews({ feeling, signals }, scores) {
-  return scores.get('positive') >= 2 && !signals.has('trouble') && feeling?.isPleasant !== false;
+  return (
+    scores.get('positive') >= MIN_GOOD_NEWS_SCORE &&
+    !signals.has('trouble') &&
+    feeling?.isPleasant !== false
+  );
 }
 
 /** Returns `topicId` when confident, and `candidateTopicId` when a topic is worth confirming. */
 export function classifyTopic(words, slots, script) {
   const scores = scoreTopics(words, slots.situations, script);
-  const { label, probability } = classifier
+  const predictions = classifier
     .predictLabels(extractTopicFeatures(words, scores))
-    .find((prediction) => prediction.label !== 'positive' || allowsGoodNews(slots, scores));
-  if (label === 'other') return { topicId: null, candidateTopicId: null };
+    .filter(({ label }) => label !== 'other')
+    .filter(({ label }) => label !== 'positive' || allowsGoodNews(slots, scores));
+  const findSituationTopic = (situations) =>
+    predictions.find(({ label }) => situations.some(({ topicId }) => topicId === label))?.label;
 
-  const hasSituation = slots.situations.some(({ topicId }) => topicId === label);
+  const [{ label, probability }] = predictions;
+  const minProbability =
+    MIN_PROBABILITIES_BY_SCORE[scores.get(label) ?? 0] ?? MIN_PROBABILITIES_BY_SCORE.at(-1);
+  const topicId =
+    findSituationTopic(slots.situations.filter(({ takesPriority }) => takesPriority)) ??
+    (probability >= minProbability ? label : findSituationTopic(slots.situations));
+
   return {
-    topicId: hasSituation || probability >= MIN_CONFIDENT_PROBABILITY ? label : null,
+    topicId: topicId ?? null,
     candidateTopicId: probability >= MIN_CANDIDATE_PROBABILITY ? label : null,
   };
 }

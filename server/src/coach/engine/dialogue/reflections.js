@@ -1,13 +1,30 @@
 import { findAffirmedEntries } from '../analysis/patterns.js';
 
+const TOPIC_CUE_STAGES = ['situation', 'detail', 'feeling', 'hardest', 'thought', 'path'];
+
 /** Returns the authored answer to `stageId` that the message gives, or undefined. */
 export function findStageAnswer({ script, message }, stageId) {
   const { answerIndex } = script.stages.get(stageId);
   return findAffirmedEntries(answerIndex, message.words, script.language)[0];
 }
 
+export function findTopicCues({ script, state, message }) {
+  const topic = script.topics.get(state.topicId);
+  return topic ? findAffirmedEntries(topic.cueIndex, message.words, script.language) : [];
+}
+
+function listCues(turn) {
+  const { script, state, message } = turn;
+  // A topic's cues are written as answers to its own questions, so they would misread an opener.
+  const topicCues = TOPIC_CUE_STAGES.includes(state.stageId) ? findTopicCues(turn) : [];
+  if (state.topicId === 'positive') return topicCues;
+  if (script.topics.get(state.topicId)?.takesPriority) return [...topicCues, ...message.cues];
+  return [...message.cues.filter(({ isMinor }) => !isMinor), ...topicCues, ...message.cues];
+}
+
 /** Returns groups of reflections for what the message adds, the most specific first. */
-export function listReflections({ state, message }) {
+export function listReflections(turn) {
+  const { state, message } = turn;
   const isGoodNews = state.topicId === 'positive';
   const situation = message.situations.find(
     ({ id, topicId }) =>
@@ -16,10 +33,11 @@ export function listReflections({ state, message }) {
       [state.topicId, message.topicId].includes(topicId),
   );
   const feeling = message.feeling?.isPleasant === isGoodNews ? message.feeling : null;
-  const cues = isGoodNews ? [] : message.cues;
+  const cues = listCues(turn);
 
   let entries = [...cues, situation, feeling];
   if (state.stageId === 'feeling') entries = [message.feeling, ...cues, situation];
-  else if (state.situationId === null) entries = [situation, ...cues, feeling];
+  else if (state.situationId === null && situation?.topicId === state.topicId)
+    entries = [situation, ...cues, feeling];
   return entries.filter(Boolean).map(({ reflections }) => reflections);
 }

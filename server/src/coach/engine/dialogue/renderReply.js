@@ -1,6 +1,8 @@
 import { listActionReplies } from '../rules/planning.js';
 import { encodeDialogueActId } from './dialogueActId.js';
+import { findTopicCues } from './reflections.js';
 import { selectLine } from './selectLine.js';
+import { FINAL_STAGES } from './stages.js';
 import { hasSpecificTopic } from './state.js';
 
 /** Returns the current situation and topic, where known, the more specific first. */
@@ -31,7 +33,11 @@ function listStatementGroups({ state, statements }, { transitions }) {
 function listQuestionGroups({ state, questions }, { script, message }) {
   // A cue's question challenges a thought, which is wrong where the problem is real harm or loss.
   const allowsChallenge = !state.needsAdult && !script.topics.get(state.topicId)?.takesPriority;
-  const sources = [...(allowsChallenge ? message.cues : []), ...listSubjects(state, script)];
+  const sources = [
+    ...findTopicCues({ script, state, message }),
+    ...(allowsChallenge ? message.cues : []),
+    ...listSubjects(state, script),
+  ];
   return [
     questions,
     ...sources.map((source) => source.questions[state.stageId]),
@@ -47,7 +53,8 @@ function selectQuickReplies({ state, questions, quickReplies }, script) {
 }
 
 function findTopicSuggestion(state, script) {
-  if (state.hasSuggested || !['closing', 'farewell'].includes(state.stageId)) return undefined;
+  const isDue = FINAL_STAGES.includes(state.stageId) && state.completedStages.includes('situation');
+  if (!isDue || state.hasSuggested) return undefined;
   return listSubjects(state, script).find(({ suggestion }) => suggestion)?.suggestion;
 }
 

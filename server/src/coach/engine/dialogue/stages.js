@@ -1,5 +1,7 @@
 const INTAKE_STAGES = ['situation', 'detail', 'feeling'];
 
+export const FINAL_STAGES = ['closing', 'farewell'];
+
 export const PATH_STAGES = {
   vent: ['hardest', 'unsaid', 'support', 'comfort', 'summary'],
   think: ['thought', 'evidence', 'other_view', 'values', 'takeaway', 'summary'],

@@ -61,13 +61,21 @@ function respondToClosing(turn) {
   const { script, state, message } = turn;
   const answer = findStageAnswer(turn, state.stageId);
   const hasProblem = message.situations.some(({ topicId }) => topicId !== 'positive');
-  if (findRequestedPath(message) || (message.topicId && (hasProblem || !answer))) return null;
-  return answer
-    ? askStage('farewell', state, [answer.reflections])
-    : askStage('opening', INITIAL_STATE, [
-        ...listReflections(turn),
-        script.transitions.statements.continuing,
-      ]);
+  const isAnswerToFarewell = state.stageId === 'farewell' && !message.signals.has('trouble');
+  const isFinished = !hasProblem && (answer !== undefined || isAnswerToFarewell);
+
+  if (findRequestedPath(message)) return null;
+  if (isFinished) {
+    return askStage('farewell', state, [
+      answer?.reflections,
+      script.stages.get('farewell').acknowledgements,
+    ]);
+  }
+  if (message.topicId !== null) return null;
+  return askStage('opening', INITIAL_STATE, [
+    ...listReflections(turn),
+    script.transitions.statements.continuing,
+  ]);
 }
 
 const HANDLERS = {

@@ -4,6 +4,8 @@ import { completeStages, enterPath } from '../dialogue/stages.js';
 import { fillSlots } from '../dialogue/state.js';
 import { retryQuestion } from './repairs.js';
 
+const MAX_UNRECOGNIZED_COUNT = 2;
+const STORY_STAGES = ['situation', 'detail'];
 const CHOICE_STAGES = ['action', 'action_check', 'other_action'];
 
 function recordAnswer({ script, state, message }, stage) {
@@ -14,10 +16,11 @@ function recordAnswer({ script, state, message }, stage) {
   return completeStages({ ...filledState, valueId }, stage.id);
 }
 
-/** Moves on without judging the answer. At the second in a row, says so and offers ways out. */
-function respondToUnrecognizedAnswer({ script, state }, stage, nextState) {
-  if (state.unrecognizedCount === 0) {
-    return askNextStage(nextState, [stage.acknowledgements], { unrecognizedCount: 1 });
+/** Moves on without judging the answer. After two in a row, says so and offers ways out. */
+function respondToUnrecognizedAnswer({ script, state }, acknowledgements, nextState) {
+  if (state.unrecognizedCount < MAX_UNRECOGNIZED_COUNT) {
+    const unrecognizedCount = state.unrecognizedCount + 1;
+    return askNextStage(nextState, acknowledgements, { unrecognizedCount });
   }
   const act = askNextStage(nextState, [script.transitions.statements.notFollowing]);
   const hasOwnReplies = script.stages.get(act.state.stageId).quickReplies !== undefined;
@@ -39,12 +42,20 @@ export function respondToOpenAnswer(turn) {
     return { ...askStage('follow_up', nextState, [reflections]), questions, quickReplies };
   }
 
+  const reflections = stage.isHypothetical ? [] : listReflections(turn);
   const statements = [
     nextState.valueId !== state.valueId && script.transitions.statements.valueNamed,
-    answer?.reflections,
-    ...(stage.isHypothetical ? [] : listReflections(turn)),
+    // The feeling stage's own answers are vaguer than a named feeling.
+    ...(stage.id === 'feeling'
+      ? [...reflections, answer?.reflections]
+      : [answer?.reflections, ...reflections]),
   ].filter(Boolean);
-  return statements.length > 0
-    ? askNextStage(nextState, [...statements, stage.acknowledgements])
-    : respondToUnrecognizedAnswer(turn, stage, nextState);
+  const acknowledgements = [
+    STORY_STAGES.includes(stage.id) && script.topics.get(state.topicId).acknowledgements,
+    stage.acknowledgements,
+  ];
+  // Where the user is confiding or imagining, an unrecognized answer is expected and not a miss.
+  const isMiss = statements.length === 0 && !stage.isHypothetical && stage.id !== 'unsaid';
+  if (isMiss) return respondToUnrecognizedAnswer(turn, acknowledgements, nextState);
+  return askNextStage(nextState, [...statements, ...acknowledgements]);
 }

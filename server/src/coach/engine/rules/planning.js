@@ -4,6 +4,8 @@ import { findStageAnswer, listReflections } from '../dialogue/reflections.js';
 import { completeStages } from '../dialogue/stages.js';
 
 const ACTIONS_PER_OFFER = 3;
+const MIN_LABEL_WORD_LENGTH = 4;
+const REFUSED_IDEAS = ['retaliation', 'escape'];
 const ORDINAL_SIGNALS = ['first', 'second', 'third'];
 
 /** Returns the actions that suit the conversation, the most specific first. */
@@ -31,6 +33,20 @@ function findProposedAction({ script, state, message }) {
   return listSuitableActions(state, script).find((action) => message.actions.includes(action));
 }
 
+/** Resolves a short answer such as "the phone one", if exactly one label has a word of it. */
+function findActionByLabelWord(actions, message) {
+  if (message.isDescriptive || message.signals.has('no') || message.signals.has('rejection'))
+    return undefined;
+  const longWords = message.words.filter((word) => word.length >= MIN_LABEL_WORD_LENGTH);
+  const matches = actions.filter(({ label }) =>
+    label
+      .toLowerCase()
+      .split(' ')
+      .some((word) => longWords.includes(word)),
+  );
+  return matches.length === 1 ? matches[0] : undefined;
+}
+
 function proposeAction({ script, state, message }, action) {
   const nextState = completeStages({ ...state, timeId: message.time?.id ?? null }, 'ideas');
   return askStage('action_check', nextState, [script.transitions.statements.actionRecognized], {
@@ -45,7 +61,9 @@ function confirmAction({ state, message }, action) {
 
 export function respondToIdea(turn) {
   const action = findProposedAction(turn);
-  return action ? proposeAction(turn, action) : null;
+  const answer = findStageAnswer(turn, 'ideas');
+  if (action && !REFUSED_IDEAS.includes(answer?.id)) return proposeAction(turn, action);
+  return answer ? askNextStage(completeStages(turn.state, 'ideas'), [answer.reflections]) : null;
 }
 
 export function respondToActionCheck(turn) {
@@ -63,7 +81,11 @@ export function respondToActionOffer(turn) {
   const action =
     offeredActions.find(({ label }) => label === message.text) ??
     findProposedAction(turn) ??
-    offeredActions[ordinalIndex];
+    offeredActions[ordinalIndex] ??
+    findActionByLabelWord(offeredActions, message);
+  if (action && message.signals.has('question')) {
+    return { ...proposeAction(turn, action), statements: [action.reflections] };
+  }
   if (offeredActions.includes(action)) return confirmAction(turn, action);
   if (action) return proposeAction(turn, action);
   if (!message.signals.has('no') && !message.signals.has('rejection')) return null;

@@ -8,7 +8,12 @@ import { openTopic } from './topics.js';
 export function retryQuestion({ script, state }, statements) {
   if (state.stageId === 'stuck')
     return skipQuestion({ state }, [script.transitions.statements.movingOn]);
-  if (state.retryCount > 0) return askStage('stuck', state, [script.transitions.statements.stuck]);
+  if (state.retryCount > 0) {
+    const { noTopicNeeded, stuck } = script.transitions.statements;
+    return state.stageId === 'opening'
+      ? askStage('day', state, [noTopicNeeded])
+      : askStage('stuck', state, [stuck]);
+  }
 
   const { simpler, quickReplies } = script.stages.get(state.stageId);
   return {
@@ -31,6 +36,14 @@ function skipQuestion({ state }, statements) {
 function resumeDialogue({ state, message }, statements) {
   const { questions, suggestion } = message.intent;
   return { ...askNextStage(state, statements), questions, suggestion };
+}
+
+function answerQuestion(turn, statements) {
+  const { script, state, message } = turn;
+  const opensTopic = state.topicId === null && message.topicId !== null;
+  if (!opensTopic) return askNextStage(fillSlots(state, message, script), statements);
+  const act = openTopic(turn, message.topicId);
+  return act.state.situationId === null ? { ...act, statements } : act;
 }
 
 function offerActions(turn, statements) {
@@ -57,7 +70,7 @@ function acceptCorrection(turn, statements) {
   }
   if (message.topicId !== null) return { ...openTopic(turn, message.topicId), statements };
 
-  const clearedState = { ...state, situationId: null, personId: null };
+  const clearedState = { ...state, situationId: null, personId: null, feelingId: null };
   return message.isDescriptive
     ? askNextStage(clearedState, statements)
     : askStage('correction', clearedState, statements);
@@ -84,6 +97,7 @@ function endDialogue({ script, state }, statements) {
 const EFFECT_HANDLERS = {
   acknowledge: resumeDialogue,
   advise: offerActions,
+  answer: answerQuestion,
   clarify: acceptCorrection,
   end: endDialogue,
   offer_paths: offerPaths,

@@ -1,5 +1,6 @@
 import { askNextStage, askStage } from '../dialogue/acts.js';
 import { listReflections } from '../dialogue/reflections.js';
+import { FINAL_STAGES } from '../dialogue/stages.js';
 import {
   fillSlots,
   hasSpecificTopic,
@@ -9,17 +10,18 @@ import {
 } from '../dialogue/state.js';
 import { findRequestedPath } from './paths.js';
 
-const FINAL_STAGES = ['closing', 'farewell'];
-
 /** Starts `topicId` and reflects what the message says about it. */
 export function openTopic(turn, topicId) {
   const { script, message } = turn;
+  const topic = script.topics.get(topicId);
   const state = startTopic(turn, topicId);
   const situation = message.situations.find((entry) => entry.topicId === topicId);
   const statements = [
     situation?.reflections,
-    ...listReflections({ ...turn, state }),
-    script.topics.get(topicId).reflections,
+    ...(topic.takesPriority
+      ? []
+      : listReflections({ ...turn, state: { ...state, stageId: 'opening' } })),
+    topic.reflections,
   ];
   const path = findRequestedPath(message) ?? state.path;
   return askNextStage(fillSlots({ ...state, path }, message, script), statements);
