@@ -1,7 +1,15 @@
 import { ENTRY_FIELDS, isLabel, ROUTINE_FIELDS } from './recordFields.js';
-import { isId, isPlainObject, isString, matchArray, matchObject, matchOptional } from './shape.js';
+import {
+  isId,
+  isPlainObject,
+  isString,
+  matchArray,
+  matchObject,
+  matchNullish,
+  matchOptional,
+} from './shape.js';
 
-const isExampleList = (examples) => examples === undefined || matchArray(isLabel)(examples);
+const isExampleList = matchOptional(matchArray(isLabel));
 const isChoice = matchObject({
   situation: isString,
   options: matchArray(matchObject({ text: isLabel, feedback: isString })),
@@ -13,8 +21,8 @@ const isThoughtRecord = matchObject({
 const hasStepFields = matchObject({
   practice: matchObject({
     exercise: isString,
-    whyItHelps: matchOptional(isString),
-    interaction: matchOptional(matchObject({ type: isId })),
+    whyItHelps: matchNullish(isString),
+    interaction: matchNullish(matchObject({ type: isId })),
     reflectionPrompt: isString,
     reflectionExamples: isExampleList,
   }),
@@ -38,7 +46,8 @@ function isValidInteraction(interaction, responses) {
 
 // By the part of a draft's id before its first hyphen, which names the editor.
 const VALUE_PREDICATES = {
-  entry: matchObject({ ...ENTRY_FIELDS, id: matchOptional(isId), typedTag: isString }),
+  coach: matchObject({ text: isString }),
+  entry: matchObject({ ...ENTRY_FIELDS, id: matchNullish(isId), typedTag: isString }),
   routine: matchObject(ROUTINE_FIELDS),
   step: (value) =>
     hasStepFields(value) &&

@@ -8,7 +8,7 @@ import {
   matchArray,
   matchObject,
   matchOneOf,
-  matchOptional,
+  matchNullish,
 } from './shape.js';
 
 // The predicates of the fields that a record shares with its draft.
@@ -17,7 +17,7 @@ const isWeekdayList = matchArray(matchOneOf([0, 1, 2, 3, 4, 5, 6]));
 
 export const isAnswerList = matchArray(matchObject({ q: isString, a: isString }));
 
-/** A tag or an example becomes the label of a control, which must not be empty. */
+/** A tag, title or quick reply becomes the label of a control, which must not be empty. */
 export const isLabel = (value) => isString(value) && value !== '';
 
 export const ENTRY_FIELDS = {
@@ -26,7 +26,7 @@ export const ENTRY_FIELDS = {
   freeText: isString,
   mood: matchOneOf(MOODS),
   tags: matchArray(isLabel),
-  stickerId: matchOptional(isId),
+  stickerId: matchNullish(isId),
 };
 
 export const ROUTINE_FIELDS = {

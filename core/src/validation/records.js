@@ -11,6 +11,7 @@ import {
   matchArray,
   matchObject,
   matchOneOf,
+  matchNullish,
   matchOptional,
 } from './shape.js';
 
@@ -34,8 +35,8 @@ const RECORD_PREDICATES = {
     courseId: isId,
     startedAt: isTimestamp,
     completedStepIds: matchArray(isId),
-    lastCompletedAt: matchOptional(isTimestamp),
-    lastCompletionDate: matchOptional(isDate),
+    lastCompletedAt: matchNullish(isTimestamp),
+    lastCompletionDate: matchNullish(isDate),
     lastActivityDate: isDate,
     state: matchOneOf(['active', 'paused', 'completed']),
   }),
@@ -51,12 +52,24 @@ const RECORD_PREDICATES = {
     validateRoutineName(routine.name) === null &&
     validateRoutineDays(routine.days) === null,
   routineChecks: matchRecord({ routineId: isId, date: isDate }),
-  conversations: matchRecord({ title: matchOptional(isString) }),
+  conversations: matchRecord({
+    title: isLabel,
+    topic: matchNullish(isId),
+    preview: matchNullish(isString),
+  }),
   messages: matchRecord({
     conversationId: isId,
     role: matchOneOf(['user', 'coach', 'system']),
     text: isString,
     flagged: isBoolean,
+    isPending: matchNullish(isBoolean),
+    hasSharedEntry: matchNullish(isBoolean),
+    sharedEntry: matchOptional(isString),
+    dialogueActId: matchOptional(isString),
+    topic: matchNullish(isId),
+    quickReplies: matchOptional(matchArray(isLabel)),
+    suggestion: matchOptional(matchObject({ type: isId, id: isId })),
+    risk: matchOptional(matchObject({ category: isId, isMedicalEmergency: isBoolean })),
   }),
 };
 

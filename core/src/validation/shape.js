@@ -20,7 +20,9 @@ export const isTimestamp = (value) => isString(value) && new Date(value).toJSON(
 
 export const matchOneOf = (options) => (value) => options.includes(value);
 
-export const matchOptional = (isValid) => (value) =>
+export const matchOptional = (isValid) => (value) => value === undefined || isValid(value);
+
+export const matchNullish = (isValid) => (value) =>
   value === undefined || value === null || isValid(value);
 
 export const matchArray = (isValidItem) => (value) =>

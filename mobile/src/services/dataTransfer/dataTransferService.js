@@ -45,6 +45,7 @@ export function createDataTransferService(dependencies) {
         areRecordKeysMissing,
       },
     });
+    onProgress(1);
     return { document, hasServerData: server !== null, areRecordKeysMissing, unreadableCount };
   }
 
