@@ -1,4 +1,5 @@
 export * from './src/age.js';
+export * from './src/ageGate.js';
 export * from './src/appLock.js';
 export * from './src/breathing.js';
 export * from './src/content.js';
