@@ -1,0 +1,58 @@
+import Download from 'lucide-react-native/icons/download';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Trash from 'lucide-react-native/icons/trash';
+import Wind from 'lucide-react-native/icons/wind';
+import { useTranslation } from 'react-i18next';
+
+import Header from '../../components/Header.js';
+import ListRow from '../../components/ListRow.js';
+import RowGroup from '../../components/RowGroup.js';
+import Screen from '../../components/Screen.js';
+import { useRecordQuery } from '../../hooks/useRecordQuery.js';
+import { countEntries } from '../../store/session/profileThunks.js';
+import SignOutRow from '../settings/components/SignOutRow.js';
+import ConsentStatusCard from './components/ConsentStatusCard.js';
+
+const ConsentPendingScreen = ({ navigation }) => {
+  const { t } = useTranslation();
+  const hasEntries = useRecordQuery(countEntries, { limit: 1 }).data > 0;
+
+  return (
+    <Screen header={<Header title={t('common.appName')} leading="none" />}>
+      <ConsentStatusCard />
+      <RowGroup title={t('auth.consent.available')}>
+        <ListRow
+          title={t('home.quickHelp.title')}
+          detail={t('home.quickHelp.subtitle')}
+          icon={Wind}
+          tone="stress"
+          onPress={() => navigation.navigate('QuickHelp')}
+        />
+        {hasEntries && (
+          <ListRow
+            title={t('auth.consent.entries')}
+            icon={NotebookPen}
+            tone="overthinking"
+            onPress={() => navigation.navigate('PastEntries')}
+          />
+        )}
+      </RowGroup>
+      <RowGroup title={t('settings.account')}>
+        <ListRow
+          title={t('auth.consent.export')}
+          icon={Download}
+          onPress={() => navigation.navigate('Export')}
+        />
+        <SignOutRow />
+        <ListRow
+          title={t('account.deletion.title')}
+          icon={Trash}
+          tone="danger"
+          onPress={() => navigation.navigate('DeleteAccount')}
+        />
+      </RowGroup>
+    </Screen>
+  );
+};
+
+export default ConsentPendingScreen;
