@@ -81,10 +81,10 @@ export const BADGES = {
     background: navy,
     rim: coral,
     shapes: [
-      fillPath(cream, 'M32 22L0 12v20zM32 22l32-10v20z', 0.45),
+      fillPath(gold, 'M32 22L0 12v20zM32 22l32-10v20z', 0.6),
       fillPath(white, 'M27 27h10l3 27H24z'),
       fillPath(coral, 'M26.4 32h11.2l.6 6H25.8zM25.1 44h13.8l.7 6H24.4zM25 18l7-7 7 7z'),
-      fillPath(gold, 'M27.5 18h9v8h-9z'),
+      fillPath(cream, 'M27.5 18h9v8h-9z'),
       strokePath(white, 2, 'M25 26.5h14'),
       fillPath(blue, 'M0 53q8-5 16 0t16 0 16 0 16 0v11H0z'),
       fillSpark(gold, 47, 39, 2.8),

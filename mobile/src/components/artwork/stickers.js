@@ -39,12 +39,13 @@ export const STICKERS = {
     fillCircle(pink, 42, 32.5, 2.4),
   ],
   moon: [
-    fillPath(white, 'M29 8l16 4 10 27-23 4z'),
-    fillPath(gold, 'M29 8a24.5 24.5 0 1 0 26 32A21 21 0 0 1 29 8z'),
-    strokePath(ink, 1.6, 'M15 33q2.5 3.5 6 1M23 45q4 3 8 .5'),
-    fillCircle(orange, 17, 41, 2.6, 0.6),
-    fillSpark(violet, 44, 19, 9),
-    fillSpark(lilac, 37, 30, 4),
+    fillCircle(violet, 32, 32, 26.5),
+    fillPath(gold, 'M29 11a21.3 21.3 0 1 0 23 28A18.5 18.5 0 0 1 29 11z'),
+    strokePath(ink, 1.6, 'M16 32q2.5 3.5 6 1M24 44q4 3 8 .5'),
+    fillCircle(orange, 18.5, 40, 2.6, 0.6),
+    fillSpark(white, 42, 20, 7.5),
+    fillSpark(lilac, 36, 31, 3.5),
+    fillCircle(white, 50, 30, 1.2),
   ],
   headphones: [
     fillPath(white, 'M13 50V30a19 19 0 0 1 38 0v20z'),
@@ -71,6 +72,7 @@ export const STICKERS = {
     ...drawSmile(29, 42),
   ],
   rainbow: [
+    fillPath(white, 'M22 32h20v20H22z'),
     strokePath(coral, 5, 'M11 42v-6a21 21 0 0 1 42 0v6'),
     strokePath(gold, 5, 'M15.5 42v-6a16.5 16.5 0 0 1 33 0v6'),
     strokePath(mint, 5, 'M20 42v-6a12 12 0 0 1 24 0v6'),

@@ -1,4 +1,4 @@
-import { MAX_ROUTINE_COUNT, ROUTINE_ACTIVITIES } from '@stillspark/core';
+import { ROUTINE_ACTIVITIES } from '@stillspark/core';
 
 import { AppError, ignoreAppError } from '../../services/appError.js';
 import { createTaskQueue } from '../../services/taskQueue.js';
@@ -15,10 +15,7 @@ const NIGHTLY_REMINDER = { id: 'nightly', days: [0, 1, 2, 3, 4, 5, 6], activity:
 const enqueueTask = createTaskQueue();
 
 function selectEnabledReminders(state) {
-  // A restore can leave more routines than iOS has room for.
-  const routines = selectRoutines(state)
-    .filter((routine) => routine.enabled)
-    .slice(0, MAX_ROUTINE_COUNT);
+  const routines = selectRoutines(state).filter((routine) => routine.enabled);
   if (!selectSettings(state).isNightlyReminderEnabled) return routines;
   return [{ ...NIGHTLY_REMINDER, time: selectUser(state).reminderTime }, ...routines];
 }

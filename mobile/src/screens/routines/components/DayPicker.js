@@ -1,0 +1,83 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import AppText from '../../../components/AppText.js';
+import Chip from '../../../components/Chip.js';
+import ChipGroup from '../../../components/ChipGroup.js';
+import FieldError from '../../../components/FieldError.js';
+import Row from '../../../components/Row.js';
+import Stack from '../../../components/Stack.js';
+import Touchable from '../../../components/Touchable.js';
+import { useThemedStyles } from '../../../theme/useTheme.js';
+import { DAY_PRESETS, findPresetName, WEEK_DAYS } from '../weekDays.js';
+
+const DAY_SIZE = 44;
+
+const DayPicker = ({ days, errorCode, onChange }) => {
+  const { t } = useTranslation();
+  const styles = useThemedStyles(createStyles);
+
+  function renderDay(day) {
+    const isChecked = days.includes(day);
+    return (
+      <Touchable
+        key={day}
+        role="checkbox"
+        label={t(`routines.days.names.${day}`)}
+        aria-checked={isChecked}
+        style={styles.target}
+        onPress={() => onChange(isChecked ? days.filter((other) => other !== day) : [...days, day])}
+      >
+        <View style={[styles.day, isChecked && styles.checkedDay]}>
+          <AppText
+            variant="label"
+            color={isChecked ? 'onPrimary' : 'textSecondary'}
+            maxFontSizeMultiplier={1.6}
+          >
+            {t(`routines.days.letters.${day}`)}
+          </AppText>
+        </View>
+      </Touchable>
+    );
+  }
+
+  return (
+    <Stack gap="tiny">
+      <AppText variant="bodyStrong">{t('routines.editor.days')}</AppText>
+      <Row gap="none" isWrapping style={styles.days}>
+        {WEEK_DAYS.map(renderDay)}
+      </Row>
+      <FieldError errorCode={errorCode} />
+      <ChipGroup>
+        {Object.entries(DAY_PRESETS).map(([presetName, presetDays]) => (
+          <Chip
+            key={presetName}
+            label={t(`routines.days.${presetName}`)}
+            tone={presetName === findPresetName(days) ? 'primary' : 'neutral'}
+            onPress={() => onChange(presetDays)}
+          />
+        ))}
+      </ChipGroup>
+    </Stack>
+  );
+};
+
+const createStyles = ({ colors, spacing }) =>
+  StyleSheet.create({
+    // Reaching into the gutter fits seven touch targets on a phone that is 360 points wide.
+    days: { marginLeft: -spacing.tiny, marginRight: -spacing.medium },
+    target: { width: '14%', alignItems: 'center' },
+    day: {
+      width: DAY_SIZE,
+      height: DAY_SIZE,
+      alignItems: 'center',
+      justifyContent: 'center',
+      borderWidth: 1,
+      borderColor: colors.controlBorder,
+      borderRadius: DAY_SIZE / 2,
+      backgroundColor: colors.surface,
+    },
+    checkedDay: { borderColor: colors.primary, backgroundColor: colors.primary },
+  });
+
+export default DayPicker;
