@@ -29,7 +29,7 @@ const ExpiredUserOffers = () => {
         title={t('data.expiredUser.erase')}
         icon={Trash}
         tone="danger"
-        onPress={() => navigation.navigate('EraseWriting', { expiredUser })}
+        onPress={() => navigation.navigate('EraseExpiredUser', { expiredUser })}
       />
     </RowGroup>
   ));

@@ -5,7 +5,7 @@ import { eraseExpiredUser } from '../../store/session/sessionThunks.js';
 import { removeSharedFiles } from '../../store/dataTransferThunks.js';
 import LockedConfirmation from '../appLock/components/LockedConfirmation.js';
 
-const EraseWritingScreen = ({ route }) => {
+const EraseExpiredUserScreen = ({ route }) => {
   const dispatch = useDispatch();
   const { id, email } = route.params.expiredUser;
 
@@ -27,4 +27,4 @@ const EraseWritingScreen = ({ route }) => {
   );
 };
 
-export default EraseWritingScreen;
+export default EraseExpiredUserScreen;
