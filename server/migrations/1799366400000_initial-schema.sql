@@ -23,7 +23,7 @@ CREATE TABLE users (
   activity_runs json NOT NULL DEFAULT '[]',
   CHECK ((consent_state = 'pending') = (consent_pending_since IS NOT NULL)),
   CHECK ((consent_state = 'not_needed') = (guardian_email IS NULL))
-);
+) WITH (fillfactor = 80); -- Room in each page lets an upload update the summary without the indexes.
 CREATE INDEX ON users (guardian_email) WHERE guardian_email IS NOT NULL;
 CREATE INDEX ON users (consent_pending_since) WHERE consent_pending_since IS NOT NULL;
 CREATE INDEX ON users (consent_required_until) WHERE consent_required_until IS NOT NULL;
@@ -81,6 +81,30 @@ CREATE TABLE coach_requests (
   PRIMARY KEY (user_id, message_id)
 );
 CREATE INDEX ON coach_requests (user_id, local_date);
+
+-- Stores a request unless its date already has daily_limit of them. Returns whether it is stored,
+-- now or from before. As a function, the lock and the insert cost one round trip instead of five.
+CREATE FUNCTION insert_coach_request(request coach_requests, daily_limit integer) RETURNS boolean
+LANGUAGE plpgsql AS $$
+BEGIN
+  PERFORM FROM users WHERE id = request.user_id FOR UPDATE;
+  IF NOT FOUND THEN
+    RETURN false;
+  END IF;
+
+  INSERT INTO coach_requests
+  SELECT (request).*
+  WHERE daily_limit > (
+    SELECT count(*) FROM coach_requests
+    WHERE user_id = request.user_id AND local_date = request.local_date
+  )
+  ON CONFLICT DO NOTHING;
+
+  RETURN EXISTS (
+    SELECT FROM coach_requests WHERE user_id = request.user_id AND message_id = request.message_id
+  );
+END
+$$;
 
 CREATE TABLE content_bundles (
   version integer PRIMARY KEY,

@@ -26,7 +26,7 @@ export function createApp(dependencies, serverOptions = {}) {
   const app = createHttpServer(serverOptions);
   const services = createServices(dependencies);
   const authenticateRequest = createAuthenticationHook(services.sessionService);
-  app.decorateRequest('account', null);
+  app.decorateRequest('caller', null);
 
   // Guards run at preParsing: before the body is read, and after an entry point's onRequest hooks.
   function registerRoutes({ guards, routes }) {

@@ -1,6 +1,9 @@
 // Logs hold no bodies, e-mail addresses, IP addresses, tokens or query strings.
 import { LogController } from 'fastify';
-import createPinoLogger from 'pino';
+import { destination as createDestination, pino } from 'pino';
+
+// Buffering saves a system call for each request. pino flushes the buffer when the process exits.
+const BUFFER_OPTIONS = { sync: false, minLength: 4096, periodicFlush: 100 };
 
 /** Leaves out the message and the details: PostgreSQL and SMTP errors quote the rejected values. */
 function serializeError(error) {
@@ -14,7 +17,8 @@ function serializeRequest(request) {
 }
 
 export function createLogger() {
-  return createPinoLogger({ serializers: { err: serializeError, req: serializeRequest } });
+  const serializers = { err: serializeError, req: serializeRequest };
+  return pino({ serializers }, createDestination(BUFFER_OPTIONS));
 }
 
 /** Writes one line for each request, where Fastify's default writes two. */

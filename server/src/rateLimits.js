@@ -5,7 +5,7 @@ const WINDOW_SECONDS = 60 * 60;
 
 /**
  * Returns the hourly limits. `createLimiter(options)` returns a rate-limiter-flexible limiter.
- * A subject (an e-mail or IP address) is hashed before it reaches the store.
+ * A subject (a user id, an e-mail address or an IP address) is hashed before it reaches the store.
  */
 export function createRateLimits(createLimiter) {
   function createHourlyLimit(keyPrefix, points) {
@@ -31,6 +31,8 @@ export function createRateLimits(createLimiter) {
     failedPasswords: createHourlyLimit('failed_passwords', 10),
     mailRequests: createHourlyLimit('mail_requests', 5),
     mailDeliveries: createHourlyLimit('mail_deliveries', 5),
+    // Each change sends a mail, so without this one account could mail any number of strangers.
+    addressChanges: createHourlyLimit('address_changes', 20),
     // A whole school can share one IP address.
     signUps: createHourlyLimit('sign_ups', 1000),
     publicRequests: createHourlyLimit('public_requests', 10_000),

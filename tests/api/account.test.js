@@ -3,7 +3,12 @@ import { describe, test } from 'node:test';
 
 import { DAY_MS, MINUTE_MS } from '@stillspark/core';
 
-import { generateEmail, signUpUser, TEST_PASSWORD } from '../support/apiClient.js';
+import {
+  countParallelOutcomes,
+  generateEmail,
+  signUpUser,
+  TEST_PASSWORD,
+} from '../support/apiClient.js';
 import { describeOnEachStore } from '../support/testApi.js';
 
 describeOnEachStore('the account', (api) => {
@@ -95,6 +100,16 @@ describeOnEachStore('the account', (api) => {
       await client.patch('/account', { email: generateEmail() });
 
       assert.equal((await verifyEmail(client, email)).outcome, '400 invalid_token');
+    });
+
+    test('refuses the 21st address change in an hour', async () => {
+      const { client } = await signUpUser(api.client);
+
+      const outcomes = await countParallelOutcomes(21, () =>
+        client.patch('/account', { email: generateEmail() }),
+      );
+
+      assert.deepEqual(outcomes, { 200: 20, '429 rate_limited': 1 });
     });
 
     test('resends the verification mail for an unchanged address', async () => {

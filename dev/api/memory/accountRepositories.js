@@ -43,11 +43,12 @@ export function createSessionRepository({ sessions, users, entitlements }) {
   return {
     insert: async (session) => sessions.set(session.tokenHash, session),
 
-    async findAccount(tokenHash) {
+    async findCaller(tokenHash) {
       const session = sessions.findByKey(tokenHash);
       if (!session) return null;
-      const { userId } = session;
-      return { session, user: users.get(userId), entitlement: entitlements.findByKey(userId) };
+      const { id, consentState, timezone, createdAt } = users.get(session.userId);
+      const user = { id, consentState, timezone, createdAt };
+      return { session, user, entitlement: entitlements.findByKey(id) };
     },
 
     updateLastUse: async (tokenHash, lastUsedAt) => sessions.updateByKey(tokenHash, { lastUsedAt }),

@@ -20,17 +20,16 @@ export function createSparkEventRepository({ sparkLedgers, users }) {
 }
 
 export function createCoachRequestRepository({ coachRequests }) {
-  const buildKey = ({ userId, messageId }) => `${userId}:${messageId}`;
   const countMessages = (userId, localDate) =>
     coachRequests.listWhere((row) => row.userId === userId && row.localDate === localDate).length;
 
   return {
-    insert: async (request) => coachRequests.set(buildKey(request), request),
-
-    findUsage: async (request) => ({
-      isKnownMessage: coachRequests.has(buildKey(request)),
-      messageCount: countMessages(request.userId, request.localDate),
-    }),
+    async insertWithinLimit(request, dailyLimit) {
+      const key = `${request.userId}:${request.messageId}`;
+      const isBelowLimit = countMessages(request.userId, request.localDate) < dailyLimit;
+      if (isBelowLimit && !coachRequests.has(key)) coachRequests.set(key, request);
+      return coachRequests.has(key);
+    },
 
     async listDailyUsage(userId) {
       const requests = coachRequests.listWhere((row) => row.userId === userId);

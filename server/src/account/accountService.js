@@ -59,31 +59,47 @@ async function revokeOutdatedAccess(transaction, { user, session }, changes) {
 export function createAccountService(context) {
   const { repositories, rateLimits, clock, emailTokenService, mailQueue } = context;
 
-  function saveChanges({ user, session }, changes) {
-    return runWithUserLock({ repositories, userId: user.id }, async (transaction) => {
-      // The session can be revoked, or consent granted, while this request waits for the lock.
-      const account = await transaction.sessions.findAccount(session.tokenHash);
-      if (!account) throw new ApiError('unauthorized');
-      assertChangesAllowed(account, changes, clock.now());
+  /** Returns the caller's complete user record. */
+  async function getUser(caller) {
+    const user = await repositories.users.findById(caller.user.id);
+    if (!user) throw new ApiError('unauthorized');
+    return user;
+  }
 
-      const updatedUser = await applyChanges(account.user, changes);
+  function saveChanges(caller, changes) {
+    const { session } = caller;
+    return runWithUserLock({ repositories, userId: caller.user.id }, async (transaction, user) => {
+      // The session can be revoked, or consent granted, while this request waits for the lock.
+      const isSignedIn = (await transaction.sessions.findCaller(session.tokenHash)) !== null;
+      if (!isSignedIn) throw new ApiError('unauthorized');
+      assertChangesAllowed({ user, session }, changes, clock.now());
+
+      const updatedUser = await applyChanges(user, changes);
       const wasUpdated = await transaction.users.update(updatedUser);
       if (!wasUpdated) throw new ApiError('email_taken', { field: 'email' });
-      await revokeOutdatedAccess(transaction, account, changes);
-      return { ...account, user: updatedUser };
+      await revokeOutdatedAccess(transaction, { user, session }, changes);
+      return updatedUser;
     });
   }
 
   return {
-    async updateAccount(account, changes) {
+    getUser,
+
+    async getAccount(caller) {
+      return serializeAccount({ ...caller, user: await getUser(caller) }, clock.now());
+    },
+
+    async updateAccount(caller, changes) {
+      const user = await getUser(caller);
       // Checked before the mail limit as well, so that a refused request does not use it up.
-      assertChangesAllowed(account, changes, clock.now());
-      const mails = listRequestedMails(account.user, changes);
+      assertChangesAllowed({ user, session: caller.session }, changes, clock.now());
+      const mails = listRequestedMails(user, changes);
+      if (mails.length > 0) await rateLimits.addressChanges.enforceLimit(user.id);
       for (const { recipient } of mails) await rateLimits.mailRequests.enforceLimit(recipient);
 
-      const updatedAccount = await saveChanges(account, changes);
-      for (const { mailType } of mails) await mailQueue.enqueueMail(mailType, account.user.id);
-      return serializeAccount(updatedAccount, clock.now());
+      const updatedUser = await saveChanges(caller, changes);
+      for (const { mailType } of mails) await mailQueue.enqueueMail(mailType, user.id);
+      return serializeAccount({ ...caller, user: updatedUser }, clock.now());
     },
 
     /** Saves the preferences, and starts the trial unless the account has had one. */
@@ -97,14 +113,14 @@ export function createAccountService(context) {
       });
     },
 
-    async verifyEmail(account, token) {
+    async verifyEmail(caller, token) {
       const tokenUser = await emailTokenService.getTokenUser(token, 'verify_email');
-      if (tokenUser.id !== account.user.id) throw new ApiError('invalid_token');
+      if (tokenUser.id !== caller.user.id) throw new ApiError('invalid_token');
 
       return emailTokenService.redeemToken(token, 'verify_email', async (transaction, user) => {
         const verifiedUser = { ...user, isEmailVerified: true };
         await transaction.users.update(verifiedUser);
-        return serializeAccount({ ...account, user: verifiedUser }, clock.now());
+        return serializeAccount({ ...caller, user: verifiedUser }, clock.now());
       });
     },
   };

@@ -11,7 +11,6 @@ import {
 import { ACCOUNT_DELETED_PAGE, LINK_SENT_PAGE } from '../pages/messagePages.js';
 import { createPageErrorHandler } from '../pages/pageErrorHandler.js';
 import { sendAcknowledgement } from '../pages/sendPage.js';
-import { serializeAccount } from './serializers.js';
 
 const onboardingBody = z.object({ focusAreas: focusAreasField, reminderTime: reminderTimeField });
 const changesBody = onboardingBody
@@ -26,32 +25,37 @@ const tokenBody = z.object({ token: tokenField });
 const linkBody = z.object({ email: emailField });
 
 export async function accountRoutes(app, { accountService, dataRightsService, clock }) {
-  app.get('/account', async (request) => serializeAccount(request.account, clock.now()));
+  app.get('/account', async (request) => accountService.getAccount(request.caller));
 
   app.patch('/account', { schema: { body: changesBody } }, async (request) =>
-    accountService.updateAccount(request.account, request.body),
+    accountService.updateAccount(request.caller, request.body),
   );
 
   app.post('/account/verify-email', { schema: { body: tokenBody } }, async (request) =>
-    accountService.verifyEmail(request.account, request.body.token),
+    accountService.verifyEmail(request.caller, request.body.token),
   );
 
-  app.get('/account/backup-key', async ({ account }) => ({ backupKey: account.user.backupKey }));
+  app.get('/account/backup-key', async (request) => {
+    const { backupKey } = await accountService.getUser(request.caller);
+    return { backupKey };
+  });
 
   // The app lock's reset waits by this clock, because a phone's clock can be set forward.
   app.get('/time', async () => ({ now: clock.now() }));
 
-  app.get('/export', async (request) => dataRightsService.exportData(request.account.user));
+  app.get('/export', async (request) =>
+    dataRightsService.exportData(await accountService.getUser(request.caller)),
+  );
 
   app.delete('/account', async (request, reply) => {
-    await dataRightsService.deleteAccount(request.account.user.id);
+    await dataRightsService.deleteAccount(request.caller.user.id);
     return reply.code(204).send();
   });
 }
 
 export async function onboardingRoutes(app, { accountService }) {
   app.post('/account/onboarding', { schema: { body: onboardingBody } }, async (request) =>
-    accountService.completeOnboarding(request.account.user.id, request.body),
+    accountService.completeOnboarding(request.caller.user.id, request.body),
   );
 }
 

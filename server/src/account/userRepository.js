@@ -1,6 +1,6 @@
 import { defineTable } from '../database/table.js';
 
-export const userTable = defineTable('users', [
+const userTable = defineTable('users', [
   'id',
   'email',
   'isEmailVerified',

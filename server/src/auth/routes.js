@@ -52,7 +52,7 @@ export async function publicAuthRoutes(app, { rateLimits, signInService, signUpS
 
 export async function signOutRoutes(app, { sessionService }) {
   app.post('/auth/signout', async (request, reply) => {
-    await sessionService.endSession(request.account.session);
+    await sessionService.endSession(request.caller.session);
     return reply.code(204).send();
   });
 }

@@ -1,11 +1,10 @@
-import { userTable } from '../account/userRepository.js';
 import { defineTable } from '../database/table.js';
 import { entitlementTable } from '../entitlement/entitlementRepository.js';
 
 const sessionTable = defineTable('sessions', ['tokenHash', 'userId', 'createdAt', 'lastUsedAt']);
+const userTable = defineTable('users', ['id', 'consentState', 'timezone', 'createdAt']);
 
-// Every authenticated request runs this, so it loads in one round trip all that most routes need.
-const FIND_ACCOUNT = `
+const FIND_CALLER = `
   SELECT sessions.created_at AS "signedInAt", sessions.last_used_at AS "lastUsedAt",
          ${userTable.selectList}, ${entitlementTable.selectList}
   FROM sessions
@@ -17,8 +16,8 @@ export function createSessionRepository({ findRow, runStatement }) {
   return {
     insert: (session) => runStatement(sessionTable.insertSql, sessionTable.getValues(session)),
 
-    async findAccount(tokenHash) {
-      const row = await findRow(FIND_ACCOUNT, [tokenHash]);
+    async findCaller(tokenHash) {
+      const row = await findRow(FIND_CALLER, [tokenHash]);
       if (!row) return null;
       return {
         session: { tokenHash, createdAt: row.signedInAt, lastUsedAt: row.lastUsedAt },

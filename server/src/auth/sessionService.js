@@ -25,19 +25,22 @@ export function createSessionService({ repositories, clock }) {
       return { ...serializeAccount({ user, entitlement }, now), sessionToken };
     },
 
-    /** Returns `{ session, user, entitlement }`, or throws `unauthorized`. */
+    /**
+     * Returns the caller, `{ session, user, entitlement }`, or throws `unauthorized`. Every request
+     * runs this, so `user` has only `id`, `consentState`, `timezone` and `createdAt`.
+     */
     async authenticateToken(sessionToken) {
       const now = clock.now();
       const tokenHash = hashSecret(sessionToken);
-      const account = await repositories.sessions.findAccount(tokenHash);
-      if (!account) throw new ApiError('unauthorized');
+      const caller = await repositories.sessions.findCaller(tokenHash);
+      if (!caller) throw new ApiError('unauthorized');
 
-      const idleMs = getElapsedMs(account.session.lastUsedAt, now);
+      const idleMs = getElapsedMs(caller.session.lastUsedAt, now);
       if (idleMs >= SESSION_IDLE_TIMEOUT_MS) throw new ApiError('unauthorized');
       if (idleMs >= LAST_USE_RESOLUTION_MS) {
         await repositories.sessions.updateLastUse(tokenHash, now.toISOString());
       }
-      return account;
+      return caller;
     },
 
     endSession: (session) => repositories.sessions.deleteByHash(session.tokenHash),

@@ -8,7 +8,6 @@ import {
   validateSharedEntry,
 } from '@stillspark/core';
 
-import { runWithUserLock } from '../account/userLock.js';
 import { ApiError, createFieldError } from '../apiError.js';
 import { getDateInTimeZone } from '../time.js';
 
@@ -28,16 +27,13 @@ function assertValidTexts({ messages, sharedEntry }) {
 
 export function createCoachService({ repositories, coach, clock }) {
   /** Counts `messageId` against the user's day. A known id is a retry, and is free. */
-  function chargeQuota(user, messageId) {
+  async function chargeQuota(user, messageId) {
     const localDate = getDateInTimeZone(clock.now(), user.timezone);
-    const coachRequest = { userId: user.id, messageId, localDate };
-
-    return runWithUserLock({ repositories, userId: user.id }, async ({ coachRequests }) => {
-      const { isKnownMessage, messageCount } = await coachRequests.findUsage(coachRequest);
-      if (isKnownMessage) return;
-      if (messageCount >= COACH_DAILY_MESSAGE_LIMIT) throw new ApiError('daily_limit_reached');
-      await coachRequests.insert(coachRequest);
-    });
+    const isWithinLimit = await repositories.coachRequests.insertWithinLimit(
+      { userId: user.id, messageId, localDate },
+      COACH_DAILY_MESSAGE_LIMIT,
+    );
+    if (!isWithinLimit) throw new ApiError('daily_limit_reached');
   }
 
   return {

@@ -27,6 +27,6 @@ const messageBody = z.object({
 
 export async function coachRoutes(app, { coachService }) {
   app.post('/coach/messages', { schema: { body: messageBody } }, async (request) =>
-    coachService.answerMessage(request.account, request.body),
+    coachService.answerMessage(request.caller, request.body),
   );
 }

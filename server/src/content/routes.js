@@ -13,7 +13,7 @@ export async function contentRoutes(app, { contentService, clock }) {
   app.get('/content/bundle', { schema: { querystring: bundleQuery } }, async (request, reply) => {
     const body = await contentService.findBundleBody({
       clientVersion: request.query.since,
-      includesPremium: hasPremiumAccess(request.account.entitlement, clock.now()),
+      includesPremium: hasPremiumAccess(request.caller.entitlement, clock.now()),
     });
     if (!body) return reply.code(204).send();
 

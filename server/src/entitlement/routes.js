@@ -7,10 +7,10 @@ const syncBody = z.object({ receipt: textField.min(1) });
 
 export async function entitlementRoutes(app, { entitlementService, clock }) {
   app.get('/entitlement', async (request) =>
-    serializeEntitlement(request.account.entitlement, clock.now()),
+    serializeEntitlement(request.caller.entitlement, clock.now()),
   );
 
   app.post('/entitlement/sync', { schema: { body: syncBody } }, async (request) =>
-    entitlementService.syncReceipt(request.account.user.id, request.body.receipt),
+    entitlementService.syncReceipt(request.caller.user.id, request.body.receipt),
   );
 }

@@ -1,7 +1,7 @@
 import formBody from '@fastify/formbody';
-import helmet from '@fastify/helmet';
 import Fastify from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
+import helmet from 'helmet';
 
 import { ApiError } from '../apiError.js';
 import { NOT_FOUND_PAGE } from '../pages/messagePages.js';
@@ -24,6 +24,9 @@ const CONTENT_SECURITY_POLICY = {
     frameAncestors: ["'none'"],
   },
 };
+
+// Built once: @fastify/helmet would parse these options again for every request.
+const setSecurityHeaders = helmet({ contentSecurityPolicy: CONTENT_SECURITY_POLICY });
 
 /** Many clients send a JSON content type with a request that has no body; Fastify refuses that. */
 function allowEmptyJsonBody(app) {
@@ -51,9 +54,9 @@ export function createHttpServer(serverOptions) {
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(handleNotFound);
   app.register(formBody);
-  app.register(helmet, { contentSecurityPolicy: CONTENT_SECURITY_POLICY });
-  app.addHook('onRequest', async (request, reply) => {
+  app.addHook('onRequest', (request, reply, done) => {
     reply.header('cache-control', 'no-store');
+    setSecurityHeaders(request.raw, reply.raw, done);
   });
   return app;
 }

@@ -1,11 +1,11 @@
 import { ApiError } from '../apiError.js';
 
-/** Returns a hook that sets `request.account` to `{ session, user, entitlement }`. */
+/** Returns a hook that sets `request.caller` from the bearer token. */
 export function createAuthenticationHook(sessionService) {
   return async (request) => {
     const sessionToken = request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
     if (!sessionToken) throw new ApiError('unauthorized');
-    request.account = await sessionService.authenticateToken(sessionToken);
+    request.caller = await sessionService.authenticateToken(sessionToken);
   };
 }
 
@@ -16,7 +16,7 @@ export function createPublicRateLimitHook(rateLimits) {
 }
 
 export async function requireConsent(request) {
-  if (request.account.user.consentState === 'pending') throw new ApiError('consent_pending');
+  if (request.caller.user.consentState === 'pending') throw new ApiError('consent_pending');
 }
 
 /** `/health` is exempt because a load balancer probes it without forwarding headers. */

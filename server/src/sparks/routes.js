@@ -9,7 +9,9 @@ const MAX_DEDUPE_KEY_LENGTH = 300;
 const isStorableDate = (value) => isLocalDate(value) && value >= '0001-01-01';
 
 const uploadedEvent = z.object({
-  dedupeKey: textField.max(MAX_DEDUPE_KEY_LENGTH),
+  dedupeKey: textField
+    .max(MAX_DEDUPE_KEY_LENGTH)
+    .refine((key) => key.isWellFormed(), 'contains a lone surrogate'),
   localDate: z.string().refine(isStorableDate, 'expected a date as YYYY-MM-DD'),
 });
 const uploadBody = z.object({
@@ -18,10 +20,10 @@ const uploadBody = z.object({
 
 export async function sparkRoutes(app, { sparkService }) {
   app.post('/spark-events', { schema: { body: uploadBody } }, async (request) =>
-    sparkService.recordEvents(request.account.user, request.body.events),
+    sparkService.recordEvents(request.caller.user, request.body.events),
   );
 
   app.get('/spark-events', async (request) => ({
-    events: await sparkService.listEvents(request.account.user.id),
+    events: await sparkService.listEvents(request.caller.user.id),
   }));
 }

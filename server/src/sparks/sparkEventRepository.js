@@ -10,15 +10,20 @@ const { selectList, extractRecord } = defineTable('spark_events', [
   'createdAt',
 ]);
 
-// One statement, so that the summary and the events come from the same snapshot.
+// One statement, so that the summary and the events come from the same snapshot. The uploads are
+// JSON because PostgreSQL would plan the statement again for every array.
 const FIND_LEDGER = `
   SELECT users.spark_event_count AS "eventCount", users.activity_runs AS "activityRuns", events.*
   FROM users
   LEFT JOIN (
-    SELECT ${selectList} FROM spark_events WHERE user_id = $1 AND dedupe_key = ANY($2)
-    UNION
-    SELECT ${selectList} FROM spark_events
-    WHERE user_id = $1 AND source = 'routine' AND local_date = ANY($3)
+    SELECT DISTINCT matches.*
+    FROM json_to_recordset($2) AS upload ("dedupeKey" text, "localDate" date), LATERAL (
+      SELECT ${selectList} FROM spark_events
+      WHERE user_id = $1 AND dedupe_key = upload."dedupeKey"
+      UNION
+      SELECT ${selectList} FROM spark_events
+      WHERE user_id = $1 AND source = 'routine' AND local_date = upload."localDate"
+    ) AS matches
   ) AS events ON true
   WHERE users.id = $1`;
 
@@ -41,9 +46,7 @@ export function createSparkEventRepository({ listRows, runStatement }) {
   return {
     /** Returns the summary with the events that bear on `uploads`, or null for an unknown user. */
     async findLedger(userId, uploads) {
-      const dedupeKeys = uploads.map((upload) => upload.dedupeKey);
-      const localDates = uploads.map((upload) => upload.localDate);
-      const rows = await listRows(FIND_LEDGER, [userId, dedupeKeys, localDates]);
+      const rows = await listRows(FIND_LEDGER, [userId, JSON.stringify(uploads)]);
       if (rows.length === 0) return null;
 
       const [{ eventCount, activityRuns }] = rows;
