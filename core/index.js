@@ -2,6 +2,8 @@ export * from './src/age.js';
 export * from './src/ageGate.js';
 export * from './src/appLock.js';
 export * from './src/breathing.js';
+export * from './src/coachRequest.js';
+export * from './src/coachUsage.js';
 export * from './src/content.js';
 export * from './src/courses.js';
 export * from './src/dates.js';

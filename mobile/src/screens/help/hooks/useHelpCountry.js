@@ -1,8 +1,7 @@
 import { findCountry } from '@stillspark/core';
-import { useContext } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { DeviceContext } from '../../../hooks/useDevice.js';
+import { useDevice } from '../../../hooks/useDevice.js';
 import { selectCountries } from '../../../store/content/contentSlice.js';
 import { selectUser } from '../../../store/session/sessionSlice.js';
 import { selectSettings, updateSettings } from '../../../store/settingsSlice.js';
@@ -10,7 +9,7 @@ import { selectSettings, updateSettings } from '../../../store/settingsSlice.js'
 /** The country whose helplines are shown: the chosen one, the account's, or the device's region. */
 export function useHelpCountry() {
   const dispatch = useDispatch();
-  const { getRegionCode } = useContext(DeviceContext);
+  const { getRegionCode } = useDevice();
   const countries = useSelector(selectCountries);
   const { helpCountryCode } = useSelector(selectSettings);
   const user = useSelector(selectUser);
