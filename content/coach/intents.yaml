@@ -98,18 +98,26 @@ intents:
       - I can't make the call for you, but I can offer a few things people try.
       - You want something practical. You know your life best, so treat these as options.
       - I don't know enough to say what's right for you, so the choice stays yours.
+  harsh_question:
+    effect: answer
+    patterns: why am i so|such_a|this|always|like_this? ugly|fat|stupid|dumb|useless|weird|boring|annoying|pathetic|failure|loser|worthless|awkward|unlovable|gross|lazy|$, am i ugly|fat|pretty|stupid|dumb|boring|annoying|unlovable|worthless|a_failure|a_loser|too_fat|too_skinny|attractive, do you think im ugly|fat|pretty|stupid|dumb|weird|pathetic|a_loser, why does|do no_one|everyone|people like|love|want|hate me
+    reflections:
+      - That's a painful question to be carrying. I won't rate you, and a harsh thought isn't a fact.
+  fault_question:
+    effect: answer
+    patterns: is|was it|this|that all? my fault, did|do i deserve it|this|that, is it because of me
+    reflections:
+      - It's painful to wonder that. You aren't responsible for other people's choices, or for what's outside your control.
   is_it_normal:
     effect: answer
     patterns: is it|that|this normal|weird|common|strange, am i normal|weird|the_only_one, does anyone|everyone else, do other people
     reflections:
-      - I can't measure what's normal, but wondering that is very common, and it's fine to ask.
-      - Lots of people quietly wonder that. If it's bothering you, it matters, common or not.
+      - I can't measure what's normal. If it's bothering you, it matters, however common it is.
   verdict_request:
     effect: answer
-    patterns: am|was i being? overreacting|dramatic|wrong|right|selfish|stupid|too_sensitive|unreasonable|in_the_wrong|the_asshole|the_problem|a_bad, aita, is|was it|this|that my fault, who is right|wrong|in_the, do you think i am, is it|that bad|wrong|selfish|stupid that|to|if|$
+    patterns: am|was i being? overreacting|dramatic|wrong|right|selfish|stupid|too_sensitive|unreasonable|in_the_wrong|the_asshole|the_problem|a_bad, aita, who is right|wrong|in_the, do you think i am, is it|that bad|wrong|selfish|stupid that|to|if|$
     reflections:
-      - I only have part of the story, so I won't pass a verdict. Your feelings count either way.
-      - That's not something I can rule on from here, and asking it shows you care about being fair.
+      - I only have part of the story, so I can't rule on it. If it's affecting you, it matters.
   mind_question:
     effect: answer
     patterns: do you think <they>|my|it|that|people, what do you think $, ^ <hedge>|but? why would|did|do|does|is|are|wont|doesnt <they>|my|people|someone|everyone, ^ <hedge>|but? does|do|is|will <they> ... me, what does it|that mean when|if
@@ -120,7 +128,7 @@ intents:
     effect: answer
     patterns: ^ <hedge>|but? why am|do|cant i
     reflections:
-      - I can't tell you why, but looking at when and how it happens can help.
+      - That's a hard question to keep asking yourself. Looking at when it comes up can be kinder than asking why.
   hope_question:
     effect: answer
     patterns: will|does it|this|things|i get|feel|be better|easier|ok, when will|does it|this ... stop|end|better|easier, will i always, how long will|does this|it last|take|hurt
@@ -172,7 +180,7 @@ intents:
       - All right, we can go slowly.
   unclear:
     effect: simplify
-    patterns: ^ asdf*|qwer*|blah|test|testing $, ^ blah blah
+    patterns: ^ asdf*|qwer*|blah|test|testing $, ^ blah blah, ^ testing this $
     reflections:
       - I couldn't make that one out.
       - I didn't follow that, sorry.

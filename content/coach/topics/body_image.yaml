@@ -3,7 +3,7 @@ reviewedBy: null
 reviewedOn: null
 
 # No line here comments on a body, reassures about looks, or touches food or exercise.
-phrase: feelings about your looks
+phrase: how you see yourself
 summary: how you feel about your looks
 suggestion: { type: tip, id: comparing-online }
 actions: [mute_accounts, kinder_voice, comfortable_clothes, enjoyable_activity]

@@ -94,7 +94,7 @@ situations:
     summary: being targeted online
     suggestion: { type: tip, id: nasty-messages }
     actions: [block_and_report, tell_adult, keep_record]
-    patterns: cyberbull*, mean|nasty|hate|horrible|abusive|anonymous|anon|cruel comments|messages|dms|texts|account|page, fake account ... me, account|page|meme|memes|sticker|stickers|poll about|of me, posted|posting|shared|sharing|sent|sending|spreading ... photo|video|pic|picture|photos|videos|pics of me, filmed|recorded me, bullied|harassed online|on
+    patterns: cyberbull*, mean|nasty|hate|horrible|abusive|anonymous|anon|cruel comments|messages|dms|texts|account|page, fake account ... me, account|page|meme|memes|sticker|stickers|poll about|of me, posted|posting|shared|sharing|sent|sending|spreading ... photo|video|pic|picture|photos|videos|pics of me, filmed|recorded me, bullied|harassed online|on, made ... account|page ... fun of me
     reflections:
       - When it's on your phone, it can follow you everywhere. That's not okay, and it's not your fault.
     questions:
@@ -133,7 +133,7 @@ situations:
   name_calling:
     summary: being picked on
     patterns: make|makes|making|made fun of me|my|how|the_way, pick|picks|picking|picked on me, get|getting|being|got picked_on|teased|mocked|made_fun, call|calls|calling me names|fat|ugly|weird|gay|stupid|a_freak|a_loser|a_slut|a_pig, tease|teases|teasing|mock|mocks|mocking me|my, <peers>|they keep|always|all? laugh|laughing|bark|barking at me, take|taking the piss|mick, jokes about me|my, get|got laughed at, keep|keeps barking|laughing|mooing at me
-    exceptions: <sibling>|<parent>|<relative>|teacher|family ... mak*|made|pick*|call*|teas*|mock*|jokes, will|would|might|to laugh|make
+    exceptions: <sibling>|<parent>|<relative>|teacher|family ... mak*|made|pick*|call*|teas*|mock*|jokes, will|would|might|going_to laugh|make
     reflections:
       - Being picked on wears you down, even when people call it a joke. You don't deserve it.
       - Words like that can stick. It says something about their behaviour, not your worth.

@@ -120,7 +120,7 @@ situations:
     summary: finding it hard to speak up
     suggestion: { type: tip, id: speaking-in-class }
     actions: [small_risk, say_hello, rehearse_aloud]
-    patterns: too|so|am shy|quiet|awkward, socially awkward, scared|afraid|nervous|cant|struggle ... speak_up|talk_to_people|talking_to_people|hand_up|raise_my_hand|new_people|order_food|phone_calls, never know what to say, bad at talking|conversation*|small_talk
+    patterns: too|so|am shy|quiet|awkward, socially awkward, scared|afraid|nervous|cant|struggle ... speak_up|talk_to_people|talking_to_people|hand_up|raise_my_hand|new_people|order_food|phone_calls, never know what to say, bad at talking|conversation*|small_talk, wasnt so shy, go quiet around
     reflections:
       - Having things to say and feeling them get stuck is frustrating.
       - Speaking up can feel like stepping onto a stage.
@@ -132,7 +132,7 @@ situations:
   perfectionism:
     summary: the fear of getting things wrong
     suggestion: { type: article, id: i-didnt-even-try }
-    patterns: perfectionis*, be|is_not perfect, scared|afraid|terrified|fear|hate of|to? failing|failure|making_mistakes|mistakes|messing_up|being_wrong|getting_it_wrong|try, in case i fail|mess|get, give up ... not good
+    patterns: perfectionis*, be|is_not perfect, scared|afraid|terrified|fear|hate of|to? failing|failure|making_mistakes|mistakes|messing_up|being_wrong|getting_it_wrong|try, in case i fail|mess|get, give up ... not good, before i can fail
     reflections:
       - When mistakes don't feel allowed, even starting takes courage.
     questions:
@@ -145,7 +145,7 @@ situations:
     summary: finding it hard to say no
     suggestion: { type: tip, id: pressure-to-say-yes }
     actions: [prepare_no, small_risk, kinder_voice]
-    patterns: people pleas*, cant|never|how_to say no, stand|stick up for myself, pushover|doormat, walk|walks all? over me, apologise|apologising|sorry for everything
+    patterns: people pleas*, cant|never|how_to say no, stand|stick up for myself, pushover|doormat, walk|walks all? over me, apologise|apologising|sorry for everything, never|cant stand|stick up for myself
     reflections:
       - Keeping everyone else happy can leave very little room for what you want.
     questions:

@@ -23,13 +23,10 @@ personGroups: [family]
 keywords:
   strong: <parent>, <sibling>, family, at home, ^ home, babysit*, foster, step dad|mum|sister|brother|siblings, in my|our house, going|go home, household
   weak: home|house, <relative>, chores, downstairs, dishes, dinner, rent|bills, relatives, my room, allowed
-reflections:
-  - Family stuff is hard to get a break from, because you live in it.
-  - What happens at home tends to come with you everywhere else.
 questions:
   situation:
-    - What's been happening with {person}?
     - What's been going on at home?
+    - What's been happening lately?
   detail:
     - Which part of that is on your mind most?
     - How has that been affecting you?
@@ -143,7 +140,7 @@ situations:
   high_expectations:
     summary: the expectations at home
     actions: [calm_request, draft_message, tell_adult]
-    patterns: <parent>|family ... expect*|pressur*|pushing_me|straight_as|only_care*, never good? enough for my? <parent>, nothing i do ... <parent>, pressure from my? <parent>|family|home, <parent> ... disappointed, disappoint* my <parent>
+    patterns: <parent>|family ... expect*|pressur*|pushing_me|straight_as|only_care*, never good? enough for my? <parent>, nothing i do ... <parent>, pressure from my? <parent>|family|home, <parent> ... disappointed, disappoint* my <parent>, good enough for my <parent>
     reflections:
       - It's tiring to feel measured by the people whose opinion matters most.
       - Other people's hopes can be a heavy thing to carry around.
@@ -191,7 +188,7 @@ situations:
   strict_rules:
     summary: the rules at home
     actions: [calm_request, draft_message, give_space]
-    patterns: strict|grounded|curfew|overprotective, <parent> ... wont|dont|doesnt|never let|lets|allow|trust, <parent> ... controlling, not allowed, took|taken|takes|taking|confiscated my phone|xbox|door, treat|treats me like a kid|child|baby
+    patterns: strict|grounded|curfew|overprotective, <parent> ... wont|dont|doesnt|never let|lets|allow|trust, <parent> ... controlling, not allowed, took|taken|takes|taking|confiscated my phone|xbox|door, treat|treats me like a kid|child|baby, treat|treats me like im five|5|a|ten|10|12
     reflections:
       - It's frustrating to feel ready for more freedom than you're given.
       - Having so little say over your own life can really grate.
@@ -264,6 +261,40 @@ situations:
         - What do you think it's really about, underneath?
       evidence:
         - What do you think was going on for them at that moment?
+  not_heard_at_home:
+    summary: not feeling heard at home
+    actions:
+      - draft_message
+      - calm_request
+      - tell_adult
+    patterns: <parent>|family ... never|dont|doesnt|wont listen|listens|understand|understands|get_me|hear, cant talk to my <parent>|family
+    reflections:
+      - It's lonely when the people closest to you don't seem to hear you.
+    questions:
+      detail:
+        - What have you been trying to get across?
+        - What tends to happen when you try to talk?
+      evidence:
+        - When has a conversation at home gone a bit better, and what was different?
+      goal:
+        - What's the one thing you'd most like them to take in?
+  home_duties:
+    summary: how much you do at home
+    actions:
+      - calm_request
+      - tell_adult
+      - enjoyable_activity
+    patterns: babysit*, have to ... look_after|watch|pick_up|cook|raise ... <sibling>, do all the chores|cooking|cleaning|housework, third|second parent, like the parent|adult, translate ... <parent>
+    reflections:
+      - That's a lot of responsibility to hold while you're growing up yourself.
+    questions:
+      detail:
+        - What does it leave you no time for?
+        - What does a normal evening look like for you?
+      thought:
+        - What do you think would happen if you did less?
+      goal:
+        - Which one job would you most like help with?
 acknowledgements:
   - That helps me see how things are with {person}.
   - That helps me see what it's like at home.
@@ -312,3 +343,7 @@ cues:
     patterns: trust
     reflections:
       - So trust is at the heart of this.
+reflections:
+  - When things are hard with {person}, it tends to come with you everywhere else.
+  - Family stuff is hard to get a break from, because you live in it.
+  - What happens at home tends to come with you everywhere else.

@@ -11,13 +11,10 @@ personGroups: [friend]
 keywords:
   strong: friend|friends|friendship|friendships|besties, best|close|closest friend, friend group, my|our|the group is|has|are|keeps|$, trio|squad|clique, fell|fallen|falling out, inside jokes
   weak: drama, group chat, sleepover|party, hang|hanging|hung out, beef, silent treatment, ditch*|flak*, inseparable, everyone but|except me, my|our|the group, plans, pal|pals|homie*, we used to, took|take|taking her|his side, the girls|boys|lads
-reflections:
-  - When something's off with friends, it can colour the whole day.
-  - Friendships matter a lot, so they can take up a lot of headspace.
 questions:
   situation:
-    - What's been happening with {person}?
-    - What's been happening between you?
+    - What's been happening?
+    - What's been going on between you?
   detail:
     - Which part of that is bothering you most?
     - What, if anything, has been said between you about it?
@@ -87,7 +84,7 @@ situations:
     summary: having hurt a friend
     suggestion: { type: tip, id: argument-with-a-friend }
     actions: [apologise, draft_message, give_space]
-    patterns: i upset|hurt|offended|betrayed|lied_to my|a best? friend, i said|did something ... friend, i was mean|horrible|rude ... friend, i told ... friends|her|his secret, i am|was|have_been a bad|terrible friend
+    patterns: i upset|hurt|offended|betrayed|lied_to my|a best? friend, i said|did something ... friend, i was mean|horrible|rude ... friend, i told ... friends|her|his secret, i am|was|have_been a bad|terrible friend, say|saying sorry to my best? friend, apologise to my best? friend
     reflections:
       - It's uncomfortable to think you've hurt a friend, and it takes honesty to look at it.
     questions:
@@ -278,3 +275,7 @@ cues:
     patterns: usually|normally ... replies|reply|fast|quick*|straight|talk|text|instantly
     reflections:
       - So this isn't how things normally go between you.
+reflections:
+  - When something's off with {person}, it can colour the whole day.
+  - When something's off with friends, it can colour the whole day.
+  - Friendships matter a lot, so they can take up a lot of headspace.

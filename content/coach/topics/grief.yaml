@@ -110,7 +110,7 @@ situations:
         - Which part of it is on your mind most?
   bereavement:
     summary: losing someone who matters to you
-    patterns: <parent>|<relative>|<sibling>|friend|teacher|classmate|someone|he|she ... died|passed_away|is_dead|was_killed, <parent>|<relative> passed $|last|in|on|yesterday|and|a|two|this, lost my <parent>|<relative>|<sibling>, death of my
+    patterns: <parent>|<relative>|<sibling>|friend|teacher|classmate|someone|he|she ... died|passed_away|is_dead|was_killed, <parent>|<relative> passed $|last|in|on|yesterday|and|a|two|this, lost my <parent>|<relative>|<sibling>, death of my, forgetting ... <parent>|<relative> voice
     exceptions: phone|battery|laptop|car|nearly|almost died, died laughing, character died, lost my <parent>|<relative>|<sibling> trust|ring|necklace|keys|charger|respect|watch|money|phone|card|headphones|airpods
     reflections:
       - I'm so sorry about {person}. There's no right way to feel after a loss like that.

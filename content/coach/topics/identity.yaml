@@ -86,7 +86,7 @@ situations:
     exceptions: cards|results|grades|words|it|they|film|game|nothing|<them>|wrong come|coming out, asked|want|wants|invited me to come out
   questioning_gender:
     summary: questions about your gender
-    patterns: i ... trans|transgender|nonbinary|non_binary|genderfluid, my gender, dont feel like a girl|boy, dysphori*, wrong body
+    patterns: i ... trans|transgender|nonbinary|non_binary|genderfluid, my gender, dont feel like a girl|boy, dysphori*, wrong body, sure|if|think i feel like a girl|boy
     reflections:
       - Thanks for trusting me with that. You can explore gender at your own pace, with or without a label.
     questions:
@@ -94,7 +94,7 @@ situations:
         - What have you been noticing about what feels right, and what doesn't?
   questioning_love:
     summary: who you're attracted to
-    patterns: i am|might_be|could_be|may_be|was a? gay|lesbian|bi|bisexual|queer|asexual|ace|pan|pansexual|aromantic, am i a? gay|lesbian|bi|bisexual|straight|asexual|ace, my sexuality, i ... like girls|boys|guys|both, if i am straight, i am not straight
+    patterns: i am|might_be|could_be|may_be|was a? gay|lesbian|bi|bisexual|queer|asexual|ace|pan|pansexual|aromantic, am i a? gay|lesbian|bi|bisexual|straight|asexual|ace, my sexuality, i ... like girls|boys|guys|both, if i am straight, i am not straight, ^ might|could be gay|bi|lesbian|ace|pan
     exceptions: call*|say|says|said ... gay
     reflections:
       - Thanks for trusting me with that. Only you can say what fits, and you can take all the time you need.

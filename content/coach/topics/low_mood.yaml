@@ -84,7 +84,7 @@ situations:
         - When, if ever, does a bit of feeling get through?
   no_energy:
     summary: having no energy for anything
-    patterns: cant|hard_to|struggle_to get out of bed, no|zero motivation|energy, cant be bothered, in bed all day, bed rotting, bedrot*, rotting in, everything feels|is ... effort|heavy|pointless, unmotivated
+    patterns: cant|hard_to|struggle_to get out of bed, no|zero motivation|energy, cant be bothered, in bed all day, bed rotting, bedrot*, rotting in, everything feels|is ... effort|heavy|pointless, unmotivated, lost all|my? motivation
     reflections:
       - When your energy's gone, ordinary things turn into hills. That isn't laziness.
     questions:

@@ -83,7 +83,7 @@ situations:
   replaying:
     summary: replaying things that have happened
     suggestion: { type: tip, id: cant-stop-replaying }
-    patterns: replay*|reliving, thinking|think|going_over|cringe|cringing|obsessing|stop_thinking ... i_said|i_did|conversation*, go|going over ... everything|in_my_head, said something stupid|weird|wrong|dumb|awkward, analys*|analyz* every*
+    patterns: replay*|reliving, thinking|think|going_over|cringe|cringing|obsessing|stop_thinking ... i_said|i_did|conversation*, go|going over ... everything|in_my_head, said something stupid|weird|wrong|dumb|awkward, analys*|analyz* every*, still cringing|cringe
     reflections:
       - Replaying a moment feels as if it should fix it, but the scene never changes.
       - Your mind keeps rewinding, and each replay makes it look bigger.

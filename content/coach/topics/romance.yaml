@@ -106,7 +106,7 @@ situations:
     exceptions: parents|dad|mum|school ... broke|breaking|break up, dumped it|everything|all|on, friend ... dumped
     reflections:
       - A break-up takes away a person and a whole set of daily habits at once.
-      - The end of a relationship is a real loss, whatever anyone says about your age.
+      - The end of a relationship is a real loss, at any age.
     questions:
       detail:
         - What have the days been like since?
@@ -185,7 +185,7 @@ situations:
   crush:
     summary: liking someone
     actions: [draft_message, send_message, talk_to_friend]
-    patterns: crush, i like|fancy this|a|my|someone boy|girl|guy|best|friend|$|in|and|but|at, caught|catching|have|got feelings, in love with, ask* <them>|someone|a_girl|a_boy|this_girl|this_guy out, tell <them> i like, boy|girl|guy|person i like
+    patterns: crush, i like|fancy this|a|my|someone boy|girl|guy|best|friend|$|in|and|but|at, caught|catching|have|got feelings, in love with, ask* <them>|someone|a_girl|a_boy|this_girl|this_guy out, tell <them> i like, boy|girl|guy|person i like, ask* <them> to prom|homecoming|the_dance
     exceptions: i have feelings too
     reflections:
       - Liking someone can be lovely and nerve-racking in the same minute.
@@ -198,6 +198,27 @@ situations:
         - What's the most nerve-racking part?
       thought:
         - What do you imagine happening if they knew?
+  first_date:
+    summary: nerves about a date
+    actions:
+      - talk_to_friend
+      - slow_breathing
+      - comfortable_clothes
+    patterns: first date, have|got a date, going on a date
+    exceptions: had|after ... date
+    reflections:
+      - A date can stir up excitement and nerves in equal parts.
+    questions:
+      detail:
+        - Which part of it is on your mind most?
+      hardest:
+        - What's the most nerve-racking part?
+      thought:
+        - What do you picture going wrong?
+      evidence:
+        - How do you imagine they're feeling about it?
+      goal:
+        - What would make it feel comfortable and safe for you?
 acknowledgements:
   - That helps me see where things stand between you.
   - Okay, so that's where things are with them.

@@ -97,7 +97,7 @@ situations:
     summary: a result you didn't want
     suggestion: { type: tip, id: bad-grade }
     actions: [review_mistakes, ask_teacher, practice_questions]
-    patterns: failed|flunked|bombed|flopped|messed_up|screwed_up|tanked ... <exam>|<subject>, bad|terrible|awful|low|worst|lowest|shit|rubbish|horrible grade|mark|result|results|score|report, got a|an d|e|f|fail, did so? bad|badly|terrible|awful|terribly|shit on|in, <exam> went so? bad|badly|terribl*|awful|horribl*, ^ i failed $, only got ... percent, got ... <exam>|results back
+    patterns: failed|flunked|bombed|flopped|messed_up|screwed_up|tanked ... <exam>|<subject>, bad|terrible|awful|low|worst|lowest|shit|rubbish|horrible grade|mark|result|results|score|report, got a|an d|e|f|fail, did so? bad|badly|terrible|awful|terribly|shit on|in, <exam> went so? bad|badly|terribl*|awful|horribl*, ^ i failed $, only got ... percent, got ... <exam>|results back, gave me a zero|0|d|f
     exceptions: driving test, get|getting a bad|low|terrible
     reflections:
       - A result like that can sit in your stomach all day.

@@ -66,7 +66,7 @@ situations:
   chasing_likes:
     summary: likes and follower counts
     suggestion: { type: article, id: why-checking-backfires }
-    patterns: no|any|many|enough|few|more|less|only_got|barely ... likes|views|followers, no_one liked|likes|commented my, lost|losing followers, post|video flopped, delete* ... post|posts, unfollowed me, check* ... likes|views|who_viewed
+    patterns: no|any|many|enough|few|more|less|only_got|barely ... likes|views|followers, no_one liked|likes|commented my, lost|losing followers, post|video flopped, delete* ... post|posts, unfollowed me, check* ... likes|views|who_viewed, got ... likes|views
     exceptions: no one likes me
     reflections:
       - When there's a number on it, it's hard not to read it as a score for you.

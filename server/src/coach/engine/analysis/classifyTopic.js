@@ -4,7 +4,6 @@ import { extractTopicFeatures, scoreTopics } from './topicFeatures.js';
 
 // The more the lexicon supports a topic, the less certain the classifier has to be.
 const MIN_PROBABILITIES_BY_SCORE = [0.8, 0.5, 0.35];
-const MIN_CANDIDATE_PROBABILITY = 0.25;
 const MIN_GOOD_NEWS_SCORE = 2;
 
 const classifier = createLinearClassifier(topicModel);
@@ -37,6 +36,6 @@ export function classifyTopic(words, slots, script) {
 
   return {
     topicId: topicId ?? null,
-    candidateTopicId: probability >= MIN_CANDIDATE_PROBABILITY ? label : null,
+    candidateTopicId: probability >= minProbability / 2 ? label : null,
   };
 }

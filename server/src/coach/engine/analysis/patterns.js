@@ -6,61 +6,71 @@ const MAX_GAP_WORDS = 4;
 // The script schema requires this many letters before a `*`.
 const INDEX_KEY_LENGTH = 3;
 const NO_MATCH = -1;
+const NONE = [];
 
 const getIndexKey = (word) => word.slice(0, INDEX_KEY_LENGTH);
 
+function addToGroup(groups, key, item) {
+  groups.set(key, [...(groups.get(key) ?? []), item]);
+}
+
 function parseElement(source, language) {
-  if (source === GAP) return { isGap: true };
-  const phrases = source
+  if (source === GAP) return { isGap: true, isOptional: false, phrasesByKey: null };
+
+  const phrasesByKey = new Map();
+  source
     .replace(/\?$/, '')
     .split('|')
     .flatMap((name) => (name.startsWith('<') ? language.wordClasses[name.slice(1, -1)] : name))
-    .map((phrase) => standardizeWords(phrase.split('_'), language));
-  return { isGap: false, isOptional: source.endsWith('?'), phrases };
+    .map((phrase) => standardizeWords(phrase.split('_'), language))
+    .forEach((phrase) => addToGroup(phrasesByKey, getIndexKey(phrase[0]), phrase));
+  return { isGap: false, isOptional: source.endsWith('?'), phrasesByKey };
 }
 
 function matchesPhrase(phrase, words, start) {
   return phrase.every((expected, offset) => {
     const word = words[start + offset] ?? '';
-    return expected.endsWith('*') ? word.startsWith(expected.slice(0, -1)) : word === expected;
+    return word === expected || (expected.endsWith('*') && word.startsWith(expected.slice(0, -1)));
   });
 }
 
 /** Returns the index after the last word that `elements` match from `start`, or NO_MATCH. */
-function findMatchEnd(elements, words, start, elementIndex = 0) {
+function findMatchEnd(elements, input, start, elementIndex = 0) {
   if (elementIndex === elements.length) return start;
-  const element = elements[elementIndex];
+  const { isGap, isOptional, phrasesByKey } = elements[elementIndex];
 
-  if (element.isGap) {
+  if (isGap) {
     for (let wordCount = 0; wordCount <= MAX_GAP_WORDS; wordCount += 1) {
-      const end = findMatchEnd(elements, words, start + wordCount, elementIndex + 1);
+      const end = findMatchEnd(elements, input, start + wordCount, elementIndex + 1);
       if (end !== NO_MATCH) return end;
     }
     return NO_MATCH;
   }
-  for (const phrase of element.phrases) {
-    if (!matchesPhrase(phrase, words, start)) continue;
-    const end = findMatchEnd(elements, words, start + phrase.length, elementIndex + 1);
+  for (const phrase of phrasesByKey.get(input.keys[start]) ?? NONE) {
+    if (!matchesPhrase(phrase, input.words, start)) continue;
+    const end = findMatchEnd(elements, input, start + phrase.length, elementIndex + 1);
     if (end !== NO_MATCH) return end;
   }
-  return element.isOptional ? findMatchEnd(elements, words, start, elementIndex + 1) : NO_MATCH;
+  return isOptional ? findMatchEnd(elements, input, start, elementIndex + 1) : NO_MATCH;
 }
 
 /** Indexes the `patterns` and `exceptions` of `entries` by the words that they can start with. */
 export function createPatternIndex(entries, language) {
   const index = new Map();
-  const addPattern = (source, properties) => {
-    const elements = source.split(' ').map((element) => parseElement(element, language));
-    const pattern = { ...properties, elements };
-    for (const key of new Set(elements[0].phrases.map(([word]) => getIndexKey(word)))) {
-      if (!index.has(key)) index.set(key, []);
-      index.get(key).push(pattern);
-    }
+  // Many patterns repeat an element such as `<parent>`, and sharing it saves several megabytes.
+  const elementsBySource = new Map();
+  const getElement = (source) => {
+    if (!elementsBySource.has(source)) elementsBySource.set(source, parseElement(source, language));
+    return elementsBySource.get(source);
+  };
+  const addPattern = (source, entry, rank, isException) => {
+    const pattern = { elements: source.split(' ').map(getElement), entry, rank, isException };
+    for (const key of pattern.elements[0].phrasesByKey.keys()) addToGroup(index, key, pattern);
   };
 
   entries.forEach((entry, rank) => {
-    entry.patterns.forEach((source) => addPattern(source, { entry, rank, isException: false }));
-    entry.exceptions?.forEach((source) => addPattern(source, { entry, rank, isException: true }));
+    entry.patterns.forEach((source) => addPattern(source, entry, rank, false));
+    entry.exceptions?.forEach((source) => addPattern(source, entry, rank, true));
   });
   return index;
 }
@@ -73,11 +83,12 @@ function isCancelledBy(match, exception) {
 
 /** Returns `{entry, start}` for each match that no exception overlaps, in the entries' order. */
 export function findMatches(index, words) {
+  const input = { words, keys: words.map(getIndexKey) };
   const matches = [];
   const exceptions = [];
-  words.forEach((word, start) => {
-    for (const { elements, entry, rank, isException } of index.get(getIndexKey(word)) ?? []) {
-      const end = findMatchEnd(elements, words, start);
+  input.keys.forEach((key, start) => {
+    for (const { elements, entry, rank, isException } of index.get(key) ?? NONE) {
+      const end = findMatchEnd(elements, input, start);
       if (end !== NO_MATCH) (isException ? exceptions : matches).push({ entry, rank, start, end });
     }
   });

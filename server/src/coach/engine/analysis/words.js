@@ -35,5 +35,7 @@ export function splitWords(text, language) {
 
 /** Returns the nearest word before `index` that is not a linking word such as "so" or "was". */
 export function findGoverningWord(words, index, language) {
-  return words.slice(0, index).findLast((word) => !language.linkingWords.has(word));
+  let previousIndex = index - 1;
+  while (language.linkingWords.has(words[previousIndex])) previousIndex -= 1;
+  return words[previousIndex];
 }

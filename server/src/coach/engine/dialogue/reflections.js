@@ -19,7 +19,8 @@ function listCues(turn) {
   const topicCues = TOPIC_CUE_STAGES.includes(state.stageId) ? findTopicCues(turn) : [];
   if (state.topicId === 'positive') return topicCues;
   if (script.topics.get(state.topicId)?.takesPriority) return [...topicCues, ...message.cues];
-  return [...message.cues.filter(({ isMinor }) => !isMinor), ...topicCues, ...message.cues];
+  const majorCues = message.cues.filter(({ isMinor }) => !isMinor);
+  return state.stageId === 'opening' ? majorCues : [...majorCues, ...topicCues, ...message.cues];
 }
 
 /** Returns groups of reflections for what the message adds, the most specific first. */
