@@ -139,6 +139,12 @@ describeOnEachStore('the account', (api) => {
     });
   });
 
+  test("GET /time returns the server's clock", async () => {
+    const { client } = await signUpUser(api.client);
+
+    assert.deepEqual((await client.get('/time')).body, { now: '2027-03-01T12:00:00.000Z' });
+  });
+
   describe('GET /account/backup-key', () => {
     const getBackupKey = async (client) => (await client.get('/account/backup-key')).body.backupKey;
 

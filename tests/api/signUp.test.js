@@ -1,7 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { buildSignUp, generateEmail, signUpUser } from '../support/apiClient.js';
+import {
+  buildSignUp,
+  countParallelOutcomes,
+  generateEmail,
+  signUpUser,
+} from '../support/apiClient.js';
 import { describeOnEachStore } from '../support/testApi.js';
 
 const OUTCOME_CASES = [
@@ -103,6 +108,13 @@ describeOnEachStore('POST /auth/signup', (api) => {
     const { outcome } = await postSignUp({ birthYear: 2014, country: 'BE' });
 
     assert.equal(outcome, '201');
+  });
+
+  test('admits 500 pupils from one IP address', async () => {
+    for (let batchIndex = 0; batchIndex < 20; batchIndex += 1) {
+      const outcomes = await countParallelOutcomes(25, () => postSignUp({ password: undefined }));
+      assert.deepEqual(outcomes, { 202: 25 });
+    }
   });
 
   test('returns no session without a password', async () => {

@@ -8,8 +8,8 @@ import { waitUntil } from './waitUntil.js';
 const ROOT_DIRECTORY = path.join(import.meta.dirname, '../..');
 
 /**
- * Starts the Node program of an npm script with only `environment`. npm itself is left out, because
- * its shell would not pass signals on.
+ * Starts the Node program of an npm script with only `environment`. npm itself is left out, so that
+ * the process id and the signals are the program's own.
  */
 function startScript(scriptName, { environment, commandArguments = [] }) {
   const nodeArguments = rootPackage.scripts[scriptName].split('node ')[1].split(' ');

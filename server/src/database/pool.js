@@ -2,6 +2,7 @@ import pg from 'pg';
 
 const MAX_CONNECTIONS = 10;
 const CONNECTION_TIMEOUT_MS = 5000;
+const QUERY_TIMEOUT_MS = 30_000;
 const { DATE, TIMESTAMPTZ } = pg.types.builtins;
 
 /** Dates arrive as YYYY-MM-DD and timestamps as ISO strings, the forms that core expects. */
@@ -19,6 +20,7 @@ export function createPool(databaseUrl) {
     connectionString: databaseUrl,
     max: MAX_CONNECTIONS,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    query_timeout: QUERY_TIMEOUT_MS,
     keepAlive: true,
     types: createTypeParsers(),
   });

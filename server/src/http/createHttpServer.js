@@ -36,6 +36,18 @@ function allowEmptyJsonBody(app) {
   );
 }
 
+/** Fastify closes only idle connections, so a busy one would delay shutdown by its keep-alive. */
+function closeConnectionsOnShutdown(app) {
+  let isClosing = false;
+  app.addHook('preClose', async () => {
+    isClosing = true;
+  });
+  app.addHook('onSend', (request, reply, payload, done) => {
+    if (isClosing) reply.header('connection', 'close');
+    done();
+  });
+}
+
 async function handleNotFound(request, reply) {
   if (!request.headers.accept?.includes('text/html')) throw new ApiError('not_found');
   return sendPage(reply.code(404), NOT_FOUND_PAGE);
@@ -47,9 +59,11 @@ export function createHttpServer(serverOptions) {
     bodyLimit: BODY_LIMIT_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     frameworkErrors: handleError,
+    return503OnClosing: false,
     ...serverOptions,
   });
   allowEmptyJsonBody(app);
+  closeConnectionsOnShutdown(app);
   app.setValidatorCompiler(validatorCompiler);
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(handleNotFound);

@@ -126,7 +126,8 @@ describe('the production server under disruption', REQUIRES_POSTGRES, () => {
     assert.deepEqual(await listJobs(), []);
   });
 
-  test('finishes a running request on SIGTERM', async () => {
+  /** Returns the response to a request whose body arrives after SIGTERM. */
+  async function sendRequestAcrossShutdown() {
     const headers = {
       'content-type': 'application/json',
       'x-forwarded-proto': 'https',
@@ -140,6 +141,14 @@ describe('the production server under disruption', REQUIRES_POSTGRES, () => {
     request.end(JSON.stringify({ email: generateEmail() }));
 
     const [response] = await once(request, 'response');
-    assert.equal(response.resume().statusCode, 202);
+    return response.resume();
+  }
+
+  test('finishes a running request on SIGTERM', async () => {
+    assert.equal((await sendRequestAcrossShutdown()).statusCode, 202);
+  });
+
+  test("closes a running request's connection on SIGTERM", async () => {
+    assert.equal((await sendRequestAcrossShutdown()).headers.connection, 'close');
   });
 });

@@ -79,6 +79,19 @@ describe('the production server', REQUIRES_POSTGRES, () => {
     assert.equal(outcome, '503 billing_unavailable');
   });
 
+  test('purges an overdue pending account in its worker', async () => {
+    const user = await signUpPendingUser(client);
+    const { runQuery } = server.database;
+    await runQuery(`UPDATE users SET consent_pending_since = '2020-01-01' WHERE id = $1`, [
+      user.id,
+    ]);
+
+    await runQuery(`SELECT graphile_worker.add_job('purge_expired_records')`);
+
+    await waitUntil(async () => (await user.client.get('/account')).status === 401, 'the purge');
+    assert.deepEqual(await runQuery('SELECT FROM users WHERE id = $1', [user.id]), []);
+  });
+
   test('has no development routes', async () => {
     assert.equal((await client.get('/dev/mail')).outcome, '404 not_found');
   });
