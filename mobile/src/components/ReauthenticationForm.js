@@ -5,6 +5,7 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { useAsyncAction } from '../hooks/useAsyncAction.js';
 import { useFormAction } from '../hooks/useFormAction.js';
+import { useIsHiddenByLock } from '../hooks/useIsHiddenByLock.js';
 import { reauthenticateUser, requestReauthenticationLink } from '../store/session/authThunks.js';
 import { selectPendingSignInToken, takePendingSignInToken } from '../store/session/linkThunks.js';
 import { selectUser } from '../store/session/sessionSlice.js';
@@ -20,6 +21,7 @@ const ReauthenticationForm = ({ onSuccess }) => {
   const dispatch = useDispatch();
   const { hasPassword } = useSelector(selectUser);
   const pendingToken = useSelector(selectPendingSignInToken);
+  const isHiddenByLock = useIsHiddenByLock();
   const [password, setPassword] = useState('');
   const [isLinkSent, setIsLinkSent] = useState(false);
 
@@ -39,7 +41,10 @@ const ReauthenticationForm = ({ onSuccess }) => {
     const linkToken = dispatch(takePendingSignInToken());
     if (linkToken !== null) form.runAction({ linkToken });
   });
-  useEffect(() => redeemPendingToken(), [pendingToken]);
+  useEffect(() => {
+    // A form behind the lock leaves the token to the lock screen's own form.
+    if (!isHiddenByLock) redeemPendingToken();
+  }, [isHiddenByLock, pendingToken]);
 
   return (
     <Stack>

@@ -1,13 +1,6 @@
-import {
-  findCountry,
-  isSameMailbox,
-  normalizeEmail,
-  validateEmail,
-  validatePassword,
-} from '@stillspark/core';
+import { isSameMailbox, normalizeEmail, validateEmail, validatePassword } from '@stillspark/core';
 
 import { AppError, assertValid } from '../../services/appError.js';
-import { selectCountries } from '../content/contentSlice.js';
 import { defineUserThunk } from '../defineUserThunk.js';
 import { selectSettings, updateSettings } from '../settingsSlice.js';
 import { applyAccount } from './accountThunks.js';
@@ -44,12 +37,6 @@ const completeSignIn = (response) => async (dispatch) => {
   await dispatch(updateSettings({ signInLinkEmail: null, isPasswordResetRequested: false }));
   await dispatch(startSession(response));
 };
-
-/** Returns the code of the listed country for the device's region, or the fallback's. */
-export const getDeviceCountryCode =
-  () =>
-  (dispatch, getState, { device }) =>
-    findCountry(selectCountries(getState()), device.getRegionCode()).code;
 
 /** With a null `registration.password`, the server mails a link and nobody is signed in yet. */
 export const signUp =
@@ -94,11 +81,12 @@ export const reauthenticateUser = defineUserThunk(
   async ({ dispatch, getState, services, user }, proof) => {
     const credentials = { email: selectUser(getState()).email, ...proof };
     assertValidCredentials(credentials);
-    const { sessionToken, ...account } = await services.auth.signIn(credentials);
-    // After a deletion on the web, anyone can register the cached address as a new account.
-    if (account.user.id !== user.userId) throw new AppError('invalid_credentials');
-    await user.client.saveSessionToken(sessionToken);
-    await dispatch(applyAccount(account));
+    const signInRequest = services.auth.signIn(credentials).then((response) => {
+      // After a deletion on the web, anyone can register the cached address as a new account.
+      if (response.user.id !== user.userId) throw new AppError('invalid_credentials');
+      return response;
+    });
+    await dispatch(applyAccount(await user.client.renewSession(signInRequest)));
   },
 );
 

@@ -1,21 +1,21 @@
 import { findCountry, listAgeGateSteps, parseBirthYear, validateEmail } from '@stillspark/core';
 import { useState } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 
+import { useDevice } from '../../../hooks/useDevice.js';
 import { selectLocalDate } from '../../../store/clockSlice.js';
 import { selectCountries } from '../../../store/content/contentSlice.js';
-import { getDeviceCountryCode } from '../../../store/session/authThunks.js';
 
 /** Holds the age gate's answers. After the last step, `onComplete` receives the sign-up's fields. */
 export function useAgeGate(onComplete) {
-  const dispatch = useDispatch();
+  const { getRegionCode } = useDevice();
   const countries = useSelector(selectCountries);
   const currentYear = Number(useSelector(selectLocalDate).slice(0, 4));
   const [stepIndex, setStepIndex] = useState(0);
   const [errorCode, setErrorCode] = useState(null);
   const [answers, setAnswers] = useState(() => ({
     birthYearText: '',
-    country: dispatch(getDeviceCountryCode()),
+    country: findCountry(countries, getRegionCode()).code,
     hasHadBirthday: null,
     guardianEmail: '',
   }));
