@@ -5,6 +5,10 @@ const MINIMUM_TARGET_SIZE = 48;
 /** Runs in the page. */
 function findLayoutProblems(minimumTargetSize) {
   const describeElement = (element) => element.ariaLabel ?? element.textContent.slice(0, 40);
+  const isInHorizontalScroller = (element) =>
+    element !== null &&
+    (getComputedStyle(element).overflowX === 'auto' ||
+      isInHorizontalScroller(element.parentElement));
   const findVisibleElements = (selector) =>
     [...document.querySelectorAll(selector)].filter(
       (element) => element.checkVisibility() && !element.closest('[aria-hidden="true"]'),
@@ -18,7 +22,7 @@ function findLayoutProblems(minimumTargetSize) {
   );
   const clippedTexts = findVisibleElements('[dir="auto"]').filter((text) => {
     const { left, right } = text.getBoundingClientRect();
-    return left < -1 || right > window.innerWidth + 1;
+    return (left < -1 || right > window.innerWidth + 1) && !isInHorizontalScroller(text);
   });
 
   return [

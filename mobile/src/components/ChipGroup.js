@@ -1,10 +1,17 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import Row from './Row.js';
+import { useThemedStyles } from '../theme/useTheme.js';
 
 /** Wrapping chips. Their touch targets are taller than they look, which spaces the lines. */
-const ChipGroup = (rowProps) => <Row gap="small" isWrapping style={styles.group} {...rowProps} />;
+const ChipGroup = (viewProps) => {
+  const styles = useThemedStyles(createStyles);
 
-const styles = StyleSheet.create({ group: { rowGap: 0 } });
+  return <View style={styles.group} {...viewProps} />;
+};
+
+const createStyles = ({ spacing }) =>
+  StyleSheet.create({
+    group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.small },
+  });
 
 export default ChipGroup;

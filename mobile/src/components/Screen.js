@@ -23,6 +23,8 @@ const Screen = ({
     <ScreenFrame header={header} footer={footer} gradient={gradient}>
       <ScrollView
         key={pageKey}
+        // Lets a hardware keyboard scroll a page that has only text.
+        tabIndex={0}
         bounces={!headerPanel}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.scrollContent}
