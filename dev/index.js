@@ -10,7 +10,7 @@ import { createFakeBillingService } from './standIns/billing.js';
 import { createBrowserDevice } from './standIns/browserDevice.js';
 import { createAdjustableClock } from './standIns/clock.js';
 import { createSwitchableNetwork } from './standIns/network.js';
-import { createFakeReminderService } from './standIns/reminders.js';
+import { addDenialSwitch, createFakeReminderService } from './standIns/reminders.js';
 
 const isBrowser = Platform.OS === 'web';
 const apiUrl = isBrowser
@@ -27,7 +27,7 @@ const services = createDevServices({
   apiUrl,
   device: { ...(isBrowser ? createBrowserDevice() : phoneDevice), clock, network },
   billing: createFakeBillingService({ clock, network }),
-  reminders: isBrowser ? createFakeReminderService() : createReminderService(),
+  reminders: isBrowser ? createFakeReminderService() : addDenialSwitch(createReminderService()),
 });
 
 // The browser console and the Chromium tests control the stand-ins through this global.

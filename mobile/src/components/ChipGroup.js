@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { useThemedStyles } from '../theme/useTheme.js';
 
 /** Wrapping chips. Their touch targets are taller than they look, which spaces the lines. */
-const ChipGroup = (viewProps) => {
+const ChipGroup = ({ justify, ...viewProps }) => {
   const styles = useThemedStyles(createStyles);
 
-  return <View style={styles.group} {...viewProps} />;
+  return <View style={[styles.group, { justifyContent: justify }]} {...viewProps} />;
 };
 
 const createStyles = ({ spacing }) =>

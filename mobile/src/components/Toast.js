@@ -15,7 +15,8 @@ import SparkIcon from './SparkIcon.js';
 // Clears the tab bar, and a footer with one button.
 const BOTTOM_OFFSET = 92;
 
-const Toast = ({ text, sparkCount = 0 }) => {
+const Toast = ({ toast }) => {
+  const { text, sparkCount } = toast;
   const { t } = useTranslation();
   const { haptics } = useDevice();
   const styles = useThemedStyles(createStyles);
@@ -24,8 +25,8 @@ const Toast = ({ text, sparkCount = 0 }) => {
   useAnnouncement(sparkText ? `${text}, ${sparkText}` : text);
 
   useEffect(() => {
-    if (sparkCount > 0) haptics.playImpact();
-  }, [haptics, sparkCount]);
+    if (toast.sparkCount > 0) haptics.playImpact();
+  }, [haptics, toast]);
 
   return (
     <Animated.View

@@ -23,7 +23,7 @@ const ToastProvider = ({ children }) => {
   return (
     <ToastContext value={setToast}>
       {children}
-      {toast && <Toast {...toast} />}
+      {toast && <Toast toast={toast} />}
     </ToastContext>
   );
 };

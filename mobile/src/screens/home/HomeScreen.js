@@ -5,6 +5,7 @@ import { useSelector } from 'react-redux';
 
 import Grid from '../../components/Grid.js';
 import Header from '../../components/Header.js';
+import LevelUpCard from '../../components/LevelUpCard.js';
 import PromptCard from '../../components/PromptCard.js';
 import RecordsNotice from '../../components/RecordsNotice.js';
 import Screen from '../../components/Screen.js';
@@ -50,6 +51,7 @@ const HomeScreen = ({ navigation }) => {
           onPress={() => navigation.navigate('Courses', { segment: 'learn' })}
         />
       </Grid>
+      <LevelUpCard />
       <PromptCard caption={t('home.prompt.caption')} actionLabel={t('home.prompt.action')} />
       <TrialNotice />
       <MoodCheckInCard />
