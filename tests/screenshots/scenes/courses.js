@@ -50,6 +50,7 @@ export default async function playCoursesScene(app) {
   await app.pressButton('Your answers');
   await app.captureScreen('answers-expired');
 
+  await app.signInAs('history');
   await removeCachedContent(app);
   await app.pressButton('Find a course');
   await app.waitForText("You're offline");

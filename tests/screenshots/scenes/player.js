@@ -4,9 +4,10 @@ async function pressButtons(app, names) {
   for (const name of names) await app.pressButton(name);
 }
 
-async function openNextDay(app) {
+async function openNextDay(app, { isTrialEnding = false } = {}) {
   await app.pressButton('Done');
   await app.advanceTime(DAY_MS);
+  if (isTrialEnding) await app.pressButton('Close');
   await pressButtons(app, ["Start today's step", 'Try it']);
 }
 
@@ -46,7 +47,7 @@ export default async function playPlayerScene(app) {
   await pressButtons(app, ['Try it', 'Skip', 'Skip', 'Finish day 5']);
 
   for (const dayIndex of [6, 7, 8]) {
-    await openNextDay(app);
+    await openNextDay(app, { isTrialEnding: dayIndex === 8 });
     await pressButtons(app, ['Next', `Finish day ${dayIndex}`]);
     await app.waitForText(`Day ${dayIndex} done.`);
     if (dayIndex === 7) await app.captureScreen('streak-bonus');

@@ -8,7 +8,7 @@ import Screen from '../../components/Screen.js';
 import Stack from '../../components/Stack.js';
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import AwardCard from './components/AwardCard.js';
-import LevelUpCard from './components/LevelUpCard.js';
+import LevelRewardCard from './components/LevelRewardCard.js';
 import { useCourseStep } from './hooks/useCourseStep.js';
 
 const StepCompleteScreen = ({ navigation, route }) => {
@@ -65,7 +65,7 @@ const StepCompleteScreen = ({ navigation, route }) => {
         </AppText>
       </Stack>
       <AwardCard award={award} />
-      {award.reachedLevel && <LevelUpCard level={award.reachedLevel} />}
+      {award.reachedLevel && <LevelRewardCard level={award.reachedLevel} />}
     </Screen>
   );
 };

@@ -24,10 +24,10 @@ function addCourseProgress(course, { steps, enrollment, contentDates, localDate 
 }
 
 /**
- * Returns the courses that this user sees. Each also has `position`, `state` ('new' before
- * enrolling), `steps` with their `status`, `nextStep`, `completedCount` and `isAccessible`.
+ * Returns every course with this user's `position`, `state` ('new' before enrolling),
+ * `steps` with their `status`, `nextStep`, `completedCount` and `isAccessible`.
  */
-export const selectUserCourses = createSelector(
+const selectCoursesWithProgress = createSelector(
   [
     selectCourses,
     selectSteps,
@@ -46,12 +46,16 @@ export const selectUserCourses = createSelector(
           contentDates,
           localDate,
         }),
-      )
-      .filter((course) => !course.retired || course.state !== 'new'),
+      ),
+);
+
+/** Leaves out the retired courses that the user has not started. */
+export const selectUserCourses = createSelector([selectCoursesWithProgress], (courses) =>
+  courses.filter((course) => !course.retired || course.state !== 'new'),
 );
 
 export const selectUserCourse = (state, courseId) =>
-  selectUserCourses(state).find((course) => course.id === courseId);
+  selectCoursesWithProgress(state).find((course) => course.id === courseId);
 
 export const selectFinishedCourseCount = (state) =>
   selectUserCourses(state).filter((course) => course.state === 'completed').length;

@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import AppText from '../../../components/AppText.js';
 import Button from '../../../components/Button.js';
 import Card from '../../../components/Card.js';
-import SectionHeading from '../../../components/SectionHeading.js';
 
 const GUIDED_EXERCISES = {
   breathing: { routeName: 'Breathing', icon: Wind },
@@ -14,15 +13,20 @@ const GUIDED_EXERCISES = {
 };
 
 /** The exercise text, with the button that opens breathing or grounding where the step uses one. */
-const ExerciseCard = ({ practice: { exercise, interaction } }) => {
+const ExerciseCard = ({ practice: { exercise, interaction }, isHighlighted = false }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const guidedExercise = GUIDED_EXERCISES[interaction?.type];
+  const color = isHighlighted ? 'onGradient' : 'text';
 
   return (
-    <Card>
-      <SectionHeading title={t('courses.player.exercise')} />
-      <AppText variant="reading">{exercise}</AppText>
+    <Card gradient={isHighlighted ? 'brandGradient' : undefined}>
+      <AppText role="heading" variant="heading" color={color}>
+        {t(isHighlighted ? 'courses.player.exerciseNow' : 'courses.player.exercise')}
+      </AppText>
+      <AppText variant="reading" color={color}>
+        {exercise}
+      </AppText>
       {guidedExercise && (
         <Button
           label={t(`courses.player.guided.${interaction.type}`)}

@@ -10,10 +10,11 @@ import RatingScale from './RatingScale.js';
 const RatingPage = ({ draft, questionIndex, response, onChange }) => {
   const { t } = useTranslation();
   const { question, lowLabel, highLabel } = draft.practice.interaction;
+  const isSecondRating = questionIndex === 1;
   const firstRating = draft.responses[0];
 
   return (
-    <ExercisePage draft={draft}>
+    <ExercisePage draft={draft} isHighlighted={isSecondRating}>
       <Card>
         <CaptionedTitle
           caption={t(`courses.rating.captions.${questionIndex}`)}
@@ -26,7 +27,7 @@ const RatingPage = ({ draft, questionIndex, response, onChange }) => {
           highLabel={highLabel}
           onChange={onChange}
         />
-        {questionIndex === 1 && firstRating !== undefined && (
+        {isSecondRating && firstRating !== undefined && (
           <Notice tone="neutral" text={t('courses.rating.comparison', { value: firstRating })} />
         )}
       </Card>
