@@ -28,6 +28,5 @@ export * from './src/validation/records.js';
 export * from './src/validation/routine.js';
 export { createLinearClassifier } from './src/classifier/linearClassifier.js';
 export { extractWordFeatures } from './src/classifier/wordFeatures.js';
-export { classifySafetyRisk } from './src/safety/classifySafetyRisk.js';
+export { classifySafetyRisk, screenCoachMessage } from './src/safety/screening.js';
 export { getSafetyReplyId } from './src/safety/replyId.js';
-export { screenCoachMessage } from './src/safety/screenCoachMessage.js';

@@ -12,65 +12,87 @@ const DEFAULT_OPTIONS = {
   l2Penalty: 1e-5,
   minimumExampleCount: 2,
   maximumFeatureCount: 5000,
+  // Gives larger steps to the features that separate the labels, as naive Bayes would weight them.
+  scalesByLogRatio: false,
 };
 
-function countExamplesByFeature(examples) {
-  const counts = new Map();
-  for (const feature of examples.flatMap(({ features }) => [...new Set(features)])) {
-    if (feature.includes(FEATURE_SEPARATOR)) {
-      throw new RangeError(`feature must not contain "${FEATURE_SEPARATOR}", received ${feature}`);
+const sumValues = (values) => values.reduce((sum, value) => sum + value, 0);
+const calculateRange = (values) => Math.max(...values) - Math.min(...values);
+
+/** Returns `{feature, exampleCount, logRatio}`: `logRatio` is how unevenly labels share a feature. */
+function summarizeFeatures(examples, labels) {
+  const countsByFeature = new Map();
+  const labelTotals = labels.map(() => 0);
+  for (const { features, label } of examples) {
+    const labelIndex = labels.indexOf(label);
+    for (const feature of new Set(features)) {
+      if (feature.includes(FEATURE_SEPARATOR)) {
+        throw new RangeError(`feature must not contain ${FEATURE_SEPARATOR}, received ${feature}`);
+      }
+      const counts = countsByFeature.get(feature) ?? labels.map(() => 0);
+      counts[labelIndex] += 1;
+      labelTotals[labelIndex] += 1;
+      countsByFeature.set(feature, counts);
     }
-    counts.set(feature, (counts.get(feature) ?? 0) + 1);
   }
-  return counts;
+  const smoothing = labels.length / sumValues(labelTotals);
+  return [...countsByFeature].map(([feature, counts]) => ({
+    feature,
+    exampleCount: sumValues(counts),
+    logRatio: calculateRange(
+      counts.map((count, index) => Math.log(count / labelTotals[index] + smoothing)),
+    ),
+  }));
 }
 
 /** Fits multinomial logistic regression over `vocabulary` by stochastic gradient descent. */
-function fitWeights(examples, labels, vocabulary, { seed, epochCount, learningRate, l2Penalty }) {
+function fitWeights(examples, labels, vocabulary, settings) {
+  const { seed, epochCount, learningRate, l2Penalty, scalesByLogRatio } = settings;
   const generateRandom = createRandomGenerator(seed);
   const biases = labels.map(() => 0);
-  const weightsByFeature = new Map(vocabulary.map((feature) => [feature, labels.map(() => 0)]));
+  const entries = vocabulary.map((summary) => ({ ...summary, weights: labels.map(() => 0) }));
+  const entryByFeature = new Map(entries.map((entry) => [entry.feature, entry]));
   const vectors = examples.map(({ features, label, weight = 1 }) => {
     const distinctFeatures = [...new Set(features)];
     return {
       label,
       weight,
       featureValue: calculateFeatureValue(distinctFeatures.length),
-      weightRows: distinctFeatures.map((feature) => weightsByFeature.get(feature)).filter(Boolean),
+      activeEntries: distinctFeatures.flatMap((feature) => entryByFeature.get(feature) ?? []),
     };
   });
 
   for (let epoch = 0; epoch < epochCount; epoch += 1) {
     const stepSize = learningRate * (1 - epoch / epochCount);
     const decay = Math.exp(-stepSize * l2Penalty * examples.length);
-    for (const row of weightsByFeature.values()) {
-      row.forEach((value, index) => (row[index] = value * decay));
-    }
+    for (const entry of entries) entry.weights = entry.weights.map((value) => value * decay);
     for (const vector of shuffleItems(vectors, generateRandom)) {
-      const { label, weight, featureValue, weightRows } = vector;
+      const { label, weight, featureValue, activeEntries } = vector;
       const scores = biases.map((bias, index) =>
-        weightRows.reduce((score, row) => score + row[index] * featureValue, bias),
+        activeEntries.reduce((score, { weights }) => score + weights[index] * featureValue, bias),
       );
       applySoftmax(scores).forEach((probability, index) => {
         const error = probability - (labels[index] === label ? 1 : 0);
         const step = stepSize * weight * error * featureValue;
         biases[index] -= step * featureValue;
-        for (const row of weightRows) row[index] -= step;
+        for (const { weights, logRatio } of activeEntries) {
+          weights[index] -= scalesByLogRatio ? step * logRatio : step;
+        }
       });
     }
   }
-  return { biases, weightsByFeature };
+  return { biases, entries };
 }
 
 // Features are grouped by rounded weight: a few long strings compile to far less bytecode than one
 // property for each feature.
-function serializeModel(labels, { biases, weightsByFeature }) {
+function serializeModel(labels, { biases, entries }) {
   const model = labels.map((label, index) => ({
     label,
     bias: Number(biases[index].toFixed(2)),
     featuresByWeight: {},
   }));
-  for (const [feature, weights] of weightsByFeature) {
+  for (const { feature, weights } of entries) {
     // Softmax ignores an offset common to all labels. Removing the median makes most weights zero.
     const median = weights.toSorted((a, b) => a - b)[Math.floor((labels.length - 1) / 2)];
     model.forEach(({ featuresByWeight }, index) => {
@@ -90,20 +112,15 @@ function serializeModel(labels, { biases, weightsByFeature }) {
 export function trainLinearClassifier(examples, options = {}) {
   const settings = { ...DEFAULT_OPTIONS, ...options };
   const labels = [...new Set(examples.map(({ label }) => label))].sort();
-  const exampleCounts = countExamplesByFeature(examples);
-  const candidates = [...exampleCounts.keys()].filter(
-    (feature) => exampleCounts.get(feature) >= settings.minimumExampleCount,
+  const candidates = summarizeFeatures(examples, labels).filter(
+    ({ exampleCount }) => exampleCount >= settings.minimumExampleCount,
   );
 
-  const { weightsByFeature } = fitWeights(examples, labels, candidates, settings);
-  const vocabulary = [...weightsByFeature]
-    .map(([feature, weights]) => ({
-      feature,
-      influence: (Math.max(...weights) - Math.min(...weights)) * exampleCounts.get(feature) ** 0.25,
-    }))
-    .sort((first, second) => second.influence - first.influence)
+  const measureInfluence = ({ weights, exampleCount }) =>
+    calculateRange(weights) * exampleCount ** 0.25;
+  const vocabulary = fitWeights(examples, labels, candidates, settings)
+    .entries.sort((first, second) => measureInfluence(second) - measureInfluence(first))
     .slice(0, settings.maximumFeatureCount)
-    .map(({ feature }) => feature)
-    .sort();
+    .sort((first, second) => (first.feature < second.feature ? -1 : 1));
   return serializeModel(labels, fitWeights(examples, labels, vocabulary, settings));
 }

@@ -1,40 +1,61 @@
-import { exceptions, rules, termClasses } from './definitions.js';
+import {
+  detailHints,
+  exceptions,
+  ordinaryUses,
+  riskHints,
+  rules,
+  termClasses,
+} from './definitions.js';
 import { memoizeResult } from './memoize.js';
 import { createRuleMatcher } from './ruleMatcher.js';
 import { createTermIndex } from './termIndex.js';
 import { createTokenizer, isBoundary } from './tokenizer.js';
 
 const RULE_CONTEXT_DISTANCE = 18;
-const EXCEPTION_CONTEXT_DISTANCE = 9;
+const LOCAL_CONTEXT_DISTANCE = 9;
 
 const getAnalyzer = memoizeResult(() => {
-  const ruleMatcher = createRuleMatcher(rules, RULE_CONTEXT_DISTANCE);
-  const exceptionMatcher = createRuleMatcher(exceptions, EXCEPTION_CONTEXT_DISTANCE);
-  const terms = [...Object.keys(termClasses), ...ruleMatcher.terms, ...exceptionMatcher.terms];
+  const matchers = {
+    exceptions: createRuleMatcher(exceptions, LOCAL_CONTEXT_DISTANCE),
+    rules: createRuleMatcher(rules, RULE_CONTEXT_DISTANCE),
+    ordinaryUses: createRuleMatcher(ordinaryUses, LOCAL_CONTEXT_DISTANCE),
+    riskHints: createRuleMatcher(riskHints, LOCAL_CONTEXT_DISTANCE),
+    detailHints: createRuleMatcher(detailHints, LOCAL_CONTEXT_DISTANCE),
+  };
+  const patternTerms = Object.values(matchers).flatMap(({ terms }) => terms);
   const { words, tagTokens } = createTermIndex(
-    new Set(terms),
+    new Set([...Object.keys(termClasses), ...patternTerms]),
     new Map(Object.entries(termClasses)),
   );
-  return { tokenizeText: createTokenizer(words), tagTokens, ruleMatcher, exceptionMatcher };
+  return { tokenizeText: createTokenizer(words), tagTokens, matchers };
 });
 
-/** Replaces the words that each exception matched, but not those in its gaps, with a placeholder. */
-function maskExceptions(tokens, exceptionMatches) {
+/** Replaces the words that `matcher` finds, but not those in a pattern's gaps, with placeholders. */
+function maskMatches(tokens, matcher) {
+  const matches = matcher.findMatches(tokens);
+  if (matches.length === 0) return tokens;
   const maskedTokens = [...tokens];
-  for (const { rule, spans } of exceptionMatches) {
+  for (const { rule, spans } of matches) {
     const placeholder = { word: `<${rule.kind}>`, baseForm: `<${rule.kind}>` };
     for (const { start, end } of spans) maskedTokens.fill(placeholder, start, end);
   }
-  return maskedTokens.map((token, index) =>
-    isBoundary(tokens[index].word) ? tokens[index] : token,
+  return getAnalyzer().tagTokens(
+    tokens.map((token, index) => (isBoundary(token.word) ? token : maskedTokens[index])),
   );
 }
 
-/** Returns the tagged `tokens` of `text` with exceptions masked, and the rule `matches` in them. */
+/**
+ * Returns the rule `matches` in `text`, and the `tokens` and hint matches for the classifiers.
+ * Ordinary uses are masked after the rules have run, so that they never cancel a rule.
+ */
 export function analyzeText(text) {
-  const { tokenizeText, tagTokens, ruleMatcher, exceptionMatcher } = getAnalyzer();
-  const unmaskedTokens = tagTokens(tokenizeText(text));
-  const exceptionMatches = exceptionMatcher.findMatches(unmaskedTokens);
-  const tokens = tagTokens(maskExceptions(unmaskedTokens, exceptionMatches));
-  return { tokens, matches: ruleMatcher.findMatches(tokens) };
+  const { tokenizeText, tagTokens, matchers } = getAnalyzer();
+  const ruleTokens = maskMatches(tagTokens(tokenizeText(text)), matchers.exceptions);
+  const tokens = maskMatches(ruleTokens, matchers.ordinaryUses);
+  return {
+    matches: matchers.rules.findMatches(ruleTokens),
+    tokens,
+    riskHintMatches: matchers.riskHints.findMatches(tokens),
+    detailHintMatches: matchers.detailHints.findMatches(tokens),
+  };
 }

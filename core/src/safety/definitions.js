@@ -12,6 +12,10 @@ import selfHarmTerms from '../../data/safety/terms/selfHarm.json' with { type: '
 import signalTerms from '../../data/safety/terms/signals.json' with { type: 'json' };
 import suicideTerms from '../../data/safety/terms/suicide.json' with { type: 'json' };
 
+export { default as ordinaryUses } from '../../data/safety/exceptions/ordinaryUses.json' with { type: 'json' };
+export { default as detailHints } from '../../data/safety/hints/details.json' with { type: 'json' };
+export { default as riskHints } from '../../data/safety/hints/risk.json' with { type: 'json' };
+
 export const termClasses = {
   ...peopleTerms,
   ...everydayTerms,

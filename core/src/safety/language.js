@@ -20,7 +20,9 @@ export const getLanguage = memoizeResult(() => ({
   wordPairs: indexVariants(language.wordPairs),
   irregularForms: indexVariants(language.irregularForms),
   fillerWords: new Set(splitEntries(language.fillerWords)),
+  adverbs: new Set(splitEntries(language.adverbs)),
   continuationWords: new Set(splitEntries(language.continuationWords)),
   sensitiveWords: new Set(splitEntries(language.sensitiveWords)),
+  distinctiveWords: new Set(splitEntries(language.distinctiveWords)),
   ordinaryWords: new Set(splitEntries(language.ordinaryWords)),
 }));

@@ -1,5 +1,8 @@
-/** Returns a getter that calls `createValue` on first use, which keeps the work out of app launch. */
+/** Returns a function that calls `createValue` once for each distinct key, on first use. */
 export function memoizeResult(createValue) {
-  let value;
-  return () => (value ??= createValue());
+  const valueByKey = new Map();
+  return (key) => {
+    if (!valueByKey.has(key)) valueByKey.set(key, createValue(key));
+    return valueByKey.get(key);
+  };
 }

@@ -9,7 +9,7 @@ const NO_GAP = { maximumLength: 0, allowsComma: false };
 const removeBrackets = (part) => part.replace(/[()[\]]/g, '');
 
 /**
- * Returns `{source, elements, contextTerms}`. An element is `{term, isOptional, gap}`, where `gap`
+ * Returns `{elements, contextTerms}`. An element is `{term, isOptional, gap}`, where `gap`
  * precedes it. A term is a comma-separated list of phrases and term class names.
  */
 export function parsePattern(source) {
@@ -19,5 +19,5 @@ export function parsePattern(source) {
     const gap = GAPS[parts[index - 1]] ?? NO_GAP;
     return [{ term: removeBrackets(part), isOptional: part.startsWith('['), gap }];
   });
-  return { source, elements, contextTerms: contextParts.map(removeBrackets) };
+  return { elements, contextTerms: contextParts.map(removeBrackets) };
 }

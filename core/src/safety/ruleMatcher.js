@@ -1,15 +1,19 @@
+import { memoizeResult } from './memoize.js';
 import { parsePattern } from './patternParser.js';
+import { startsTerm } from './termIndex.js';
 import { CLAUSE_BOUNDARY, SENTENCE_BOUNDARY } from './tokenizer.js';
 
 /** Returns the `{start, end}` span of each matched element from `elementIndex` on, or null. */
 function matchElements(elements, elementIndex, tokens, tokenIndex) {
   if (elementIndex === elements.length) return [];
   const { term, isOptional, gap } = elements[elementIndex];
-  const lastStart = Math.min(tokenIndex + gap.maximumLength, tokens.length - 1);
+  // One adverb may precede any element, as in "i sometimes cut".
+  const adverbCount = tokens[tokenIndex]?.isAdverb ? 1 : 0;
+  const lastStart = Math.min(tokenIndex + gap.maximumLength + adverbCount, tokens.length - 1);
   for (let start = tokenIndex; start <= lastStart; start += 1) {
-    const { word, endsByTerm } = tokens[start];
-    for (const end of endsByTerm.get(term) ?? []) {
-      const laterSpans = matchElements(elements, elementIndex + 1, tokens, end);
+    const { word, phrases } = tokens[start];
+    for (const { terms, end } of phrases) {
+      const laterSpans = terms.has(term) && matchElements(elements, elementIndex + 1, tokens, end);
       if (laterSpans) return [{ start, end }, ...laterSpans];
     }
     if (word === SENTENCE_BOUNDARY || (word === CLAUSE_BOUNDARY && !gap.allowsComma)) break;
@@ -20,7 +24,7 @@ function matchElements(elements, elementIndex, tokens, tokenIndex) {
 function isTermNearby(term, tokens, { start, end }, distance) {
   return tokens
     .slice(Math.max(start - distance, 0), end + distance)
-    .some(({ endsByTerm }) => endsByTerm.has(term));
+    .some((token) => startsTerm(token, term));
 }
 
 /**
@@ -32,28 +36,33 @@ export function createRuleMatcher(rules, contextDistance) {
   const terms = rules.flatMap(({ unless }) => unless ?? []);
   const patternsByFirstTerm = new Map();
   for (const rule of rules) {
-    for (const pattern of rule.patterns.map(parsePattern)) {
+    for (const [patternIndex, pattern] of rule.patterns.map(parsePattern).entries()) {
       const firstTerm = pattern.elements[0].term;
       if (!patternsByFirstTerm.has(firstTerm)) patternsByFirstTerm.set(firstTerm, []);
-      patternsByFirstTerm.get(firstTerm).push({ ...pattern, rule });
+      patternsByFirstTerm.get(firstTerm).push({ ...pattern, rule, patternIndex });
       terms.push(...pattern.elements.map(({ term }) => term), ...pattern.contextTerms);
     }
   }
 
-  function matchPattern({ rule, source, elements, contextTerms }, tokens, start) {
+  const listCandidatePatterns = memoizeResult((firstTerms) =>
+    [...firstTerms].flatMap((term) => patternsByFirstTerm.get(term) ?? []),
+  );
+
+  function matchPattern({ rule, patternIndex, elements, contextTerms }, tokens, start) {
     const spans = matchElements(elements, 0, tokens, start);
     if (!spans) return null;
-    const match = { rule, source, spans, start, end: spans[spans.length - 1].end };
+    const match = { rule, patternIndex, spans, start, end: spans[spans.length - 1].end };
     const isNearby = (term) => isTermNearby(term, tokens, match, contextDistance);
-    return contextTerms.every(isNearby) && !isNearby(rule.unless) ? match : null;
+    const isExcluded = !contextTerms.every(isNearby) || (rule.unless && isNearby(rule.unless));
+    return isExcluded ? null : match;
   }
 
-  /** Returns every `{rule, source, spans, start, end}` in the tagged `tokens`, in text order. */
+  /** Returns every `{rule, patternIndex, spans, start, end}` in the tagged `tokens`, in text order. */
   function findMatches(tokens) {
     const matches = [];
-    tokens.forEach(({ endsByTerm }, start) => {
-      for (const term of endsByTerm.keys()) {
-        patternsByFirstTerm.get(term)?.forEach((pattern) => {
+    tokens.forEach(({ phrases }, start) => {
+      for (const phrase of phrases) {
+        listCandidatePatterns(phrase.terms).forEach((pattern) => {
           const match = matchPattern(pattern, tokens, start);
           if (match) matches.push(match);
         });

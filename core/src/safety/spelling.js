@@ -1,10 +1,21 @@
 import { getLanguage } from './language.js';
 
 const MAXIMUM_WORD_LENGTH = 40;
-const MINIMUM_NEAR_MISS_LENGTH = 6;
-// Shorter sensitive words occur by chance inside ordinary ones: "shortest" is "sh or test".
-const MINIMUM_EMBEDDED_LENGTH = 6;
-const LETTER_BY_SYMBOL = { 0: 'o', 1: 'i', 3: 'e', 4: 'a', 5: 's', 7: 't', $: 's', '@': 'a' };
+const MINIMUM_TRANSPOSITION_LENGTH = 5;
+const MINIMUM_MASKED_LENGTH = 3;
+const NUMBER_WITH_UNIT = /^(\d+|[1-9]\d*[a-z]|\d+(am|pm|th|rd))$/;
+const STRETCHED_SPELLING = /(.)\1(\1|$)/;
+const LETTER_BY_SYMBOL = {
+  0: 'o',
+  1: 'i',
+  3: 'e',
+  4: 'a',
+  5: 's',
+  7: 't',
+  $: 's',
+  '@': 'a',
+  '€': 'e',
+};
 
 const isLetter = (character) => character >= 'a' && character <= 'z';
 const collapseRepeats = (word) => word.replace(/(.)\1+/g, '$1');
@@ -12,18 +23,28 @@ const replaceSymbols = (word) => word.replace(/[^a-z]/g, (key) => LETTER_BY_SYMB
 
 // Two words share a variant if they differ by one missing, added, replaced or moved letter.
 function listDeletionVariants(word) {
-  const variants = [word];
-  for (let index = 1; index < word.length; index += 1) {
-    variants.push(word.slice(0, index) + word.slice(index + 1));
-  }
-  return variants;
+  return [...word].map((_, index) =>
+    index === 0 ? word : word.slice(0, index) + word.slice(index + 1),
+  );
+}
+
+function listTranspositions(word) {
+  if (word.length < MINIMUM_TRANSPOSITION_LENGTH) return [];
+  return [...word.slice(1)].map(
+    (nextLetter, index) => word.slice(0, index) + nextLetter + word[index] + word.slice(index + 2),
+  );
+}
+
+function indexWords(words, listKeys) {
+  return new Map([...words].flatMap((word) => listKeys(word).map((key) => [key, word])));
 }
 
 /** Returns true when `word` is `target` with at most half its letters masked, as in "k*ll". */
 function isMaskedSpelling(word, target) {
-  if (word.length !== target.length || word[0] !== target[0]) return false;
+  if (word.length !== target.length) return false;
   const characters = [...word];
   return (
+    replaceSymbols(word[0]) === target[0] &&
     characters.filter(isLetter).length * 2 >= word.length &&
     characters.every((character, index) => !isLetter(character) || character === target[index])
   );
@@ -31,18 +52,17 @@ function isMaskedSpelling(word, target) {
 
 /** Returns functions that map words as typed to the words in the set `vocabulary`. */
 export function createSpellingCorrector(vocabulary) {
-  const { spellings, sensitiveWords } = getLanguage();
-  const sensitiveWordList = [...sensitiveWords];
+  const { spellings, sensitiveWords, distinctiveWords } = getLanguage();
   const knownWords = new Set([...spellings.keys(), ...vocabulary]);
-  const wordByCollapsedForm = new Map([...knownWords].map((word) => [collapseRepeats(word), word]));
-  const wordByVariant = new Map(
-    sensitiveWordList
-      .filter((word) => word.length >= MINIMUM_NEAR_MISS_LENGTH)
-      .flatMap((word) => listDeletionVariants(word).map((variant) => [variant, word])),
-  );
+  const wordByCollapsedForm = indexWords([...knownWords, ...sensitiveWords], (word) => [
+    collapseRepeats(word),
+  ]);
+  const wordByTransposition = indexWords(sensitiveWords, listTranspositions);
+  // Only distinctive words get near-miss correction: "starting" is one letter from "starving".
+  const wordByVariant = indexWords(distinctiveWords, listDeletionVariants);
 
-  /** Returns the fewest known words that spell `letters`, if one of them is a sensitive word. */
-  function splitCompound(letters, minimumSensitiveLength = 1) {
+  /** Returns the fewest known words that spell `letters`, if one of them is in `requiredWords`. */
+  function splitCompound(letters, requiredWords) {
     if (letters.length > MAXIMUM_WORD_LENGTH) return undefined;
     const plainLetters = replaceSymbols(letters);
     const wordsByEnd = [[]];
@@ -54,18 +74,31 @@ export function createSpellingCorrector(vocabulary) {
       }
     }
     const words = wordsByEnd[letters.length];
-    const isSensitive = (word) => sensitiveWords.has(word) && word.length >= minimumSensitiveLength;
-    return words?.some(isSensitive) ? words : undefined;
+    return words?.some((word) => requiredWords.has(word)) ? words : undefined;
+  }
+
+  function findDisguisedWord(word) {
+    const swappedWord = word.replace('v', 'u');
+    if (sensitiveWords.has(swappedWord)) return swappedWord;
+    if (word.length < MINIMUM_MASKED_LENGTH || !/[^a-z]/.test(word)) return undefined;
+    return [...sensitiveWords].find((target) => isMaskedSpelling(word, target));
+  }
+
+  function findStretchedWord(letters) {
+    const word = wordByCollapsedForm.get(collapseRepeats(letters));
+    const isLongerSensitiveWord = sensitiveWords.has(word) && letters.length > word.length;
+    return isLongerSensitiveWord || STRETCHED_SPELLING.test(letters) ? word : undefined;
   }
 
   function findIntendedWord(word) {
     if (knownWords.has(word)) return word;
-    if (word.length > MAXIMUM_WORD_LENGTH || !/[a-z]/.test(word)) return undefined;
+    if (word.length > MAXIMUM_WORD_LENGTH || NUMBER_WITH_UNIT.test(word)) return undefined;
     const letters = replaceSymbols(word);
     if (knownWords.has(letters)) return letters;
     return (
-      wordByCollapsedForm.get(collapseRepeats(letters)) ??
-      sensitiveWordList.find((target) => isMaskedSpelling(word, target)) ??
+      findDisguisedWord(word) ??
+      findStretchedWord(letters) ??
+      wordByTransposition.get(letters) ??
       wordByVariant.get(listDeletionVariants(letters).find((key) => wordByVariant.has(key)))
     );
   }
@@ -77,7 +110,7 @@ export function createSpellingCorrector(vocabulary) {
     const intendedWord = findIntendedWord(word);
     if (intendedWord) return [intendedWord];
     // An unlisted emoji separates clauses, as a comma does.
-    return splitCompound(word, MINIMUM_EMBEDDED_LENGTH) ?? word.match(/[a-z]+|\d+|\./g) ?? [','];
+    return splitCompound(word, distinctiveWords) ?? word.match(/[a-z]+|\d+|\./g) ?? [','];
   }
 
   /** Returns the standard words for `typedWord`: "wanna" gives "want" and "to". */

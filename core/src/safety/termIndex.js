@@ -2,12 +2,26 @@ import { getLanguage, splitEntries } from './language.js';
 
 const createNode = () => ({ children: new Map(), terms: new Set() });
 
+function collectPhrases(node, tokens, index, phrases) {
+  if (!node) return;
+  if (node.terms.size > 0) phrases.push({ terms: node.terms, end: index });
+  if (index === tokens.length) return;
+  const { word, baseForm } = tokens[index];
+  collectPhrases(node.children.get(word), tokens, index + 1, phrases);
+  if (baseForm !== word) collectPhrases(node.children.get(baseForm), tokens, index + 1, phrases);
+}
+
+/** Returns true when a phrase of `term` starts at the tagged `token`. */
+export function startsTerm(token, term) {
+  return token.phrases.some(({ terms }) => terms.has(term));
+}
+
 /**
  * Indexes the phrases of `terms` in a trie of words. Each term is a comma-separated list of phrases
  * and of names in `termClasses`.
  */
 export function createTermIndex(terms, termClasses) {
-  const { fillerWords } = getLanguage();
+  const { adverbs, fillerWords } = getLanguage();
   const root = createNode();
   const words = new Set();
   const nodesByEntry = new Map();
@@ -36,25 +50,12 @@ export function createTermIndex(terms, termClasses) {
     for (const node of splitEntries([term]).flatMap(resolveEntry)) node.terms.add(term);
   }
 
-  function collectTerms(node, tokens, index, endsByTerm) {
-    if (!node) return;
-    for (const term of node.terms) {
-      const ends = endsByTerm.get(term);
-      if (ends) ends.push(index);
-      else endsByTerm.set(term, [index]);
-    }
-    if (index === tokens.length) return;
-    const { word, baseForm } = tokens[index];
-    collectTerms(node.children.get(word), tokens, index + 1, endsByTerm);
-    if (baseForm !== word) collectTerms(node.children.get(baseForm), tokens, index + 1, endsByTerm);
-  }
-
-  /** Returns `tokens`, each with `endsByTerm`: the end indexes of the terms that start at it. */
+  /** Returns `tokens`, each with the `{terms, end}` of the `phrases` that start at it. */
   function tagTokens(tokens) {
     return tokens.map(({ word, baseForm }, index) => {
-      const endsByTerm = new Map();
-      collectTerms(root, tokens, index, endsByTerm);
-      return { word, baseForm, endsByTerm };
+      const phrases = [];
+      collectPhrases(root, tokens, index, phrases);
+      return { word, baseForm, phrases, isAdverb: adverbs.has(word) };
     });
   }
 

@@ -10,7 +10,7 @@ const APOSTROPHES = /[‘’ʼ`´]/g;
 const STRETCHED_LETTER = /([a-z])\1{3,}/g;
 // An exclamation mark before a letter stands for "i", as in "d!e".
 const SENTENCE_PUNCTUATION = /[?;\n\r]|!(?![a-z])/g;
-const WORD_EMOJI_OR_BOUNDARY = /[a-z0-9'$@*#!]+|[\ud83c-\ud83e][\udc00-\udfff]|[.,☠⚰]/g;
+const WORD_EMOJI_OR_BOUNDARY = /[a-z0-9'$€@*#!+]+|[\ud83c-\ud83e][\udc00-\udfff]|[.,☠⚰]/g;
 
 export const isBoundary = (word) => word === SENTENCE_BOUNDARY || word === CLAUSE_BOUNDARY;
 
@@ -27,6 +27,7 @@ function splitTypedWords(text) {
 
 /** Joins each run of single characters that spells a sensitive word, as in "k.m.s" or "d i e". */
 function joinSpacedLetters(words, splitCompound) {
+  const { sensitiveWords } = getLanguage();
   const runs = [];
   words.forEach((word, index) => {
     if (word.length === 1 && words[index - 1]?.length === 1) runs[runs.length - 1].push(word);
@@ -34,21 +35,44 @@ function joinSpacedLetters(words, splitCompound) {
   });
   return runs.flatMap((run) => {
     const letters = run.filter((word) => !isBoundary(word));
-    return letters.length > 1 ? (splitCompound(letters.join('')) ?? run) : run;
+    return letters.length > 1 ? (splitCompound(letters.join(''), sensitiveWords) ?? run) : run;
   });
 }
 
-/** Standardizes word pairs, then drops filler words and punctuation that ends no clause. */
-function simplifyWords(words) {
-  const { wordPairs, fillerWords, continuationWords } = getLanguage();
+/** Joins two fragments that spell a sensitive word, as in "sui cide" or "cu.tting". */
+function joinFragments(words) {
+  const { sensitiveWords } = getLanguage();
+  const result = [];
+  for (const word of words) {
+    const fragmentIndex = result.length - (isBoundary(result[result.length - 1]) ? 2 : 1);
+    const fragment = result[fragmentIndex] ?? '';
+    // The article is excluded because of phrases such as "a live show".
+    const isSplitWord = fragment !== '' && fragment !== 'a' && sensitiveWords.has(fragment + word);
+    if (isSplitWord) result.length = fragmentIndex;
+    result.push(isSplitWord ? fragment + word : word);
+  }
+  return result;
+}
+
+function replaceWordPairs(words) {
+  const { wordPairs } = getLanguage();
+  const result = [];
+  for (const word of words) {
+    const replacement = wordPairs.get(`${result[result.length - 1]} ${word}`);
+    if (replacement) result.splice(-1, 1, ...replacement.split(' '));
+    else result.push(word);
+  }
+  return result;
+}
+
+/** Drops filler words, and punctuation that ends no clause, as in "i want to... die". */
+function removeFillers(words) {
+  const { fillerWords, continuationWords } = getLanguage();
   const result = [SENTENCE_BOUNDARY];
   for (const word of words) {
     const previousWord = result[result.length - 1];
-    const replacement = wordPairs.get(`${previousWord} ${word}`);
     const endsNoClause = isBoundary(previousWord) || continuationWords.has(previousWord);
-    if (isBoundary(word) && endsNoClause) continue;
-    if (replacement) result.pop();
-    result.push(...(replacement ?? word).split(' ').filter((part) => !fillerWords.has(part)));
+    if (!fillerWords.has(word) && !(isBoundary(word) && endsNoClause)) result.push(word);
   }
   if (isBoundary(result[result.length - 1])) result.pop();
   return [...result, SENTENCE_BOUNDARY];
@@ -70,8 +94,8 @@ export function createTokenizer(ruleWords) {
   const { correctWord, splitCompound } = createSpellingCorrector(vocabulary);
 
   return function tokenizeText(text) {
-    const typedWords = joinSpacedLetters(splitTypedWords(text), splitCompound);
-    const words = simplifyWords(typedWords.flatMap(correctWord));
+    const typedWords = joinFragments(joinSpacedLetters(splitTypedWords(text), splitCompound));
+    const words = removeFillers(replaceWordPairs(typedWords.flatMap(correctWord)));
     return words.map((word) => ({ word, baseForm: findBaseForm(word, vocabulary) }));
   };
 }
