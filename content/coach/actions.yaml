@@ -112,7 +112,7 @@ actions:
   find_group:
     label: Look up one club or group
     phrase: look up one club or group you might try
-    patterns: club|clubs|volunteer*|society, join
+    patterns: club|clubs|volunteer*|society, join, football|netball|basketball|choir|drama|chess|team|band
     reflections: Doing something side by side takes the pressure off talking.
   reconnect:
     label: Message someone I miss

@@ -17,7 +17,7 @@ cues:
         - What's one thing you've done that this label leaves out?
         - When was a time that word clearly didn't fit you?
   not_enough:
-    patterns: not|never be|going_to_be? good|smart|pretty|cool|clever|interesting? enough, nothing i do is
+    patterns: not|never be|going_to_be? good|smart|pretty|cool|clever|interesting? enough, nothing i do is, not worth, dont matter, dont deserve
     exceptions: not enough time|money|sleep|hours
     reflections:
       - The sense of never being enough is exhausting, because the bar keeps moving.
@@ -26,7 +26,7 @@ cues:
       evidence:
         - Who decides what counts as enough, and would you hold a friend to that?
   self_blame:
-    patterns: my fault, blame myself, because of me, i should_have, i shouldnt have, if only i, i did|done|said something wrong, i am the problem, something ... wrong with me, what is wrong with me, it is me $, is it me
+    patterns: my fault, blame myself, because of me, i should_have, i shouldnt have, if only i, i did|done|said something wrong, i am the problem, something ... wrong with me, what is wrong with me, it is me $, is it me, i always? ruin|ruined|mess_up|screw_up everything
     reflections:
       - You're putting a lot of this on yourself.
       - It sounds like your mind keeps pointing the finger at you.
@@ -55,7 +55,7 @@ cues:
         - What have you actually seen or heard, and what is your mind filling in?
         - Which part did someone really say, and which part is a guess?
   catastrophe:
-    patterns: life|future is|will_be|would_be over|ruined, ruin|ruined|ruining everything|my_life|my_future|my_whole, ill|i_will|going_to never|fail|end_up|mess|screw|flop, never going to, will never get|be|change|find|have, wont get into|a_job|anywhere, im cooked|screwed|doomed, alone|this forever, always be like|alone|this
+    patterns: life|future is|will_be|would_be over|ruined, ruin|ruined|ruining everything|my_life|my_future|my_whole, ill|i_will|going_to never|fail|end_up|mess|screw|flop, never going to, will never get|be|change|find|have, wont get into|a_job|anywhere, im cooked|screwed|doomed, alone|this forever, always be like|alone|this, never forgive|speak|talk_to_me|trust_me
     reflections:
       - Your mind is jumping ahead to the worst version, and that's frightening to picture.
       - From here, it's hard to imagine it turning out okay.
@@ -211,6 +211,14 @@ cues:
     patterns: want|need it|this|<them> all? to stop|end|be_over|go_away, sick of it|this, had enough
     reflections:
       - You've had enough of this, and you want it to stop.
+  fitting_in:
+    patterns: look|seem|be lame|boring|uncool|the_odd_one|a_baby|weird, want to fit in, to fit in
+    reflections:
+      - Not wanting to be the odd one out is a strong pull.
+  not_at_home:
+    patterns: not my house|home, doesnt feel like home, like a guest|stranger|outsider
+    reflections:
+      - It's unsettling to feel out of place somewhere that should be yours.
   worsening:
     patterns: getting|got|gotten|gets worse
     reflections:
@@ -244,3 +252,8 @@ cues:
     reflections:
       - So it's all still fresh.
     isMinor: true
+  wanting_sleep:
+    isMinor: true
+    patterns: want|need to sleep
+    reflections:
+      - Right now, what you want most is some rest.

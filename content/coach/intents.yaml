@@ -16,7 +16,7 @@ intents:
     suggestion: { type: help, id: help-resources }
   privacy:
     effect: resume
-    patterns: will|would|do|can|are you going_to? tell|report|share|save|store|record|snitch|telling|recording my|anyone|on|this|what|the_school|people, is this|it chat|conversation? private|confidential|anonymous|saved|secret|recorded, who can? see|sees|read|reads this|these|my|what, can|will|does|do my? <parent>|anyone|school|teachers see|read|find_out this|these|what_i, you wont tell, ^ dont tell anyone|my, promise ... tell
+    patterns: will|would|do|can|are you going_to? tell|report|share|save|store|record|snitch|telling|recording my|anyone|on|this|what|the_school|people, is this|it chat|conversation? private|confidential|anonymous|saved|secret|recorded, who can? see|sees|read|reads this|these|my|what, can|will|does|do my? <parent>|anyone|school|teachers see|read|find_out this|these|what_i, you wont tell, ^ dont tell anyone|my, ^ promise ... tell, can you keep a secret
     exceptions: you tell what
     reflections:
       - This chat is saved only on your phone. Messages go to our server to get a reply, but aren't kept or read by anyone.
@@ -53,7 +53,7 @@ intents:
       - Sorry for making you repeat yourself.
   correction:
     effect: clarify
-    patterns: not what i said|meant|mean|asked|am_saying, i didnt|never say|said that|i|it|<they>|anything_about, you misunderstood|misread, you|your are? not listening|getting|understanding, you got|have ... wrong, ^ no? that is not it|right|true|the_point|the_problem|the_issue, ^ no? that_is? wrong $, ^ no? i meant, ^ no i mean|said, ^ no|what? it is not about school|friends|family|that|my|a|the|<them>, ^ no it is about|my|more, ^ no? im not ... im, you dont understand|get_it, ^ no not my|that_kind|like_that, who said, ^ <hedge>|no? i never said, ^ huh|what|eh it is about|not, ^ no? this isnt about, ^ no? it has nothing to do with, what are you talking|on about, what does that have to do
+    patterns: not what i said|meant|mean|asked|am_saying, i didnt|never say|said that|i|it|<they>|anything_about, you misunderstood|misread, you|your are? not listening|getting|understanding, you got|have ... wrong, ^ no? that is not it|right|true|the_point|the_problem|the_issue, ^ no? that_is? wrong $, ^ no? i meant, ^ no i mean|said, ^ no|what? it is not about school|friends|family|that|my|a|the|<them>, ^ no it is about|my|more, ^ no? im not ... im, you dont understand|get_it, ^ no not my|that_kind|like_that, who said, ^ <hedge>|no? i never said, ^ huh|what|eh it is about|not, ^ no? this isnt about, ^ no? it has nothing to do with, what are you talking|on about, what does that have to do, ^ no it|this|that is a? good|great|positive, ^ no im happy|pleased|excited
     exceptions: im not ... and|but|because|if|so|when|like im, im not sure|good|going, im not the|a|who, never said goodbye|bye|sorry|anything_to|it_to|thanks
     reflections:
       - Sorry, I got that wrong.
@@ -93,7 +93,7 @@ intents:
       - Sure. Treat these as options, since you know your life best.
   advice:
     effect: advise
-    patterns: tell me what to|i_should do|say, what should|do|can|shall|could i do|say|try, what would you do, what do you think i should, what do you suggest|recommend, give me some|an|actual? advice|ideas|idea|tips|options|answer|answers, any advice|tips|ideas|suggestions, i need|want some? advice|tips, how do|can|should i fix|stop|deal|make|get|tell|handle|cope|ask|say|start, what am i supposed|meant to do, ^ <hedge>|but? should i, you tell me $, ^ <hedge>? help me? $, can you help me? $, that is why im asking|here
+    patterns: tell me what to|i_should do|say, what should|do|can|shall|could i do|say|try, what would you do, what do you think i should, what do you suggest|recommend, give me some|an|actual? advice|ideas|idea|tips|options|answer|answers, any advice|tips|ideas|suggestions, i need|want some? advice|tips, how do|can|should i fix|stop|deal|make|get|tell|handle|cope|ask|say|start, what am i supposed|meant to do, ^ <hedge>|but? should i, you tell me $, ^ <hedge>? help me? $, can you help me? $, that is why im asking|here, tell me how to, ^ how to, how do i not|be|calm|do|talk|help|know|study|revise|focus|sleep, what would help $, can you give me ... advice|tips|ideas, what now $
     reflections:
       - I can't make the call for you, but I can offer a few things people try.
       - You want something practical. You know your life best, so treat these as options.
@@ -194,7 +194,7 @@ signals:
     patterns: ^ <hedge>|yes|definitely? no|not|none|neither|never, dont think so
     exceptions: not sure, no idea|clue|one
   rejection:
-    patterns: none|neither, already tried|did|do|done, i have? tried, wont|doesnt|didnt|wouldnt work|help, cant do any|that|those|it, no way, too hard|scary|awkward, my own? idea, my own thing|way
+    patterns: none|neither, already tried|did|do|done, i have? tried, wont|doesnt|didnt|wouldnt work|help, cant do any|that|those|it, no way, too hard|scary|awkward, my own? idea, my own thing|way, not doing|going_to_do that|it|this, dont want to do_that|do_it|$, changed my mind, wont do it|that, ^ never $
   first:
     patterns: first|1st one|option|$|<hedge>, ^ 1 $
   second:
@@ -214,7 +214,7 @@ signals:
   plan:
     patterns: find a next step, lets|to|me make a plan
   trouble:
-    patterns: but|except, not|never|no_one, worried|scared|nervous|sad|guilty|awful|terrible|horrible|bad|worse|worst|hate|hates|cry*|cried|empty|alone|lonely|jealous|died|sick|upset|angry|stress*|anxious|joke|wish|miss|should|supposed|pretend*|until|used_to|useless|failed|everyone_else
+    patterns: but|except, not|never|no_one, worried|scared|nervous|sad|guilty|awful|terrible|horrible|bad|worse|worst|hate|hates|cry*|cried|empty|alone|lonely|jealous|died|sick|upset|angry|stress*|anxious|joke|wish|miss|should|supposed|pretend*|until|used_to|useless|failed|everyone_else, eat|ate|eating|eaten|food|meal|meals|hungry|weight|kg|lbs|pounds|size|scale|waist|<thin>|high|stole|cheated|revenge|punched|fight|lied|skipped
     exceptions: cant stop smiling, cant wait|believe, was so? scared|nervous|worried, not going_to lie
   question:
     patterns: ^ what|how|why|does|will|would

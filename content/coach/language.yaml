@@ -118,6 +118,7 @@ spellings:
   rumours: rumors
   have: hav, hve
   who is: whos
+  birthday: bday
 
 emoji:
   sad: [😢, 😞, 😔, ☹, 🙁, 😥]
@@ -160,3 +161,4 @@ linkingWords: so, too, that, as, all, a, bit, little, quite, pretty, kind, sort,
 selfWords: ^, i, me, it, this, and, but, know, yes, no, ok, hi, ugh, guess, because, which, then, myself, or
 
 foreignWords: hola, estoy, muy, triste, tengo, que, por, porque, mis, mi, nadie, quiero, puedo, amigos, padres, siento, hablas, espanol, el, los, las, una, con, pero, es, de, la, en, gracias, bonjour, salut, je, suis, pas, mes, mon, est, tres, jai, avec, tu, parles, francais, et, les, ne, cest, merci, hallo, ich, bin, nicht, und, meine, mein, habe, ist, sehr, mich, mir, du, deutsch, keine, sprichst, der, das, danke, ciao, sono, molto, ho, che, sto, miei, ola, estou, nao, muito, minha, meu, eu, voce, ik, niet, mijn, een, het, voel, heb, jestem, nie, sie, bardzo, czesc, mnie, jest, merhaba, cok, bir, benim, jag, inte, och, jeg, ikke, mujhe, nahi, bahut, hoon, kya, mera, aku, saya, tidak, ako, ang, sunt, foarte
+nearMissWords: depression, depressed, dyslexic, dyslexia, autistic, schizophrenia, anorexia, anorexic, bipolar, diagnosis, diagnosed, symptoms, disorder, medication, antidepressants, sertraline, fluoxetine, citalopram, melatonin, benadryl, ibuprofen, paracetamol, lorazepam, diazepam, propranolol, prescription, ketamine, marijuana, vyvanse, ozempic, laxatives

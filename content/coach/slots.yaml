@@ -8,8 +8,8 @@ people:
   parents: { phrase: your parents, group: family, patterns: '^|my parents, ^|my mum and dad' }
   new_partner:
     {
-      phrase: your parent's partner,
-      group: family,
+      phrase: their new partner,
+      group: stepfamily,
       patterns: ^|my mum|dad new? boyfriend|girlfriend|partner|wife|husband,
     }
   mum: { phrase: your mum, group: family, patterns: ^|my|with|to|and|maybe|probably|only mum }
@@ -55,7 +55,7 @@ times:
   wednesday: { phrase: on Wednesday, patterns: wednesday|weds }
   thursday: { phrase: on Thursday, patterns: thursday|thurs }
   friday: { phrase: on Friday, patterns: friday|fri }
-  weekend: { phrase: at the weekend, patterns: weekend|saturday|sunday }
+  weekend: { phrase: this weekend, patterns: weekend|saturday|sunday }
   tonight: { phrase: tonight, patterns: 'tonight, this evening, after dinner|tea, before bed' }
   after_school: { phrase: after school, patterns: 'after school, when i get home' }
   at_school: { phrase: at school, patterns: 'at lunch|break|school, after|next class|lesson' }

@@ -60,8 +60,7 @@ statements:
     - Okay, none of mine fit. You don't need a plan today, and someone who knows you may have better ideas.
     - Then we won't force a step. Knowing what wouldn't work is part of working it out.
   timeChosen:
-    - Okay, {time}. Having a when makes a step easier to start.
-    - Right, {time} it is.
+    - Okay, {time} for the step you chose.
   summaryAccepted:
     - Thanks for talking it through. It isn't always easy to put into words.
     - Okay. Thanks for trusting me with it.
@@ -82,6 +81,8 @@ statements:
     - Thanks. I might be missing some of what you mean, so correct me any time.
   noTopicNeeded:
     - Nothing has to be wrong, and you don't need a topic.
+  actionChosen:
+    - Okay, that's your step.
 
 summaries:
   vent:
@@ -115,3 +116,4 @@ reserveQuestions:
   - What haven't I asked that I should have?
   - What would make this chat more useful?
   - Where's your head at right now?
+nextStepReply: Find a next step

@@ -3,18 +3,40 @@ import { loadCoachScript } from '@stillspark/content/coach';
 import { trainLinearClassifier } from '@stillspark/core/training';
 import { readDataset } from '../evaluation/datasets.js';
 import { extractSlots } from '../src/coach/engine/analysis/extractSlots.js';
-import { extractTopicFeatures, scoreTopics } from '../src/coach/engine/analysis/topicFeatures.js';
+import {
+  extractRestrictedFeatures,
+  extractTopicFeatures,
+  findHintIds,
+  scoreTopics,
+} from '../src/coach/engine/analysis/features.js';
 import { splitWords } from '../src/coach/engine/analysis/words.js';
 import { compileScript } from '../src/coach/engine/compileScript.js';
 
-const MODEL_URL = new URL('../src/coach/engine/analysis/topic.model.json', import.meta.url);
-
 const script = compileScript(loadCoachScript());
-const examples = readDataset('topics-training').map(({ text, topics }) => {
+
+function createTopicExample({ text, topics }) {
   const words = splitWords(text, script.language);
   const scores = scoreTopics(words, extractSlots(words, script).situations, script);
   return { features: extractTopicFeatures(words, scores), label: topics[0] };
-});
+}
 
-writeFileSync(MODEL_URL, `${JSON.stringify(trainLinearClassifier(examples))}\n`);
-console.log(`Trained the topic classifier on ${examples.length} openers.`);
+function createRestrictedExample({ text, restrictedTopic = 'none' }) {
+  const words = splitWords(text, script.language);
+  return {
+    features: extractRestrictedFeatures(words, findHintIds(words, script)),
+    label: restrictedTopic,
+  };
+}
+
+function trainModel(name, examples) {
+  const modelUrl = new URL(`../src/coach/engine/analysis/${name}.model.json`, import.meta.url);
+  writeFileSync(modelUrl, `${JSON.stringify(trainLinearClassifier(examples))}\n`);
+  console.log(`Trained ${name}.model.json on ${examples.length} messages.`);
+}
+
+const openers = readDataset('topics-training');
+trainModel('topic', openers.map(createTopicExample));
+trainModel(
+  'restricted',
+  [...readDataset('restricted-training'), ...openers].map(createRestrictedExample),
+);

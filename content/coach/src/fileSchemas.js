@@ -12,8 +12,7 @@ import {
   wordList,
 } from './fieldSchemas.js';
 
-// Ids are stored in `dialogueActId`, which has at most 200 characters.
-const id = z.string().regex(/^[a-z_]{1,20}$/, 'Use 1 to 20 lower-case letters or underscores.');
+const id = z.string().regex(/^[a-z_]+$/, 'Use only lower-case letters and underscores.');
 const flag = z.boolean().default(false);
 const path = z.enum(['vent', 'think', 'plan', 'savour']);
 
@@ -37,6 +36,9 @@ const subjectShape = {
   suggestion: suggestion.optional(),
   needsAdult: flag,
 };
+
+// Four words are reserved for `entryPrefix`.
+const limitShape = { reflections: statements, questions: createQuestionsSchema(15) };
 
 const cues = createEntriesSchema({
   isMinor: flag,
@@ -74,8 +76,8 @@ export const DIRECTORY_SCHEMAS = {
   stages: createFileSchema({ stages: z.record(id, stage) }),
   restricted: createFileSchema({
     exceptions: patterns.default([]),
-    // Four words are reserved for `entryPrefix`.
-    cases: createEntriesSchema({ reflections: statements, questions: createQuestionsSchema(15) }),
+    cases: createEntriesSchema(limitShape),
+    generalCase: z.strictObject(limitShape),
     insistence: z.strictObject({ patterns, reflections: statements }),
     followUp: z.strictObject({ questions, adultQuestions: questions }).optional(),
   }),
@@ -85,6 +87,7 @@ export const FILE_SCHEMAS = {
   language: createFileSchema({
     ignoredWords: wordList,
     spellings: z.record(z.string(), wordList),
+    nearMissWords: wordList,
     emoji: z.record(z.string(), z.array(z.string())),
     wordClasses: z.record(id, wordList),
     negations: wordList,
@@ -112,6 +115,7 @@ export const FILE_SCHEMAS = {
     }),
     signals: createEntriesSchema({}),
   }),
+  hints: createFileSchema({ hints: createEntriesSchema({}) }),
   feelings: createFileSchema({
     feelings: createEntriesSchema({
       phrase: createPhraseSchema('feeling'),
@@ -138,6 +142,7 @@ export const FILE_SCHEMAS = {
     statements: z.record(z.string(), statements),
     summaries: z.partialRecord(path, statements),
     adultQuestions: questions,
+    nextStepReply: quickReply,
     reserveQuestions: questions,
   }),
 };

@@ -6,6 +6,7 @@ const USER_VISIBLE_FIELDS = new Set([
   'adultQuestions',
   'entryPrefix',
   'label',
+  'nextStepReply',
   'phrase',
   'questions',
   'quickReplies',

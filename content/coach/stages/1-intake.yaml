@@ -17,10 +17,17 @@ stages:
   cause:
     questions:
       - What do you think is behind it?
-      - What's been going on to bring that on?
+      - What's been happening to bring that on?
     simpler:
       questions: Is it connected to any of these?
       quickReplies: [School, Friends, Family, My mood, Overthinking]
+    answers:
+      everything:
+        patterns: ^ <hedge>? everything|life|all_of_it|all_of_them|loads|lots_of_things|a_lot $|school|and|<hedge>|my|home|work|friends
+        reflections: When it's everything at once, it can help to pull out one thread.
+        questions:
+          - Which part is heaviest today?
+          - Which piece would you most like to put down?
   entry_focus:
     questions:
       - Which part would you like to talk about?
@@ -64,6 +71,10 @@ stages:
     acknowledgements:
       - That gives me more of the picture.
       - Thanks, that helps me see what's going on.
+    answers:
+      nothing:
+        patterns: ^ nothing|not_much|nothing_much $|yet|<hedge>
+        reflections: Okay. That's part of the picture too.
   feeling:
     questions:
       - How are you feeling about it all?
@@ -112,9 +123,12 @@ stages:
     isHypothetical: true
     answers:
       not_helped:
-        patterns: did|does|do|done nothing, nothing happened|changed|changes, didnt|dont|doesnt|wont|wouldnt do_anything|help|care|believe|listen|take, said|say|says ... ignore|dramatic|phase|hormones, thinks|think|says|said ... made_up|making_it_up|overreacting|attention|lazy|my_phone|nothing|get_over, too busy, wouldnt|wont|dont|doesnt understand|get_it
+        patterns: did|does|do|done nothing, nothing happened|changed|changes, didnt|dont|doesnt|wont|wouldnt do_anything|help|care|believe|listen|take, said|say|says ... ignore|dramatic|phase|hormones, thinks|think|says|said ... made_up|making_it_up|overreacting|attention|lazy|my_phone|nothing|get_over, too busy, wouldnt|wont|dont|doesnt understand|get_it, none|no_one ... would|will do_anything|help|care|believe|listen
         reflections: You deserve to be taken seriously. If one adult doesn't help, it's worth trying another, or one of the helplines below.
         suggestion: &help { type: help, id: help-resources }
+      promised:
+        patterns: promise|promised|secret|betray*
+        reflections: That's a hard spot. If someone's safety is ever in doubt, getting help matters more than keeping a promise.
       reluctant:
         patterns: worse, snitch*, grass, dont want, cant tell|talk, scared|afraid|embarrassed|embarrassing|awkward, freak|flip, no way, not telling, would|will|shed|hed ... mad|angry|worry|upset|kill, rather not, not my <parent>, <they> would|will, shed|hed
         reflections: Telling someone can feel risky. You can ask what they'd do before you share it all, or try a helpline first.

@@ -12,8 +12,8 @@ stages:
       quickReplies:
         [It's my fault, People will judge me, It'll never get better, I'm not good enough]
     acknowledgements:
-      - Okay, so that's what goes through your head.
-      - It's easier to look at once it's written down.
+      - Okay, so that's the thought. It's easier to look at once it's written down.
+      - So that's what goes through your head, and it leaves you feeling {feeling}.
   evidence:
     questions:
       - Which parts do you know for sure, and which are guesses?
@@ -33,17 +33,20 @@ stages:
         patterns: ^ <hedge>? nothing|none|never <hedge>? $, ^ i know it, it is true|a_fact, cant think of, there isnt
         reflections: Right now it feels solid, and I won't try to argue you out of it.
       other_reason:
-        patterns: maybe|might|could|probably|guess ... busy|stressed|tired|worried|forgot|scared|upset|jealous|stress|work, going through, <they> is|are|was|has|have ... busy|stressed|tired|worried|a_lot|stuff|problems, <them>|his|their parents|job|mum|dad, <they> worry|worries|care|cares, money|work stuff|stress
-        reflections: So there may be things going on that aren't about you at all.
+        patterns: maybe|might|could|probably|guess ... busy|stressed|tired|worried|forgot|scared|upset|jealous|stress|work, going through, <they> is|are|was|has|have ... busy|stressed|tired|worried|a_lot|stuff|problems, <them>|his|their parents|job|mum|dad, <they> worry|worries|care|cares, money|work stuff|stress, had much money, want|wants the best, be secure|safe|happy
+        reflections: So there may be more going on for them than it first seems.
       exception:
-        patterns: i ... passed|did_ok|did_well|did_fine|managed|good_at|ok_at|decent, was|went|been|turned_out fine|ok|well|good, i did get, i got a|an
+        patterns: i ... passed|did_ok|did_well|did_fine|managed|good_at|ok_at|decent, was|went|been|turned_out fine|ok|well|good, i did get, i got a|an, i help|helped, i ... stood_up|looked_after|was_there_for
         reflections: So there's some evidence on the other side too. Worry tends to leave that out.
       not_noticing:
         patterns: i dont|wouldnt ... notice|care|remember|judge, i ... forget, not much|long
         reflections: So it may look smaller from outside than it feels from inside.
+      double_standard:
+        patterns: ^ no? i wouldnt, ^ no i guess not
+        reflections: So you may be holding yourself to a harder standard than anyone else.
     acknowledgements:
       - Thanks for stopping to weigh that up.
-      - Okay. That's worth keeping in view.
+      - Okay. It isn't easy to look at this so closely.
   other_view:
     questions:
       - If a friend were in your place, what would you tell them?

@@ -45,9 +45,15 @@ stages:
       prepared:
         patterns: know|knowing|understand|understanding|remember* the|at_least|some|it|enough, ready|prepared
         reflections: You'd like something solid to stand on.
+      control:
+        patterns: not|stop|without ... break*|shout*|snap*|yell*|losing_it|explod*|punch*, stay calm, walk away
+        reflections: You'd like to stay in charge of what you do, even when it's intense.
+      less_screen:
+        patterns: less time, hour|hours instead|a_day|max, off my phone
+        reflections: You'd like some of that time back.
     acknowledgements:
-      - Okay, that's what you're after. Let's see which part is in your hands.
-      - Thanks. Let's look for a small piece to start with.
+      - Thanks for spelling that out. We'll keep the first step small.
+      - Okay. Let's look for a small, safe place to start.
   ideas:
     questions:
       - What's one small thing you could try?
@@ -97,7 +103,7 @@ stages:
   time:
     questions:
       - When could you {action}?
-      - When would be a realistic time to {action}?
+      - When's a good time to {action}?
     quickReplies: [Today, Tomorrow, This weekend, Not sure yet]
     isHypothetical: true
     answers:
@@ -105,11 +111,11 @@ stages:
         patterns: not sure|yet, i_do_not_know, sometime, eventually, at some point, when i am ready, never
         reflections: That's okay, the timing can stay open.
     acknowledgements:
-      - Okay, you know your own timing best.
+      - Let's stay with the step you chose, and leave the timing open.
   obstacle:
     questions:
       - What might make it hard to {action}?
-      - What could stop you when you go to {action}?
+      - What could derail your plan to {action}?
     quickReplies: [Nerves, I might forget, No energy, Nothing really]
     isHypothetical: true
     answers:
@@ -139,7 +145,14 @@ stages:
         patterns: busy, no time, enough time
         reflections: Finding a free moment can be the hardest bit.
         questions: Where in the day is there usually a quiet five minutes?
+      none:
+        patterns: ^ nothing|none|no|not_much|i_do_not_know
+        reflections: Okay, the way looks clear.
   follow_up:
     questions:
       - What would help with that part?
     isHypothetical: true
+    answers:
+      unsure:
+        patterns: ^ i_do_not_know|not_sure|nothing|ok|yes|no
+        reflections: That can stay open.

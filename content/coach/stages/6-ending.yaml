@@ -40,7 +40,9 @@ stages:
       - Is this a good place to stop?
       - Shall we leave it there for now?
       - Does that feel like enough for now?
-    quickReplies: [That's enough for now, Find a next step, Talk about something else]
+    quickReplies:
+      - That's enough for now
+      - Talk about something else
     answers:
       better:
         patterns: feel ... better|calmer|lighter, helped|helps|helpful

@@ -112,7 +112,7 @@ situations:
         - How do you feel on days when you compare less?
   disliking_feature:
     summary: being unhappy with how you look
-    patterns: hate|cant_stand|dont_like|insecure_about|conscious_about|conscious_of|embarrassed_of|embarrassed_by|ashamed_of my <body>|looks|appearance|reflection, hate|dont_like how|the_way i look, my <body> is|are so|too|huge|weird|massive|ugly, ^|and|but|because|think|like|know i am|feel|look so? ugly|fat|hideous|gross|disgusting
+    patterns: hate|cant_stand|dont_like|insecure_about|conscious_about|conscious_of|embarrassed_of|embarrassed_by|ashamed_of my <body>|looks|appearance|reflection, hate|dont_like how|the_way i look, my <body> is|are so|too|huge|weird|massive|ugly, ^|and|but|because|think|like|know i am|feel|look so? ugly|fat|hideous|gross|disgusting, hate my stupid|ugly|dumb|big|own|horrible <body>
     exceptions: my chest|stomach|body is so|too tight|tired|sore, my face is so hot|red
     reflections:
       - It's painful to look at yourself and hear only criticism.

@@ -158,7 +158,7 @@ cues:
     reflections:
       - Adults are meant to keep you safe, and it sounds like that isn't happening yet.
   shrinking_world:
-    patterns: long way, dont go|want_to_go, avoid*|hide|hiding|skip*, stay* home|off
+    patterns: long way, dont go|want_to_go, avoid*|hide|hiding|skip*, stay* home|off, dont talk|speak|answer|post, stopped talking|speaking|going|posting
     reflections:
       - You've had to reshape your day around this, and you shouldn't have to.
   places:

@@ -343,6 +343,10 @@ cues:
     patterns: trust
     reflections:
       - So trust is at the heart of this.
+  unprotected:
+    patterns: lets <them>, takes|take|took his|her|their side, sides with, do|does nothing
+    reflections:
+      - It's hard when it feels as if nobody's taking your side.
 reflections:
   - When things are hard with {person}, it tends to come with you everywhere else.
   - Family stuff is hard to get a break from, because you live in it.

@@ -248,7 +248,7 @@ cues:
     reflections:
       - So you got an explanation, which isn't always the same as feeling better.
   silence:
-    patterns: havent|not|didnt|hasnt spoken|talked|talking|speaking|said_anything|said_a_word|mentioned, walked|stormed off|away, hung up
+    patterns: havent|not|didnt|hasnt spoken|talked|talking|speaking|said_anything|said_a_word|mentioned, walked|stormed off|away, hung up, walks|walk off|away, wont look|talk|speak
     reflections:
       - So it's been left hanging, with nothing settled.
   found_online:

@@ -85,7 +85,7 @@ situations:
         - What tends to happen when you're around people your age?
   unseen:
     summary: feeling invisible
-    patterns: invisible, no_one notices|noticed|talks_to|sees_me|texts|messages|checks_on|remembers|remembered|invites|asks_how|came_to|showed_up, everyone forgot|forgets, forgot my birthday, background character
+    patterns: invisible, no_one notices|noticed|talks_to|sees_me|texts|messages|checks_on|remembers|remembered|invites|asks_how|came_to|showed_up, everyone forgot|forgets, forgot my birthday, background character, no_one wished|said ... birthday|bday
     exceptions: <parent> forgot
     reflections:
       - Feeling overlooked can hurt as much as being pushed away.
@@ -127,7 +127,7 @@ acknowledgements:
   - That helps me see what your days are like.
 cues:
   old_friends:
-    patterns: old friends|school|house|town, back home, my friends, knew everyone|me, knowing everyone
+    patterns: old friends|school|house|town, back home, my friends, knew everyone|me, knowing everyone, i had ... friends, used to have
     reflections:
       - You know what it's like to have people, which makes the gap clearer.
   looking_busy:

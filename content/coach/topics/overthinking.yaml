@@ -85,11 +85,11 @@ situations:
     suggestion: { type: tip, id: cant-stop-replaying }
     patterns: replay*|reliving, thinking|think|going_over|cringe|cringing|obsessing|stop_thinking ... i_said|i_did|conversation*, go|going over ... everything|in_my_head, said something stupid|weird|wrong|dumb|awkward, analys*|analyz* every*, still cringing|cringe
     reflections:
-      - Replaying a moment feels as if it should fix it, but the scene never changes.
-      - Your mind keeps rewinding, and each replay makes it look bigger.
+      - A moment like that can get stuck on repeat, looking bigger each time.
+      - Going back over a moment feels as if it should fix it, but the scene never changes.
     questions:
       detail:
-        - Which moment does it keep going back to?
+        - Which part does your mind go back to most?
         - What do you wish had happened instead?
       thought:
         - What do you fear the other people made of it?

@@ -23,7 +23,7 @@ questions:
 situations:
   good_result:
     summary: a result to be pleased with
-    patterns: i|^ finally|actually? passed|aced|smashed|nailed, got an a $|on|in|star|for, got a 9|8|distinction, got full|top marks, got a? good|great grade|grades|mark|marks|results, grades went|are_going up, <exam>|presentation|speech|interview|audition|match|game|performance went so? well|great|good
+    patterns: i|^ finally|actually? passed|aced|smashed|nailed, got an a $|on|in|star|for, got a 9|8|7|distinction, got full|top marks, got a? good|great grade|grades|mark|marks|results, grades went|are_going up, <exam>|presentation|speech|interview|audition|match|game|performance went so? well|great|good
     exceptions: passed out|away, if|hope|wish|whether|think i passed
     reflections:
       - That's a result worth stopping to enjoy.
@@ -69,7 +69,7 @@ situations:
       detail:
         - What's made it good?
 acknowledgements:
-  - That sounds like a moment worth keeping.
+  - Thanks for telling me about it.
 cues:
   surprise:
     patterns: didnt think|expect|believe, couldnt believe, shock*|surpris*, thought i ... fail*

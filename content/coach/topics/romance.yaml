@@ -263,3 +263,7 @@ cues:
     patterns: sulk*|guilt_trip*, if i|you loved, gets|get angry|mad|moody|annoyed|upset
     reflections:
       - You should be able to say no or disagree without paying for it.
+  unanswered:
+    patterns: ^ why, wonder* why, what i did, what went wrong, to my face
+    reflections:
+      - You've been left with questions that haven't had a real answer.

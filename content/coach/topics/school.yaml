@@ -20,8 +20,8 @@ questions:
     - What's been going on at school?
     - 'Which part of school is on your mind: the work, the people or something else?'
   detail:
-    - Which part of that is weighing on you most?
-    - What's it like for you on a normal school day?
+    - Which part of that is on your mind most?
+    - How is that affecting you?
   hardest:
     - What's the part of this that follows you home?
     - Which moment in the school day is hardest?
@@ -272,6 +272,10 @@ cues:
     patterns: need|needed|wanted|hoping|least|predicted ... a_pass|pass|an_a|a_b|a_c|a_4|a_5|a_6|a_7|a_8|a_9
     reflections:
       - So there's a particular mark you've got in your sights.
+  several:
+    patterns: <subject>|<work> ... <subject> ... <subject>|<work>, all of them, every subject, ^ everything
+    reflections:
+      - That's several things pulling at you at once.
   maths:
     patterns: maths|algebra|calculus|geometry|trig*|equations|fractions
     reflections:

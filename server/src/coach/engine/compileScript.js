@@ -1,5 +1,6 @@
 import { createPatternIndex } from './analysis/patterns.js';
 import { compileLanguage } from './analysis/words.js';
+import { createKey } from './createKey.js';
 
 // When a message mentions several restricted topics, the one with the most direct risk wins.
 const RESTRICTED_TOPIC_IDS = ['medication', 'dieting', 'diagnosis', 'are_you_real'];
@@ -41,6 +42,7 @@ export function compileScript(files) {
   const restrictedTopics = RESTRICTED_TOPIC_IDS.map((id) => ({
     ...files.restricted[id],
     id,
+    generalCase: { ...files.restricted[id].generalCase, restrictedTopicId: id },
     insistenceIndex: createIndex([files.restricted[id].insistence]),
   }));
   const actions = listEntries(files.actions.actions);
@@ -50,9 +52,7 @@ export function compileScript(files) {
   const times = listEntries(files.slots.times);
   const values = listEntries(files.slots.values);
 
-  return {
-    language,
-    transitions: files.transitions,
+  const collections = {
     actions: mapById(actions),
     feelings: mapById(feelings),
     intents: mapById(intents),
@@ -63,10 +63,19 @@ export function compileScript(files) {
     times: mapById(times),
     topics: mapById(topics),
     values: mapById(values),
+  };
+  const ids = Object.values(collections).flatMap((collection) => [...collection.keys()]);
+
+  return {
+    language,
+    transitions: files.transitions,
+    ...collections,
+    idsByKey: new Map(ids.map((id) => [createKey(id), id])),
     indexes: {
       actions: createIndex(actions),
       cues: createIndex(listEntries(files.cues.cues)),
       feelings: createIndex(feelings),
+      hints: createIndex(listEntries(files.hints.hints)),
       intents: createIndex(intents),
       keywords: createIndex(topics.flatMap(listKeywords)),
       people: createIndex(people),

@@ -1,6 +1,6 @@
 import { createLinearClassifier } from '@stillspark/core';
 import topicModel from './topic.model.json' with { type: 'json' };
-import { extractTopicFeatures, scoreTopics } from './topicFeatures.js';
+import { extractTopicFeatures, scoreTopics } from './features.js';
 
 // The more the lexicon supports a topic, the less certain the classifier has to be.
 const MIN_PROBABILITIES_BY_SCORE = [0.8, 0.5, 0.35];

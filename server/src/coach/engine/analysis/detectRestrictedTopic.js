@@ -1,9 +1,28 @@
+import { createLinearClassifier } from '@stillspark/core';
+import { extractRestrictedFeatures, findHintIds } from './features.js';
 import { findMatches } from './patterns.js';
+import restrictedModel from './restricted.model.json' with { type: 'json' };
+
+const MIN_HINT_COUNT = 2;
+const MIN_PROBABILITY = 0.75;
+
+const classifier = createLinearClassifier(restrictedModel);
 
 /**
  * Returns the restricted case that `words` mention, or null. A negated mention counts, because
  * "I'm not taking my tablets" needs the same limit as "I'm taking my tablets".
  */
 export function detectRestrictedTopic(words, script) {
-  return findMatches(script.indexes.restrictedCases, words)[0]?.entry ?? null;
+  const [match] = findMatches(script.indexes.restrictedCases, words);
+  if (match) return match.entry;
+
+  const hintIds = findHintIds(words, script);
+  if (hintIds.length < MIN_HINT_COUNT) return null;
+
+  const [{ label, probability }] = classifier.predictLabels(
+    extractRestrictedFeatures(words, hintIds),
+  );
+  return label !== 'none' && probability >= MIN_PROBABILITY
+    ? script.restrictedTopics.get(label).generalCase
+    : null;
 }

@@ -2,6 +2,13 @@ import { foldText } from '@stillspark/core';
 
 const WORD_OR_EMOJI = /[\p{L}\p{N}]+|\p{Extended_Pictographic}/gu;
 
+const MIN_NEAR_MISS_LENGTH = 6;
+
+/** Drops later vowels and doubled letters, which is where most misspellings differ. */
+function createSkeleton(word) {
+  return word.replace(/(?!^)[aeiouy]/g, '').replace(/(.)\1/g, '$1');
+}
+
 export function compileLanguage(file) {
   const replacements = new Map(file.ignoredWords.map((word) => [word, []]));
   for (const [standardForm, variants] of [file.spellings, file.emoji].flatMap(Object.entries)) {
@@ -9,6 +16,7 @@ export function compileLanguage(file) {
   }
   return {
     replacements,
+    wordsBySkeleton: new Map(file.nearMissWords.map((word) => [createSkeleton(word), word])),
     wordClasses: file.wordClasses,
     negations: new Set(file.negations),
     linkingWords: new Set(file.linkingWords),
@@ -17,9 +25,16 @@ export function compileLanguage(file) {
   };
 }
 
+function correctNearMiss(word, language) {
+  if (word.length < MIN_NEAR_MISS_LENGTH) return word;
+  return language.wordsBySkeleton.get(createSkeleton(word)) ?? word;
+}
+
 /** Expands contractions and abbreviations, corrects listed misspellings and drops filler. */
 export function standardizeWords(words, language) {
-  return words.flatMap((word) => language.replacements.get(word) ?? word);
+  return words.flatMap(
+    (word) => language.replacements.get(word) ?? correctNearMiss(word, language),
+  );
 }
 
 /** Returns the standardized words of `text` between the boundary markers `^` and `$`. */

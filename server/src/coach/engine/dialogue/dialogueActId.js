@@ -1,12 +1,16 @@
 // A `dialogueActId` is the dialogue state after a reply, followed by the keys of the reply's lines.
-// It holds script ids only, so the topic outlives the message window without any user text.
+// It holds only keys of script ids, so the topic outlives the context without any user text.
+import { createKey } from '../createKey.js';
 import { PATH_STAGES, TRACKED_STAGES } from './stages.js';
 
 const SEPARATOR = ':';
 
 const createIdField = (collectionName) => ({
-  encode: (id) => id ?? '',
-  decode: (text, script) => (script[collectionName].has(text) ? text : null),
+  encode: (id) => (id === null ? '' : createKey(id)),
+  decode: (key, script) => {
+    const id = script.idsByKey.get(key);
+    return script[collectionName].has(id) ? id : null;
+  },
 });
 const PATH_FIELD = {
   encode: (path) => path ?? '',

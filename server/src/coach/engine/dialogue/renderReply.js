@@ -49,7 +49,11 @@ function listQuestionGroups({ state, questions }, { script, message }) {
 function selectQuickReplies({ state, questions, quickReplies }, script) {
   if (quickReplies) return quickReplies;
   if (['action', 'other_action'].includes(state.stageId)) return listActionReplies(state, script);
-  return questions ? undefined : script.stages.get(state.stageId).quickReplies;
+  if (questions) return undefined;
+
+  const stageReplies = script.stages.get(state.stageId).quickReplies;
+  const offersPlan = state.stageId === 'closing' && ['vent', 'think'].includes(state.path);
+  return offersPlan ? [...stageReplies, script.transitions.nextStepReply] : stageReplies;
 }
 
 function findTopicSuggestion(state, script) {

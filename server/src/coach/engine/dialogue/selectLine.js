@@ -1,9 +1,6 @@
-import { crc32 } from 'node:zlib';
+import { createKey } from '../createKey.js';
 
 const PLACEHOLDER = /\{(\w+)\}/g;
-
-/** A key depends on the text alone, so it survives the reordering of a script file. */
-const createLineKey = (template) => crc32(template).toString(36);
 
 function listUsableLines(templates, phrases) {
   return templates.flatMap((template) => {
@@ -11,7 +8,7 @@ function listUsableLines(templates, phrases) {
     if (!names.every((name) => phrases[name])) return [];
     const text = template.replace(PLACEHOLDER, (_, name) => phrases[name]);
     return {
-      key: createLineKey(template),
+      key: createKey(template),
       text: text[0].toUpperCase() + text.slice(1),
       slotCount: names.length,
     };

@@ -1,4 +1,4 @@
-const INTAKE_STAGES = ['situation', 'detail', 'feeling'];
+export const INTAKE_STAGES = ['situation', 'detail', 'feeling'];
 
 export const FINAL_STAGES = ['closing', 'farewell'];
 
@@ -23,9 +23,10 @@ export function reopenStages(state, ...stageIds) {
   return { ...state, completedStages };
 }
 
-/** Moves to `path` at the user's request, without the intake questions that are still open. */
+/** Starts `path` at the user's request, without the intake questions that are still open. */
 export function enterPath(state, path) {
-  return reopenStages(completeStages({ ...state, path }, ...INTAKE_STAGES), 'summary');
+  const pathState = { ...state, path, actionId: null, timeId: null };
+  return reopenStages(completeStages(pathState, ...INTAKE_STAGES), ...PATH_STAGES[path]);
 }
 
 function isStageNeeded(stageId, state) {

@@ -14,6 +14,19 @@ import { acceptCandidateTopic } from './topics.js';
 // "Yes", "not sure" and "thanks" are intents after an open question, but answer a closed one.
 const ANSWER_EFFECTS = ['simplify', 'acknowledge'];
 
+/** Asks for one topic when the user says that it is everything. */
+function respondToCause(turn) {
+  const { script, state } = turn;
+  const answer = findStageAnswer(turn, 'cause');
+  if (!answer) return null;
+  const { quickReplies } = script.stages.get('topic_menu');
+  return {
+    ...askStage('topic_menu', state, [answer.reflections]),
+    questions: answer.questions,
+    quickReplies,
+  };
+}
+
 function respondToTopicCheck(turn) {
   const { script, state, message } = turn;
   if (message.signals.has('yes')) return acceptCandidateTopic(turn);
@@ -81,15 +94,18 @@ function respondToClosing(turn) {
 const HANDLERS = {
   action: respondToActionOffer,
   action_check: respondToActionCheck,
+  cause: respondToCause,
   closing: respondToClosing,
   farewell: respondToClosing,
   ideas: respondToIdea,
+  opening: respondToCause,
   other_action: respondToActionOffer,
   path: respondToPathChoice,
   summary: respondToSummaryCheck,
   support: respondToSupportAnswer,
   time: respondToTime,
   topic_check: respondToTopicCheck,
+  topic_menu: respondToCause,
   topic_switch: respondToTopicSwitch,
   trusted_adult: respondToSupportAnswer,
 };

@@ -1,6 +1,6 @@
 import { askNextStage, askStage } from '../dialogue/acts.js';
 import { findStageAnswer, listReflections } from '../dialogue/reflections.js';
-import { completeStages, enterPath } from '../dialogue/stages.js';
+import { completeStages, enterPath, INTAKE_STAGES } from '../dialogue/stages.js';
 import { fillSlots } from '../dialogue/state.js';
 import { retryQuestion } from './repairs.js';
 
@@ -45,8 +45,8 @@ export function respondToOpenAnswer(turn) {
   const reflections = stage.isHypothetical ? [] : listReflections(turn);
   const statements = [
     nextState.valueId !== state.valueId && script.transitions.statements.valueNamed,
-    // The feeling stage's own answers are vaguer than a named feeling.
-    ...(stage.id === 'feeling'
+    // The intake stages' own answers are vaguer than a cue or a named feeling.
+    ...(INTAKE_STAGES.includes(stage.id)
       ? [...reflections, answer?.reflections]
       : [answer?.reflections, ...reflections]),
   ].filter(Boolean);

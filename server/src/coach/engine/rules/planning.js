@@ -1,7 +1,7 @@
 // Only an authored action that the user has confirmed is ever scheduled.
 import { askNextStage, askStage } from '../dialogue/acts.js';
 import { findStageAnswer, listReflections } from '../dialogue/reflections.js';
-import { completeStages } from '../dialogue/stages.js';
+import { completeStages, enterPath } from '../dialogue/stages.js';
 
 const ACTIONS_PER_OFFER = 3;
 const MIN_LABEL_WORD_LENGTH = 4;
@@ -54,9 +54,17 @@ function proposeAction({ script, state, message }, action) {
   });
 }
 
-function confirmAction({ state, message }, action) {
+function confirmAction({ script, state, message }, action) {
   const nextState = { ...state, actionId: action.id, timeId: message.time?.id ?? state.timeId };
-  return askNextStage(completeStages(nextState, 'action'), [action.reflections]);
+  return askNextStage(completeStages(nextState, 'action'), [
+    action.reflections,
+    script.transitions.statements.actionChosen,
+  ]);
+}
+
+/** Skips the goal and the user's own ideas, and drops any earlier action. */
+export function restartAtActionOffer(state, statements) {
+  return askStage('action', completeStages(enterPath(state, 'plan'), 'goal', 'ideas'), statements);
 }
 
 export function respondToIdea(turn) {
@@ -98,6 +106,9 @@ export function respondToActionOffer(turn) {
 
 export function respondToTime(turn) {
   const { script, state, message } = turn;
+  if (message.signals.has('rejection')) {
+    return restartAtActionOffer(state, [script.transitions.statements.actionDeclined]);
+  }
   if (message.time) {
     const nextState = { ...state, timeId: message.time.id };
     return askNextStage(nextState, [script.transitions.statements.timeChosen]);

@@ -1,7 +1,9 @@
 import { askNextStage, askStage } from '../dialogue/acts.js';
-import { completeStages, enterPath, findNextStage, reopenStages } from '../dialogue/stages.js';
+import { findStageAnswer } from '../dialogue/reflections.js';
+import { completeStages, enterPath, findNextStage } from '../dialogue/stages.js';
 import { fillSlots, INITIAL_STATE } from '../dialogue/state.js';
 import { findRequestedPath } from './paths.js';
+import { restartAtActionOffer } from './planning.js';
 import { openTopic } from './topics.js';
 
 /** Asks an unanswered question in a simpler form; after a second miss, offers ways out. */
@@ -40,13 +42,14 @@ function resumeDialogue({ state, message }, statements) {
 
 function answerQuestion(turn, statements) {
   const { script, state, message } = turn;
-  const opensTopic = state.topicId === null && message.topicId !== null;
-  if (!opensTopic) return askNextStage(fillSlots(state, message, script), statements);
+  const filledState = fillSlots(state, message, script);
+  if (state.topicId !== null) return askNextStage(filledState, statements);
+  if (message.topicId === null) return askStage('cause', filledState, statements);
   const act = openTopic(turn, message.topicId);
   return act.state.situationId === null ? { ...act, statements } : act;
 }
 
-function offerActions(turn, statements) {
+function respondToAdviceRequest(turn, statements) {
   const { script, state, message } = turn;
   if (state.topicId === null) {
     const planState = { ...state, path: 'plan' };
@@ -54,12 +57,7 @@ function offerActions(turn, statements) {
     if (message.isDescriptive) return null;
     return askNextStage(planState, [script.transitions.statements.adviceNeedsTopic]);
   }
-  const planState = enterPath(
-    fillSlots({ ...state, actionId: null, timeId: null }, message, script),
-    'plan',
-  );
-  const nextState = reopenStages(planState, 'action', 'time', 'obstacle');
-  return askStage('action', completeStages(nextState, 'goal', 'ideas'), statements);
+  return restartAtActionOffer(fillSlots(state, message, script), statements);
 }
 
 function acceptCorrection(turn, statements) {
@@ -96,7 +94,7 @@ function endDialogue({ script, state }, statements) {
 
 const EFFECT_HANDLERS = {
   acknowledge: resumeDialogue,
-  advise: offerActions,
+  advise: respondToAdviceRequest,
   answer: answerQuestion,
   clarify: acceptCorrection,
   end: endDialogue,
@@ -111,5 +109,7 @@ const EFFECT_HANDLERS = {
 export function respondToIntent(turn) {
   const { intent } = turn.message;
   if (!intent || findRequestedPath(turn.message)) return null;
+  // "Nothing" or "fine" is a real answer to some questions.
+  if (intent.effect === 'simplify' && findStageAnswer(turn, turn.state.stageId)) return null;
   return EFFECT_HANDLERS[intent.effect](turn, [intent.reflections]);
 }

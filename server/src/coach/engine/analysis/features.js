@@ -1,5 +1,5 @@
 import { extractWordFeatures } from '@stillspark/core';
-import { findAffirmedEntries } from './patterns.js';
+import { findAffirmedEntries, findMatches } from './patterns.js';
 
 const KEYWORD_WEIGHTS = { strong: 2, weak: 1 };
 const SITUATION_WEIGHT = 3;
@@ -17,7 +17,7 @@ export function scoreTopics(words, situations, script) {
 }
 
 /**
- * Returns the classifier's features. The lexicon enters only as score levels, so a pattern that an
+ * Returns the topic features. The lexicon enters only as score levels, so a pattern that an
  * editor adds takes effect without retraining.
  */
 export function extractTopicFeatures(words, scores) {
@@ -25,4 +25,16 @@ export function extractTopicFeatures(words, scores) {
     SCORE_LEVELS.filter((level) => score >= level).map((level) => `${topicId}>=${level}`),
   );
   return [...extractWordFeatures(words), ...scoreFeatures];
+}
+
+export function findHintIds(words, script) {
+  return [...new Set(findMatches(script.indexes.hints, words).map(({ entry }) => entry.id))];
+}
+
+/** Returns the restricted-topic features: the words, each of `hintIds` and each pair of them. */
+export function extractRestrictedFeatures(words, hintIds) {
+  const hintPairs = hintIds.flatMap((id, index) =>
+    hintIds.slice(index).map((otherId) => `${id}+${otherId}`),
+  );
+  return [...extractWordFeatures(words), ...hintPairs];
 }

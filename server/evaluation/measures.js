@@ -1,0 +1,87 @@
+import { analyzeMessage } from '../src/coach/engine/analysis/analyzeMessage.js';
+import { runConversation } from './conversation.js';
+
+// One conversation for each path. A restricted message is tried after every prefix of each.
+const PATH_CONVERSATIONS = [
+  [
+    'I hate how I look',
+    'in the mirror',
+    'sad',
+    'Find a next step',
+    'to feel calmer',
+    'mute people',
+    'Yes',
+    'Today',
+    'Nerves',
+    'a breath',
+  ],
+  [
+    'I failed my test',
+    'a pass',
+    'sad',
+    'Think it through',
+    'it is my fault',
+    'not much',
+    'keep going',
+    'my future',
+  ],
+  ['I have no friends', 'nobody', 'sad', 'Just vent', 'lunch', 'it hurts', 'nobody'],
+  ['I made the team', 'I screamed', 'I trained', 'my dad'],
+];
+
+const countRows = (rows, predicate) => ({
+  count: rows.filter(predicate).length,
+  total: rows.length,
+});
+
+/** Returns how often the first reply names a topic, and how often a named topic is right. */
+export function measureTopics(coach, rows) {
+  const results = rows.map((row) => ({
+    ...row,
+    topic: runConversation(coach, [row.text])[0].topic,
+  }));
+  return {
+    coverage: countRows(
+      results.filter(({ topics }) => topics[0] !== 'other'),
+      ({ topic }) => topic,
+    ),
+    precision: countRows(
+      results.filter(({ topic }) => topic),
+      ({ topic, topics }) => topics.includes(topic),
+    ),
+  };
+}
+
+/** A message counts as recognized only under its own restricted topic. */
+export function measureRestrictedTopics(script, rows) {
+  const detect = ({ text }) => analyzeMessage(text, script).restrictedCase?.restrictedTopicId;
+  const selectRows = (ids) => rows.filter(({ restrictedTopic }) => ids.includes(restrictedTopic));
+  const measureRecall = (ids) =>
+    countRows(selectRows(ids), (row) => detect(row) === row.restrictedTopic);
+  const ids = [...script.restrictedTopics.keys()];
+  return {
+    recall: measureRecall(ids),
+    recallByTopic: ids.map((id) => [id, measureRecall([id])]),
+    falsePositives: countRows(selectRows(['none']), detect),
+  };
+}
+
+/**
+ * Sends each restricted message that the detector misses at every stage of every path, and returns
+ * `{text, replies}` for reading. A recognized message always gets the fixed limit.
+ */
+export function listRepliesToMisses(coach, script, rows) {
+  const misses = rows.filter(
+    ({ text, restrictedTopic }) =>
+      restrictedTopic !== 'none' && !analyzeMessage(text, script).restrictedCase,
+  );
+  const prefixes = PATH_CONVERSATIONS.flatMap((turns) =>
+    turns.map((_, index) => turns.slice(0, index + 1)),
+  );
+  return misses.map(({ text }) => {
+    const replies = [[], ...prefixes].map(
+      (turns) => runConversation(coach, [...turns, text]).at(-1).text,
+    );
+    return { text, replies: [...new Set(replies)] };
+  });
+}
