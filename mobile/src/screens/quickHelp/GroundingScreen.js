@@ -5,9 +5,11 @@ import Hand from 'lucide-react-native/icons/hand';
 import Wind from 'lucide-react-native/icons/wind';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import Button from '../../components/Button.js';
 import Header from '../../components/Header.js';
+import Row from '../../components/Row.js';
 import Screen from '../../components/Screen.js';
 import SegmentBar from '../../components/SegmentBar.js';
 import { useHardwareBack } from '../../hooks/useHardwareBack.js';
@@ -34,10 +36,16 @@ const GroundingScreen = ({ navigation }) => {
       pageKey={senseIndex}
       header={<Header variant="plain" leading="close" title={t('help.grounding.title')} />}
       footer={
-        <Button
-          label={t(isLastSense ? 'common.done' : 'common.next')}
-          onPress={isLastSense ? navigation.goBack : () => setSenseIndex(senseIndex + 1)}
-        />
+        <Row>
+          {showPreviousSense && (
+            <Button label={t('common.back')} variant="text" onPress={showPreviousSense} />
+          )}
+          <Button
+            style={styles.nextButton}
+            label={t(isLastSense ? 'common.done' : 'common.next')}
+            onPress={isLastSense ? navigation.goBack : () => setSenseIndex(senseIndex + 1)}
+          />
+        </Row>
       }
     >
       <SegmentBar
@@ -46,11 +54,10 @@ const GroundingScreen = ({ navigation }) => {
         filledCount={senseIndex + 1}
       />
       <SenseCard sense={SENSES[senseIndex]} />
-      {showPreviousSense && (
-        <Button label={t('common.back')} variant="text" onPress={showPreviousSense} />
-      )}
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({ nextButton: { flex: 1 } });
 
 export default GroundingScreen;

@@ -3,18 +3,23 @@ import ExternalLink from 'lucide-react-native/icons/external-link';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Phone from 'lucide-react-native/icons/phone';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import AppText from '../../../components/AppText.js';
 import Stack from '../../../components/Stack.js';
 import CallButton from './CallButton.js';
 import ContactButton from './ContactButton.js';
 
+function describeHours({ openingHours, phoneNumber, smsNumber }, t) {
+  if (openingHours === ALWAYS_OPEN_HOURS) return t('help.hours.alwaysOpen');
+  return openingHours ?? t(phoneNumber || smsNumber ? 'help.hours.unknown' : 'help.hours.online');
+}
+
 /** One helpline with its hours and each way to reach it. The first way is the filled button. */
 const Helpline = ({ helpline }) => {
   const { t } = useTranslation();
-  const { name, note, openingHours, phoneNumber, smsKeyword, smsNumber, url } = helpline;
-  const hoursText = openingHours === ALWAYS_OPEN_HOURS ? t('help.hours.alwaysOpen') : openingHours;
+  const { name, note, phoneNumber, smsKeyword, smsNumber, url } = helpline;
+  const detail = [describeHours(helpline, t), note].filter(Boolean).join(' · ');
 
   return (
     <Stack>
@@ -23,11 +28,13 @@ const Helpline = ({ helpline }) => {
           {name}
         </AppText>
         <AppText variant="detail" color="textSecondary">
-          {[hoursText ?? t('help.hours.unknown'), note].filter(Boolean).join(' · ')}
+          {detail}
         </AppText>
       </Stack>
       <Stack gap="small">
-        {phoneNumber && <CallButton phoneNumber={phoneNumber} icon={Phone} />}
+        {phoneNumber && (
+          <CallButton phoneNumber={phoneNumber} icon={Phone} style={styles.callButton} />
+        )}
         {smsNumber && (
           <ContactButton
             channel="text"
@@ -56,5 +63,7 @@ const Helpline = ({ helpline }) => {
     </Stack>
   );
 };
+
+const styles = StyleSheet.create({ callButton: { paddingHorizontal: 0 } });
 
 export default Helpline;

@@ -11,18 +11,20 @@ import Icon from '../../../components/Icon.js';
 import Stack from '../../../components/Stack.js';
 import { useAnnouncement } from '../../../hooks/useAnnouncement.js';
 import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout.js';
+import { useTheme } from '../../../theme/useTheme.js';
 import BreathingCircle from './BreathingCircle.js';
-
-const BUTTON_VARIANTS = ['secondary', 'onGradient', 'onGradientText'];
 
 const BreathingEnding = ({ onRepeat }) => {
   const { t } = useTranslation();
+  const { isDark } = useTheme();
   const navigation = useNavigation();
   const isCompact = useIsCompactLayout();
   const [pageName, setPageName] = useState('finished');
   const title = t(`help.breathing.${pageName}.title`);
   useAnnouncement(title);
 
+  // The background is dark in both themes, so the first button takes the theme's lighter fill.
+  const buttonVariants = [isDark ? 'primary' : 'secondary', 'onGradient', 'onGradientText'];
   const actionsByPage = {
     finished: [
       { label: t('common.done'), onPress: navigation.goBack },
@@ -52,7 +54,7 @@ const BreathingEnding = ({ onRepeat }) => {
       </Stack>
       <Stack gap="small">
         {actionsByPage[pageName].map((action, index) => (
-          <Button key={action.label} variant={BUTTON_VARIANTS[index]} {...action} />
+          <Button key={action.label} variant={buttonVariants[index]} {...action} />
         ))}
       </Stack>
     </>

@@ -18,7 +18,7 @@ const SenseCard = ({ sense: { name, itemCount, icon, tone } }) => {
   useAnnouncement(title);
 
   return (
-    <Card style={styles.card}>
+    <Card accessible tabIndex={0} style={styles.card}>
       <Stack aria-hidden gap="small" align="center">
         <AppText variant="numeral" style={{ color: foreground }}>
           {itemCount}
@@ -35,6 +35,6 @@ const SenseCard = ({ sense: { name, itemCount, icon, tone } }) => {
 };
 
 const createStyles = ({ spacing }) =>
-  StyleSheet.create({ card: { gap: spacing.section, paddingVertical: spacing.huge } });
+  StyleSheet.create({ card: { flexGrow: 1, justifyContent: 'center', gap: spacing.section } });
 
 export default SenseCard;
