@@ -4,6 +4,7 @@ import { ScrollView } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import ScreenFrame from '../../components/ScreenFrame.js';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout.js';
 import { selectConversation, selectThread } from '../../store/coach/coachSlice.js';
 import { getComposerDraftId, loadMessagePage } from '../../store/coach/conversationThunks.js';
 import { loadUsage } from '../../store/coach/usageThunks.js';
@@ -21,11 +22,14 @@ const ConversationScreen = ({ route }) => {
   const { conversationId } = route.params;
   const { t } = useTranslation();
   const { spacing } = useTheme();
+  // The compact header gives a title its own line, which the messages need above the keyboard.
+  const isCompact = useIsCompactLayout();
   const dispatch = useDispatch();
   const conversation = useSelector((state) => selectConversation(state, conversationId));
   const thread = useSelector((state) => selectThread(state, conversationId));
   const pages = usePages(thread, loadMessagePage, conversationId);
   const { sendMessage } = useMessageSending();
+  const title = conversation?.topic ? conversation.title : t('coach.title');
   const sendText = (text) => sendMessage(conversationId, { text });
 
   useEffect(() => {
@@ -35,7 +39,7 @@ const ConversationScreen = ({ route }) => {
 
   return (
     <ScreenFrame
-      header={<CoachHeader title={conversation?.topic ? conversation.title : t('coach.title')} />}
+      header={<CoachHeader title={!isCompact && title} />}
       footer={<Composer draftId={getComposerDraftId(conversation?.id)} onSend={sendText} />}
     >
       {thread.messages.length > 0 ? (

@@ -68,6 +68,7 @@ const Composer = ({ draftId, onSend }) => {
           keyboardAppearance={isDark ? 'dark' : 'light'}
           autoComplete="off"
           multiline
+          rows={text === '' ? 1 : undefined}
           style={styles.input}
           value={text}
           onChangeText={changeText}

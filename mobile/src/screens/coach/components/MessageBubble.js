@@ -18,6 +18,7 @@ const MessageBubble = ({ message: { role, text, hasSharedEntry } }) => {
   return (
     <View
       accessible
+      tabIndex={0}
       role="group"
       aria-label={[label, attachmentName].filter(Boolean).join(' ')}
       style={[styles.bubble, isFromUser ? styles.userBubble : styles.coachBubble, { maxWidth }]}

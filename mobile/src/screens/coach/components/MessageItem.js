@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { useSelector } from 'react-redux';
 
 import Stack from '../../../components/Stack.js';
+import { useAnnouncement } from '../../../hooks/useAnnouncement.js';
 import { selectRemainingMessageCount } from '../../../store/coach/coachSlice.js';
 import HelpCard from '../../help/components/HelpCard.js';
 import BreakReminder from './BreakReminder.js';
@@ -12,13 +13,14 @@ import QuickReplies from './QuickReplies.js';
 import SuggestionCard from './SuggestionCard.js';
 
 /** A message with what belongs below it. `risk` selects the contents of its Help card, if any. */
-const MessageItem = ({ message, risk, isLatest, onLayout }) => {
+const MessageItem = ({ message, risk, isLatest, isAnnounced, onLayout }) => {
   const isLimitReached = useSelector((state) => selectRemainingMessageCount(state) === 0);
   const { conversationId, flagged, isPending, quickReplies, role, suggestion } = message;
   const isReply = role === 'coach';
   const hasHelpCard = isReply && (flagged || (isLatest && suggestion?.type === 'help'));
   // Neither the limit nor a break is mentioned beside the Help card.
   const hasUsageNotice = isLatest && !hasHelpCard;
+  useAnnouncement(isAnnounced && isReply && message.text);
 
   return (
     <Stack onLayout={onLayout}>

@@ -1,7 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
-import { useAnnouncement } from '../../../hooks/useAnnouncement.js';
 import { useIsHiddenByLock } from '../../../hooks/useIsHiddenByLock.js';
 import { useTheme, useThemedStyles } from '../../../theme/useTheme.js';
 import { useLatestMessageScroll } from '../hooks/useLatestMessageScroll.js';
@@ -18,40 +17,42 @@ const MessageList = ({ messages, pages }) => {
   const [latestMessage] = reversedMessages;
   const latestRisk = reversedMessages.find(({ risk }) => risk)?.risk;
   const { listRef, measureList, measureLatestItem } = useLatestMessageScroll(
-    latestMessage.id,
-    2 * spacing.large,
+    latestMessage,
+    spacing.large + spacing.medium,
   );
-  const isVisible = isFocused && !isHiddenByLock;
-  useAnnouncement(isVisible && latestMessage.role === 'coach' && latestMessage.text);
 
   const renderMessage = ({ item, index }) => (
     <MessageItem
       message={item}
       risk={item.flagged ? item.risk : latestRisk}
       isLatest={index === 0}
+      isAnnounced={index === 0 && isFocused && !isHiddenByLock}
       onLayout={index === 0 ? measureLatestItem : undefined}
     />
   );
 
   return (
-    <FlatList
-      ref={listRef}
-      inverted
-      data={reversedMessages}
-      renderItem={renderMessage}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
-      onLayout={measureList}
-      onEndReached={pages.loadNextPage}
-      ListFooterComponent={
-        <PagingStatus pages={pages} unreadableTextKey="coach.unreadableMessages" />
-      }
-    />
+    <View style={styles.frame}>
+      <FlatList
+        ref={listRef}
+        inverted
+        data={reversedMessages}
+        renderItem={renderMessage}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+        onLayout={measureList}
+        onEndReached={pages.loadNextPage}
+        ListFooterComponent={
+          <PagingStatus pages={pages} unreadableTextKey="coach.unreadableMessages" />
+        }
+      />
+    </View>
   );
 };
 
-const createStyles = ({ spacing }) =>
+const createStyles = ({ colors, spacing }) =>
   StyleSheet.create({
+    frame: { flex: 1, borderBottomWidth: 1, borderBottomColor: colors.divider },
     content: {
       flexGrow: 1,
       justifyContent: 'flex-end',

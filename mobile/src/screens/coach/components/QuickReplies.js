@@ -1,5 +1,5 @@
-import ChipGroup from '../../../components/ChipGroup.js';
 import Chip from '../../../components/Chip.js';
+import ChipGroup from '../../../components/ChipGroup.js';
 import ErrorNotice from '../../../components/ErrorNotice.js';
 import { useAsyncAction } from '../../../hooks/useAsyncAction.js';
 import { useMessageSending } from '../hooks/useMessageSending.js';

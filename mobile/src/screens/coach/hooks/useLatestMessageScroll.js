@@ -1,18 +1,18 @@
 import { useEffect, useRef, useState } from 'react';
 
 /**
- * Scrolls an inverted list to its latest item. An item taller than the list, such as a reply with
- * the Help card, is shown from its first line. `padding` is the list's total vertical padding.
+ * Scrolls an inverted list to its latest message. A reply taller than the list, as with the Help
+ * card, is shown from its first line. `margin` is the total space above and below that item.
  */
-export function useLatestMessageScroll(latestMessageId, padding) {
+export function useLatestMessageScroll({ id, role }, margin) {
   const listRef = useRef(null);
   const [listHeight, setListHeight] = useState(Infinity);
   const [itemHeight, setItemHeight] = useState(0);
-  const offset = Math.max(itemHeight + padding - listHeight, 0);
+  const offset = role === 'coach' ? Math.max(itemHeight + margin - listHeight, 0) : 0;
 
   useEffect(() => {
     listRef.current.scrollToOffset({ offset, animated: false });
-  }, [latestMessageId, offset]);
+  }, [id, offset]);
 
   return {
     listRef,

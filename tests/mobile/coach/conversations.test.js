@@ -1,0 +1,211 @@
+import { MINUTE_MS } from '@stillspark/core';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { waitUntil } from '../../support/waitUntil.js';
+import { fillField, findControl, pressButton } from '../support/actions.js';
+import {
+  exchangeTexts,
+  interceptCoachRequests,
+  listCoachRequests,
+  openNewChat,
+  openSharePreview,
+  relaunchIntoChat,
+  storeUsage,
+  submitText,
+  waitForReplyCount,
+} from './chatActions.js';
+
+const listFiles = (phone, pattern) =>
+  [...phone.fileContents.keys()].filter((path) => pattern.test(path));
+
+test.each([
+  ['School is stressing me out', 'School'],
+  ['I argued with my friend', 'Friends'],
+  ["I can't stop overthinking", 'Overthinking'],
+])('the opener "%s" starts a conversation titled %s', async (opener, expectedTitle) => {
+  await openNewChat();
+  await pressButton('Back');
+
+  await pressButton(opener);
+
+  expect(await findControl('heading', expectedTitle)).toBeOnTheScreen();
+});
+
+test('a quick reply is sent as a message', async () => {
+  const { phone } = await openNewChat();
+  await exchangeTexts('my best friend is ignoring me', 'hurt');
+
+  await pressButton('Find a next step');
+
+  await waitForReplyCount(3);
+  expect(listCoachRequests(phone)[2].messages.at(-1).text).toBe('Find a next step');
+});
+
+test('a suggestion card opens its tip', async () => {
+  const { phone } = await openNewChat();
+  const reply = { text: 'Ready?', flagged: false, suggestion: { type: 'tip', id: 'exam-nerves' } };
+  interceptCoachRequests(phone, () => new Response(JSON.stringify(reply)));
+  await exchangeTexts('hello');
+
+  await pressButton('Exam nerves');
+
+  expect(await findControl('button', 'Breathe for 60 seconds')).toBeOnTheScreen();
+});
+
+test('suggests a break after an hour of chat', async () => {
+  await openNewChat(({ phone, user }) => {
+    const now = phone.device.clock.getNow();
+    return storeUsage(user, { chatStartedAt: now - 60 * MINUTE_MS, lastReplyAt: now - MINUTE_MS });
+  });
+
+  await exchangeTexts('hello');
+
+  expect(await screen.findByText(/a good moment for a break/)).toBeOnTheScreen();
+});
+
+describe('composer', () => {
+  test.each([
+    ['a blank message', ' \n', 'Write something first.'],
+    ['1,001 characters', 'a'.repeat(1001), /up to 1,000 characters/],
+  ])('refuses %s', async (description, text, expectedError) => {
+    await openNewChat();
+
+    await submitText(text);
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(expectedError);
+  });
+
+  test('keeps the text of a refused message', async () => {
+    await openNewChat();
+
+    await submitText('a'.repeat(1001));
+
+    await screen.findByRole('alert');
+    expect(screen.getByText('1,001 of 1,000 characters')).toBeOnTheScreen();
+  });
+
+  test('sends 1,000 emoji', async () => {
+    const { phone } = await openNewChat();
+
+    await exchangeTexts('🙂'.repeat(1000));
+
+    expect(listCoachRequests(phone)[0].messages[0].text).toHaveLength(2000);
+  });
+
+  test('restores its draft after a restart', async () => {
+    const { phone } = await openNewChat();
+    await exchangeTexts('hello');
+    await fillField('Message', 'half a thought');
+    phone.device.appState.emitChange('background');
+    await waitUntil(() => listFiles(phone, /drafts/).length === 1, 'the draft file');
+
+    await relaunchIntoChat(phone);
+
+    expect(await screen.findByDisplayValue('half a thought')).toBeOnTheScreen();
+  });
+});
+
+describe('storage', () => {
+  async function openChatWithDraft() {
+    const { phone } = await openNewChat();
+    await exchangeTexts('hello zebra-marker');
+    await fillField('Message', 'draft zebra-marker');
+    await waitUntil(() => listFiles(phone, /drafts/).length === 1, 'the draft file');
+    return phone;
+  }
+
+  test('holds no text in the clear', async () => {
+    const phone = await openChatWithDraft();
+
+    expect(JSON.stringify([...phone.fileContents, ...phone.storedValues])).not.toContain('zebra-');
+  });
+
+  test.each([
+    [/^Delete .* from 1 Mar/, 'Delete conversation'],
+    ['Clear all', 'Delete all conversations'],
+  ])('has no file of the chat after %s, "%s"', async (actionName, confirmationName) => {
+    const phone = await openChatWithDraft();
+
+    for (const name of ['Back', actionName, confirmationName]) await pressButton(name);
+
+    await waitFor(() => expect(listFiles(phone, /conversations|messages|drafts/)).toEqual([]));
+  });
+
+  test('a long chat is decrypted one page at a time', async () => {
+    const { phone } = await openNewChat(({ user }) => {
+      const conversation = { id: 'long', title: 'School', createdAt: '2027-03-01T12:00:00Z' };
+      const messages = Array.from({ length: 200 }, (_, index) => ({
+        id: `${1000 + index}`,
+        conversationId: 'long',
+        role: 'user',
+        text: `Message ${index}`,
+      }));
+      return user.coach.saveMessages(conversation, messages);
+    });
+    let readCount = 0;
+    phone.interceptCalls(({ name, callArguments: [path] }, runOriginal) => {
+      if (name === 'files.readText' && path.includes('/messages/')) readCount += 1;
+      return runOriginal();
+    });
+    await relaunchIntoChat(phone, 'School');
+
+    fireEvent(await screen.findByText('Message 199'), 'endReached');
+
+    await waitFor(() => expect(readCount).toBe(80));
+  });
+});
+
+describe('Share with coach', () => {
+  const entry = { prompts: [{ q: 'What stood out?', a: 'I failed my maths test' }], freeText: '' };
+
+  test('sends the previewed text with one request only', async () => {
+    const { phone } = await openSharePreview(entry);
+    await screen.findByText('What stood out?\nI failed my maths test');
+
+    await pressButton('Send to coach');
+    await waitForReplyCount(1);
+    await exchangeTexts('sad');
+
+    expect(listCoachRequests(phone).map(({ sharedEntry }) => sharedEntry)).toEqual([
+      'What stood out?\nI failed my maths test',
+      undefined,
+    ]);
+  });
+
+  test('sends the edited text', async () => {
+    const { phone } = await openSharePreview(entry);
+    await pressButton('Edit');
+    await fillField('Text to share', 'A test went badly');
+
+    await pressButton('Send to coach');
+
+    await waitForReplyCount(1);
+    expect(listCoachRequests(phone)[0].sharedEntry).toBe('A test went badly');
+  });
+
+  test("takes the conversation's topic from the entry", async () => {
+    await openSharePreview(entry);
+
+    await pressButton('Send to coach');
+
+    expect(await findControl('heading', 'School')).toBeOnTheScreen();
+  });
+
+  test('names the limit for a long entry', async () => {
+    await openSharePreview({ freeText: 'a'.repeat(4001) });
+
+    await pressButton('Send to coach');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(/up to 4,000 characters/);
+  });
+
+  test('asks before it discards an edit', async () => {
+    await openSharePreview(entry);
+    await pressButton('Edit');
+    await fillField('Text to share', 'A test went badly');
+
+    await pressButton('Close');
+
+    expect(await screen.findByText('Leave without sharing?')).toBeOnTheScreen();
+  });
+});
