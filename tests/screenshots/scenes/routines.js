@@ -52,4 +52,13 @@ export default async function playRoutinesScene(app) {
   await app.pressControl('checkbox', 'lonely');
   await app.getText('This might help').scrollIntoViewIfNeeded();
   await app.captureScreen('check-in');
+
+  await app.pressButton('Settings');
+  await app.getText('Reminders').evaluate((heading) => heading.scrollIntoView());
+  await app.captureScreen('settings');
+  await app.setIsOnline(false);
+  await app.pressButton('Reminder time');
+  await app.pressButton('Save');
+  await app.waitForText("You're offline");
+  await app.captureScreen('reminder-time-offline');
 }

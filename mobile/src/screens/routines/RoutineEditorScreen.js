@@ -14,8 +14,8 @@ import Stack from '../../components/Stack.js';
 import TextField from '../../components/TextField.js';
 import TimeField from '../../components/TimeField.js';
 import { useToast } from '../../components/ToastProvider.js';
-import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useDraft } from '../../hooks/useDraft.js';
+import { useFormAction } from '../../hooks/useFormAction.js';
 import { selectRoutineById } from '../../store/routines/routinesSlice.js';
 import {
   createRoutine,
@@ -42,13 +42,12 @@ const RoutineEditorScreen = ({ navigation, route }) => {
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
   const { values } = draft;
 
-  const saving = useAsyncAction(async () => {
+  const saving = useFormAction(['name', 'days'], async () => {
     await dispatch(routineId ? updateRoutine(routineId, values) : createRoutine(values));
     await draft.discardDraft();
     showToast({ text: t('routines.saved') });
     navigation.goBack();
   });
-  const getErrorCode = (field) => (saving.errorField === field ? saving.errorCode : null);
 
   function changeValues(changes) {
     saving.clearError();
@@ -72,7 +71,7 @@ const RoutineEditorScreen = ({ navigation, route }) => {
             // The field and its error may be scrolled out of view.
             <Notice tone="danger" text={t(`routines.editor.invalidField.${saving.errorField}`)} />
           ) : (
-            <ErrorNotice errorCode={saving.errorCode} />
+            <ErrorNotice errorCode={saving.formErrorCode} />
           )}
           <Button label={t('common.save')} isBusy={saving.isPending} onPress={saving.runAction} />
         </>
@@ -86,12 +85,12 @@ const RoutineEditorScreen = ({ navigation, route }) => {
         autoComplete="off"
         enterKeyHint="done"
         value={values.name}
-        errorCode={getErrorCode('name')}
+        errorCode={saving.getFieldErrorCode('name')}
         onChangeText={(name) => changeValues({ name })}
       />
       <DayPicker
         days={values.days}
-        errorCode={getErrorCode('days')}
+        errorCode={saving.getFieldErrorCode('days')}
         onChange={(days) => changeValues({ days })}
       />
       <Stack gap="small">
