@@ -45,6 +45,7 @@ export default async function playCoursesScene(app) {
   await app.captureScreen('home-done');
 
   await app.advanceTime(8 * DAY_MS);
+  await app.pressButton('Close');
   await app.openTab('Courses');
   await app.captureScreen('list-expired');
   await app.pressButton('Your answers');

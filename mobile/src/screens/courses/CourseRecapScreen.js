@@ -2,6 +2,7 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
+import AnswerList from '../../components/AnswerList.js';
 import Card from '../../components/Card.js';
 import EmptyState from '../../components/EmptyState.js';
 import Header from '../../components/Header.js';
@@ -13,7 +14,6 @@ import { useRecordQuery } from '../../hooks/useRecordQuery.js';
 import { selectUserCourse } from '../../store/courses/courseSelectors.js';
 import { listReflectionAnswers } from '../../store/courses/stepDraft.js';
 import { listReflections } from '../../store/courses/stepThunks.js';
-import AnswerList from './components/AnswerList.js';
 import CaptionedTitle from './components/CaptionedTitle.js';
 import TopicCard from './components/TopicCard.js';
 

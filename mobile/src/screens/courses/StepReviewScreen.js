@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import AnswerList from '../../components/AnswerList.js';
 import AppText from '../../components/AppText.js';
 import Card from '../../components/Card.js';
 import Header from '../../components/Header.js';
@@ -10,7 +11,6 @@ import SectionHeading from '../../components/SectionHeading.js';
 import { useRecordQuery } from '../../hooks/useRecordQuery.js';
 import { listReflectionAnswers } from '../../store/courses/stepDraft.js';
 import { findReflection } from '../../store/courses/stepThunks.js';
-import AnswerList from './components/AnswerList.js';
 import CaptionedTitle from './components/CaptionedTitle.js';
 import ContentDownload from './components/ContentDownload.js';
 import ExerciseCard from './components/ExerciseCard.js';

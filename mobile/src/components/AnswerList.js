@@ -1,5 +1,5 @@
-import AppText from '../../../components/AppText.js';
-import Stack from '../../../components/Stack.js';
+import AppText from './AppText.js';
+import Stack from './Stack.js';
 
 /** Each of `answers` is `{ q, a }`. */
 const AnswerList = ({ answers }) => (
