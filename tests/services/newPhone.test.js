@@ -46,6 +46,8 @@ async function createRecordOfEachKind(app) {
   await dispatch(submitMessage(conversationId, { text: 'I am worried about my exam' }));
   await dispatch(deliverMessages(conversationId));
   await dispatch(submitMessage(conversationId, { text: 'I want to hurt myself' }));
+  await dispatch(submitMessage(conversationId, { text: 'My sister is home' }));
+  await dispatch(deliverMessages(conversationId));
   await dispatch(synchronizeUser());
   await dispatch(submitMessage(services.createId(), { text: 'Unsent', sharedEntry: 'My day' }));
 

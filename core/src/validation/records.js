@@ -68,7 +68,7 @@ const RECORD_PREDICATES = {
     dialogueActId: matchOptional(isString),
     topic: matchNullish(isId),
     quickReplies: matchOptional(matchArray(isLabel)),
-    suggestion: matchOptional(matchObject({ type: isId, id: isId })),
+    suggestion: matchOptional(matchObject({ type: isId, id: matchNullish(isId) })),
     risk: matchOptional(matchObject({ category: isId, isMedicalEmergency: isBoolean })),
   }),
 };

@@ -55,7 +55,7 @@ export default async function playDataScene(app) {
   await app.pressButton('Done');
   await app.pressButton('Restore from a file');
   await chooseFile(exportText);
-  await app.waitForText("There's nothing new to restore");
+  await app.waitForText('Nothing new to restore');
   await app.captureScreen('restore-empty');
 
   await page.evaluate(async () => {

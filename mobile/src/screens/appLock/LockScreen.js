@@ -15,7 +15,7 @@ const LockScreen = ({ navigation }) => {
   const isResetPending = lock.resetRequestTimestamp !== null;
 
   return (
-    <PinLayout headerTitle={t('common.appName')} leading="none" title={t('appLock.enterPin')}>
+    <PinLayout leading="none" title={t('appLock.enterPin')}>
       {isResetPending && <PinResetNotice lock={lock} />}
       <PinVerification lock={lock} onSuccess={() => dispatch(appUnlocked())} />
       <Row justify="space-evenly" isWrapping>

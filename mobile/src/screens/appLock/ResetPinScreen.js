@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
+import Card from '../../components/Card.js';
 import ErrorNotice from '../../components/ErrorNotice.js';
 import Header from '../../components/Header.js';
 import PageTitle from '../../components/PageTitle.js';
@@ -21,7 +22,9 @@ const ResetPinScreen = ({ navigation }) => {
     <Screen header={<Header title={t('appLock.reset.title')} />}>
       <PageTitle title={t('appLock.reset.heading')} description={t('appLock.reset.description')} />
       <ErrorNotice errorCode={request.errorCode} onRetry={request.runAction} />
-      <ReauthenticationForm onSuccess={request.runAction} />
+      <Card>
+        <ReauthenticationForm onSuccess={request.runAction} />
+      </Card>
     </Screen>
   );
 };

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Archive from 'lucide-react-native/icons/archive';
-import Clock from 'lucide-react-native/icons/clock';
-import FolderOpen from 'lucide-react-native/icons/folder-open';
+import Cloud from 'lucide-react-native/icons/cloud';
 import Lock from 'lucide-react-native/icons/lock';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +8,6 @@ import { useDispatch } from 'react-redux';
 
 import Button from '../../components/Button.js';
 import LockCheck from '../../components/LockCheck.js';
-import Notice from '../../components/Notice.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { createBackup } from '../../store/dataTransferThunks.js';
 import { updateSettings } from '../../store/settingsSlice.js';
@@ -21,7 +19,7 @@ import { useSharedFile } from './hooks/useSharedFile.js';
 
 const FACTS = [
   { name: 'encryption', icon: Lock, tone: 'overthinking' },
-  { name: 'location', icon: FolderOpen, tone: 'confidence' },
+  { name: 'location', icon: Cloud, tone: 'confidence' },
   { name: 'newPhone', icon: Smartphone, tone: 'stress' },
 ];
 
@@ -65,10 +63,7 @@ const BackupForm = () => {
           ]}
         />
       ) : (
-        <>
-          <TransferIntro textKey="data.backup" facts={FACTS} />
-          <Notice icon={Clock} text={lastBackupText} />
-        </>
+        <TransferIntro textKey="data.backup" facts={FACTS} statusText={lastBackupText} />
       )}
     </TransferScreen>
   );

@@ -1,8 +1,8 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useDispatch } from 'react-redux';
 
-import { eraseExpiredUser } from '../../store/session/sessionThunks.js';
 import { removeSharedFiles } from '../../store/dataTransferThunks.js';
+import { eraseExpiredUser } from '../../store/session/sessionThunks.js';
 import LockedConfirmation from '../appLock/components/LockedConfirmation.js';
 
 const EraseExpiredUserScreen = ({ route }) => {

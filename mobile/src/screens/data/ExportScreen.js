@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
+import Download from 'lucide-react-native/icons/download';
 import Eye from 'lucide-react-native/icons/eye';
-import FileText from 'lucide-react-native/icons/file-text';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-import User from 'lucide-react-native/icons/user';
+import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
 
 import Button from '../../components/Button.js';
@@ -15,7 +15,7 @@ import { useSharedFile } from './hooks/useSharedFile.js';
 
 const FACTS = [
   { name: 'writing', icon: NotebookPen, tone: 'overthinking' },
-  { name: 'account', icon: User, tone: 'stress', requiresSession: true },
+  { name: 'account', icon: UserRound, tone: 'stress', requiresSession: true },
   { name: 'plaintext', icon: Eye, tone: 'spark' },
 ];
 
@@ -46,7 +46,7 @@ const ExportForm = ({ expiredUserId }) => {
       {file ? (
         <TransferResult
           textKey="data.export.result"
-          icon={FileText}
+          icon={Download}
           warnings={[
             isSignedIn && !file.hasServerData && t('data.export.offline'),
             file.areRecordKeysMissing && t('data.export.keysMissing'),

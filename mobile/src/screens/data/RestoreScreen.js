@@ -1,4 +1,3 @@
-import Check from 'lucide-react-native/icons/check';
 import Eye from 'lucide-react-native/icons/eye';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import { useState } from 'react';
@@ -81,9 +80,7 @@ const RestoreScreen = ({ navigation }) => {
       <RecordsNotice />
       {page === 'intro' && <TransferIntro textKey="data.restore" facts={FACTS} />}
       {page === 'preview' && <RestorePreview summary={summary} />}
-      {page === 'result' && (
-        <TransferResult textKey="data.restore.result" icon={Check} tone="success" />
-      )}
+      {page === 'result' && <TransferResult textKey="data.restore.result" />}
     </TransferScreen>
   );
 };

@@ -2,10 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import Button from '../../../components/Button.js';
-import EmptyState from '../../../components/EmptyState.js';
+import Card from '../../../components/Card.js';
 import ErrorNotice from '../../../components/ErrorNotice.js';
 import Header from '../../../components/Header.js';
+import IconBadge from '../../../components/IconBadge.js';
 import LockCheck from '../../../components/LockCheck.js';
+import PageTitle from '../../../components/PageTitle.js';
 import Screen from '../../../components/Screen.js';
 import { useToast } from '../../../components/ToastProvider.js';
 import { useAsyncAction } from '../../../hooks/useAsyncAction.js';
@@ -39,13 +41,14 @@ const LockedConfirmation = ({ textKey, textValues, icon, tone = 'primary', userI
 
   return (
     <LockCheck userId={userId}>
-      <Screen isCentered header={<Header title={t(`${textKey}.header`)} />} footer={footer}>
-        <EmptyState
-          icon={icon}
-          tone={tone}
-          title={t(`${textKey}.title`)}
-          description={t(`${textKey}.description`, textValues)}
-        />
+      <Screen header={<Header title={t(`${textKey}.header`)} />} footer={footer}>
+        <Card>
+          <IconBadge icon={icon} tone={tone} size={56} />
+          <PageTitle
+            title={t(`${textKey}.title`)}
+            description={t(`${textKey}.description`, textValues)}
+          />
+        </Card>
       </Screen>
     </LockCheck>
   );

@@ -1,16 +1,15 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../../components/AppText.js';
 import Icon from '../../../components/Icon.js';
 import Touchable from '../../../components/Touchable.js';
 import { useThemedStyles } from '../../../theme/useTheme.js';
-
-const MIN_HEIGHT_FOR_LARGE_KEYS = 740;
+import { useIsTallWindow } from '../hooks/useIsTallWindow.js';
 
 /** A digit, or with `icon` an action. Without `onPress` it is an empty cell of the pad. */
 const PinKey = ({ label, icon, isDisabled, onPress }) => {
   const styles = useThemedStyles(createStyles);
-  const size = useWindowDimensions().height < MIN_HEIGHT_FOR_LARGE_KEYS ? 58 : 76;
+  const size = useIsTallWindow() ? 74 : 60;
   const circle = { width: size, height: size, borderRadius: size / 2 };
   if (!onPress) return <View style={circle} />;
 

@@ -20,8 +20,8 @@ const PinPad = ({ errorText, isDisabled = false, onSubmit, onUseBiometrics }) =>
   const { t } = useTranslation();
   const { haptics } = useDevice();
   const [digits, setDigits] = useState('');
-  const visibleErrorText = digits === '' ? errorText : null;
-  useAnnouncement(visibleErrorText);
+  const isTyping = digits !== '';
+  useAnnouncement(!isTyping && errorText);
 
   function addDigit(digit) {
     const nextDigits = digits + digit;
@@ -38,10 +38,10 @@ const PinPad = ({ errorText, isDisabled = false, onSubmit, onUseBiometrics }) =>
   return (
     <Stack align="center">
       <PinDots digitCount={digits.length} />
-      <View style={styles.error}>
-        {visibleErrorText && (
+      <View aria-hidden={isTyping} style={[styles.error, isTyping && styles.hidden]}>
+        {errorText && (
           <AppText role="alert" variant="label" color="spark" isCentered>
-            {visibleErrorText}
+            {errorText}
           </AppText>
         )}
       </View>
@@ -60,7 +60,7 @@ const PinPad = ({ errorText, isDisabled = false, onSubmit, onUseBiometrics }) =>
         <PinKey
           label={t('appLock.deleteDigit')}
           icon={Delete}
-          isDisabled={digits === ''}
+          isDisabled={!isTyping}
           onPress={() => setDigits(digits.slice(0, -1))}
         />
       </Row>
@@ -68,7 +68,10 @@ const PinPad = ({ errorText, isDisabled = false, onSubmit, onUseBiometrics }) =>
   );
 };
 
-// One line is reserved, so that the keys do not move when an error appears.
-const styles = StyleSheet.create({ error: { minHeight: 24, justifyContent: 'center' } });
+// The error keeps its space while it is absent or hidden, so that the keys do not move.
+const styles = StyleSheet.create({
+  error: { minHeight: 24, justifyContent: 'center' },
+  hidden: { opacity: 0 },
+});
 
 export default PinPad;

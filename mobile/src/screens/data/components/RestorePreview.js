@@ -1,3 +1,12 @@
+import Check from 'lucide-react-native/icons/check';
+import Compass from 'lucide-react-native/icons/compass';
+import Heart from 'lucide-react-native/icons/heart';
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Repeat from 'lucide-react-native/icons/repeat';
 import { useTranslation } from 'react-i18next';
 
 import AppText from '../../../components/AppText.js';
@@ -7,6 +16,18 @@ import PageTitle from '../../../components/PageTitle.js';
 import RowGroup from '../../../components/RowGroup.js';
 import { useAnnouncement } from '../../../hooks/useAnnouncement.js';
 import { formatDate } from '../../../locales/formatDate.js';
+
+const COLLECTION_BADGES = {
+  journalEntries: { icon: NotebookPen, tone: 'overthinking' },
+  moodCheckIns: { icon: Heart, tone: 'emotions' },
+  drafts: { icon: Pencil, tone: 'overthinking' },
+  enrollments: { icon: Compass, tone: 'confidence' },
+  reflections: { icon: Lightbulb, tone: 'confidence' },
+  routines: { icon: Repeat, tone: 'social' },
+  routineChecks: { icon: Check, tone: 'social' },
+  conversations: { icon: MessagesSquare, tone: 'stress' },
+  messages: { icon: MessageCircle, tone: 'stress' },
+};
 
 const NOTICE_TONES = {
   updatedCount: 'primary',
@@ -33,6 +54,7 @@ const RestorePreview = ({ summary }) => {
             <ListRow
               key={collectionName}
               title={t(`data.collections.${collectionName}`)}
+              {...COLLECTION_BADGES[collectionName]}
               trailing={
                 <AppText variant="heading" color="primary">
                   {count}

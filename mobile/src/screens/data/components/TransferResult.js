@@ -1,18 +1,20 @@
 import { useTranslation } from 'react-i18next';
 
-import EmptyState from '../../../components/EmptyState.js';
+import CompletionEmblem from '../../../components/CompletionEmblem.js';
 import Notice from '../../../components/Notice.js';
+import PageTitle from '../../../components/PageTitle.js';
 import { useAnnouncement } from '../../../hooks/useAnnouncement.js';
 
 /** Shows `<textKey>.title` and `.description`, and a notice for each text in `warnings` that is set. */
-const TransferResult = ({ textKey, icon, tone, warnings = [] }) => {
+const TransferResult = ({ textKey, icon, warnings = [] }) => {
   const { t } = useTranslation();
   const title = t(`${textKey}.title`);
   useAnnouncement(title);
 
   return (
     <>
-      <EmptyState icon={icon} tone={tone} title={title} description={t(`${textKey}.description`)} />
+      <CompletionEmblem icon={icon} />
+      <PageTitle isCentered title={title} description={t(`${textKey}.description`)} />
       {warnings.filter(Boolean).map((text) => (
         <Notice key={text} tone="spark" text={text} />
       ))}
