@@ -3,6 +3,7 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Trash from 'lucide-react-native/icons/trash';
 import Wind from 'lucide-react-native/icons/wind';
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 
 import Header from '../../components/Header.js';
 import ListRow from '../../components/ListRow.js';
@@ -10,16 +11,19 @@ import RowGroup from '../../components/RowGroup.js';
 import Screen from '../../components/Screen.js';
 import { useRecordQuery } from '../../hooks/useRecordQuery.js';
 import { countEntries } from '../../store/session/profileThunks.js';
+import { selectUser } from '../../store/session/sessionSlice.js';
 import SignOutRow from '../settings/components/SignOutRow.js';
 import ConsentStatusCard from './components/ConsentStatusCard.js';
 
 const ConsentPendingScreen = ({ navigation }) => {
   const { t } = useTranslation();
+  const { isConsentDeclined } = useSelector(selectUser);
   const hasEntries = useRecordQuery(countEntries, { limit: 1 }).data > 0;
 
   return (
     <Screen header={<Header title={t('common.appName')} leading="none" />}>
-      <ConsentStatusCard />
+      {/* A new answer from the guardian clears the result of the previous check. */}
+      <ConsentStatusCard key={isConsentDeclined} />
       <RowGroup title={t('auth.consent.available')}>
         <ListRow
           title={t('home.quickHelp.title')}
@@ -39,7 +43,7 @@ const ConsentPendingScreen = ({ navigation }) => {
       </RowGroup>
       <RowGroup title={t('settings.account')}>
         <ListRow
-          title={t('auth.consent.export')}
+          title={t('data.rows.export')}
           icon={Download}
           onPress={() => navigation.navigate('Export')}
         />

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import AppText from '../../components/AppText.js';
+import SparkScene from '../../components/artwork/SparkScene.js';
 import Button from '../../components/Button.js';
 import Header from '../../components/Header.js';
 import Notice from '../../components/Notice.js';
@@ -15,7 +16,6 @@ import { selectIsVerificationPending } from '../../store/session/linkThunks.js';
 import { selectExpiredUsers, selectIsDeletionPending } from '../../store/session/sessionSlice.js';
 import { createTheme } from '../../theme/theme.js';
 import { ThemeContext } from '../../theme/useTheme.js';
-import WelcomeArtwork from './components/WelcomeArtwork.js';
 
 // The artwork is a night scene, so its controls need the dark colours in either appearance.
 const NIGHT_THEME = createTheme('dark', null);
@@ -62,7 +62,7 @@ const WelcomeScreen = ({ navigation }) => {
         {wasDeletionRequested && !isDeletionPending && (
           <Notice text={t('auth.welcome.deleted')} icon={Check} isAnnounced />
         )}
-        <WelcomeArtwork />
+        <SparkScene />
         <Stack>
           <AppText role="heading" variant="display" color="onGradient" isCentered>
             {t('auth.welcome.promise')}

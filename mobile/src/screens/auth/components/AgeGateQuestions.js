@@ -21,7 +21,8 @@ export const BirthYearQuestion = ({ answers, errorCode, onChange, onSubmit }) =>
         value={answers.birthYearText}
         errorCode={errorCode}
         inputMode="numeric"
-        autoComplete="birthdate-year"
+        // On a shared phone, autofill would offer the birth year of its owner.
+        autoComplete="off"
         autoFocus
         onChangeText={(birthYearText) => onChange({ birthYearText })}
         onSubmitEditing={onSubmit}

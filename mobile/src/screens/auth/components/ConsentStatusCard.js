@@ -13,6 +13,7 @@ import ErrorNotice from '../../../components/ErrorNotice.js';
 import IconBadge from '../../../components/IconBadge.js';
 import Notice from '../../../components/Notice.js';
 import PageTitle from '../../../components/PageTitle.js';
+import { useAnnouncement } from '../../../hooks/useAnnouncement.js';
 import { useAsyncAction } from '../../../hooks/useAsyncAction.js';
 import { refreshAccount } from '../../../store/session/accountThunks.js';
 import { updateGuardianEmail } from '../../../store/session/profileThunks.js';
@@ -26,6 +27,7 @@ const ConsentStatusCard = () => {
   const [resultText, setResultText] = useState(null);
   const [isEditingEmail, setIsEditingEmail] = useState(false);
   const textKey = isConsentDeclined ? 'auth.consent.declined' : 'auth.consent.pending';
+  useAnnouncement(t(`${textKey}.heading`));
 
   const request = useAsyncAction(async (thunk, successText) => {
     setResultText(null);

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import AppText from '../../../components/AppText.js';
 import Card from '../../../components/Card.js';
 import IconBadge from '../../../components/IconBadge.js';
-import Row from '../../../components/Row.js';
+import Stack from '../../../components/Stack.js';
 import TimeField from '../../../components/TimeField.js';
 
 const ReminderTimeCard = ({ reminderTime, onChange }) => {
@@ -12,16 +12,26 @@ const ReminderTimeCard = ({ reminderTime, onChange }) => {
   const label = t('account.onboarding.reminder.label');
 
   return (
-    <Card>
-      <Row>
-        <IconBadge icon={Moon} tone="overthinking" />
-        <AppText variant="heading">{label}</AppText>
-      </Row>
-      <TimeField label={label} value={reminderTime} onChange={onChange} />
-      <AppText variant="detail" color="textSecondary">
-        {t('account.onboarding.reminder.hint')}
-      </AppText>
-    </Card>
+    <>
+      <Card gradient="nightGradient">
+        <Stack gap="small" align="center">
+          <IconBadge icon={Moon} tone="onGradient" size={56} />
+          <AppText variant="numeral" color="onGradient">
+            {reminderTime}
+          </AppText>
+          <AppText color="onGradientSecondary" isCentered>
+            {t('account.onboarding.reminder.frequency')}
+          </AppText>
+        </Stack>
+      </Card>
+      <Card>
+        <AppText variant="bodyStrong">{label}</AppText>
+        <TimeField label={label} value={reminderTime} onChange={onChange} />
+        <AppText variant="detail" color="textSecondary">
+          {t('account.onboarding.reminder.hint')}
+        </AppText>
+      </Card>
+    </>
   );
 };
 

@@ -2,8 +2,8 @@ import { useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Defs, Ellipse, Path, RadialGradient, Stop } from 'react-native-svg';
 
-import { SPARK_PATH } from '../../../components/SparkIcon.js';
-import { useTheme } from '../../../theme/useTheme.js';
+import { useTheme } from '../../theme/useTheme.js';
+import { SPARK_PATH } from '../SparkIcon.js';
 
 const STARS = [
   { cx: 34, cy: 70, r: 1.4, opacity: 0.5 },
@@ -21,7 +21,7 @@ const RIPPLES = [
 ];
 
 /** The logo as a scene: a spark at night, above still water. It scales to the free height. */
-const WelcomeArtwork = () => {
+const SparkScene = () => {
   const { colors } = useTheme();
   const glowId = useId();
 
@@ -65,4 +65,4 @@ const WelcomeArtwork = () => {
 
 const styles = StyleSheet.create({ frame: { flexGrow: 1, minHeight: 120, maxHeight: 310 } });
 
-export default WelcomeArtwork;
+export default SparkScene;
