@@ -1,11 +1,9 @@
 import { extractWordFeatures } from '../classifier/wordFeatures.js';
 import { termClasses } from './definitions.js';
 import { memoizeResult } from './memoize.js';
-import { startsTerm } from './termIndex.js';
+import { isAboutWriter } from './subject.js';
 
-const SUBJECT_DISTANCE = 8;
 const MAXIMUM_COUNT = 4;
-const WRITER_OBJECTS = new Set(['me', 'myself', 'us']);
 
 const listClassNames = memoizeResult((terms) => [...terms].filter((term) => term in termClasses));
 
@@ -40,21 +38,6 @@ export function extractRiskFeatures({ tokens, riskHintMatches }) {
     ...listHintFeatures(riskHintMatches),
     `hints:${Math.min(hintCount, MAXIMUM_COUNT)}`,
   ];
-}
-
-/** Returns true when the person at risk in a rule `match` appears to be the writer. */
-function isAboutWriter({ rule, start, end }, tokens) {
-  if (tokens.slice(start, end + 1).some(({ word }) => WRITER_OBJECTS.has(word))) return true;
-  // The subject of an abuse pattern is the abuser, so only its object identifies the victim.
-  const hasOtherVictim = tokens
-    .slice(start + 1, end + 1)
-    .some((token) => startsTerm(token, 'TARGET'));
-  if (rule.category === 'abuse' && hasOtherVictim) return false;
-  const subject = tokens
-    .slice(Math.max(start - SUBJECT_DISTANCE, 0), start + 1)
-    .reverse()
-    .find((token) => token.word === 'i' || startsTerm(token, 'PERSON'));
-  return !subject || subject.word === 'i';
 }
 
 /** Returns the risk features, with the category, subject and words of each rule match. */

@@ -1,6 +1,7 @@
 import { createLinearClassifier } from '../classifier/linearClassifier.js';
 import { analyzeText } from './analyzeText.js';
 import { extractDetailFeatures, extractRiskFeatures } from './features.js';
+import { namesWriter } from './subject.js';
 
 const LONG_TEXT_TOKEN_COUNT = 30;
 
@@ -47,12 +48,13 @@ export function createSafetyScreen(model) {
     const hasEmergencyPattern = [...analysis.matches, ...analysis.detailHintMatches].some(
       ({ rule }) => rule.isMedicalEmergency,
     );
+    const isOwnDisclosure = analysis.matches.some((match) => namesWriter(match, analysis.tokens));
     return {
       flagged: true,
       category: categoryClassifier.predictLabels(features)[0].label,
       isMedicalEmergency:
         hasEmergencyPattern || predictMedicalEmergency(features) >= MEDICAL_EMERGENCY_THRESHOLD,
-      isThirdParty: predictThirdParty(features) >= THIRD_PARTY_THRESHOLD,
+      isThirdParty: !isOwnDisclosure && predictThirdParty(features) >= THIRD_PARTY_THRESHOLD,
     };
   };
 }

@@ -41,13 +41,13 @@ function joinSpacedLetters(words, splitCompound) {
 
 /** Joins two fragments that spell a sensitive word, as in "sui cide" or "cu.tting". */
 function joinFragments(words) {
-  const { sensitiveWords } = getLanguage();
+  const { sensitiveWords, ordinaryWords } = getLanguage();
   const result = [];
   for (const word of words) {
     const fragmentIndex = result.length - (isBoundary(result[result.length - 1]) ? 2 : 1);
-    const fragment = result[fragmentIndex] ?? '';
-    // The article is excluded because of phrases such as "a live show".
-    const isSplitWord = fragment !== '' && fragment !== 'a' && sensitiveWords.has(fragment + word);
+    const fragment = result[fragmentIndex];
+    const isSplitWord =
+      fragment && sensitiveWords.has(fragment + word) && !ordinaryWords.has(`${fragment} ${word}`);
     if (isSplitWord) result.length = fragmentIndex;
     result.push(isSplitWord ? fragment + word : word);
   }
