@@ -7,8 +7,8 @@ reviewedOn: null
 # A cue with `isMinor` is reflected only when none of the topic's own cues applies.
 cues:
   self_label:
-    patterns: i am|feel|felt|look|sound|must_be so|too|such|like|probably|kind_of? a|an|the? stupid|dumb|idiot|failure|loser|useless|worthless|pathetic|thick|mess|disappointment|waste|joke|freak|unlovable|unlikeable, i hate myself, i am|feel like? a|an|the bad|terrible|horrible|awful|worst person|friend|son|daughter|sister|brother, i am so|too|probably? annoying|boring|weird|too_much|lazy $|and|or|i|so|because
-    exceptions: think|thinks|say|says|said i, how lazy i, like i
+    patterns: i am|feel|felt|look|sound|must_be so|too|such|like|probably|kind_of? a|an|the? stupid|dumb|idiot|failure|loser|useless|worthless|pathetic|thick|mess|disappointment|waste|joke|freak|unlovable|unlikeable, i hate myself, i am|feel like? a|an|the bad|terrible|horrible|awful|worst person|friend|son|daughter|sister|brother, i am so|too|probably? annoying|boring|weird|too_much|lazy $|and|or|i|so|because, ^ like a|an loser|idiot|failure|freak|joke
+    exceptions: think|thinks|say|says|said i, how lazy i, acts|act|treat|treats ... like i
     reflections:
       - That's a harsh thing to hear from your own mind. Feeling it strongly doesn't make it a fact.
       - Your inner critic is being very loud about this.
@@ -26,7 +26,7 @@ cues:
       evidence:
         - Who decides what counts as enough, and would you hold a friend to that?
   self_blame:
-    patterns: my fault, blame myself, because of me, i should_have, i shouldnt have, if only i, i did|done|said something wrong, i am the problem, something ... wrong with me, what is wrong with me, it is me $, is it me, i always? ruin|ruined|mess_up|screw_up everything
+    patterns: my fault, blame myself, because of me, i should_have, i shouldnt have, if only i, i did|done|said something wrong, i am the problem, something ... wrong with me, what is wrong with me, think|maybe|probably it is me $, is it me, i always? ruin|ruined|mess_up|screw_up everything
     reflections:
       - You're putting a lot of this on yourself.
       - It sounds like your mind keeps pointing the finger at you.
@@ -78,7 +78,7 @@ cues:
       - Not feeling heard can hurt as much as the problem itself.
       - It's lonely when your side doesn't seem to get through.
   uncared_for:
-    patterns: no_one actually? cares|notices|noticed|checks|checked|would_notice, <they> dont|doesnt|didnt care|notice, like i dont exist|matter, like im not there|invisible|nothing
+    patterns: no_one actually? cares|notices|noticed|checks|checked|would_notice, <they> dont|doesnt|didnt care|notice, like i dont exist|matter, like im not there|invisible|nothing, <they> is|are not bothered|interested
     reflections:
       - It hurts to feel that you're not being noticed.
       - You want to matter to people, and right now it doesn't feel that way.

@@ -34,7 +34,7 @@ intents:
       - I can't see or change anything in the app. Your account and subscription are in Settings.
   how_are_you:
     effect: resume
-    patterns: ^ hi? how are you doing|today? $, ^ hi? hru|wbu|sup|wassup|wyd $, ^ hi? what is up $, how is|was your day, ^ hi? hows it going|you
+    patterns: ^ hi? how are you doing|today? $, ^ hi? hru|wsp|wsg|wagwan|wazzup|wbu|sup|wassup|wyd $, ^ hi? what is up $, how is|was your day, ^ hi? hows it going|you
     reflections:
       - Thanks for asking. I'm an AI, so I don't have days, which leaves all the room for yours.
       - Nothing to report here, since I'm an AI.
@@ -53,8 +53,8 @@ intents:
       - Sorry for making you repeat yourself.
   correction:
     effect: clarify
-    patterns: not what i said|meant|mean|asked|am_saying, i didnt|never say|said that|i|it|<they>|anything_about, you misunderstood|misread, you|your are? not listening|getting|understanding, you got|have ... wrong, ^ no? that is not it|right|true|the_point|the_problem|the_issue, ^ no? that_is? wrong $, ^ no? i meant, ^ no i mean|said, ^ no|what? it is not about school|friends|family|that|my|a|the|<them>, ^ no it is about|my|more, ^ no? im not ... im, you dont understand|get_it, ^ no not my|that_kind|like_that, who said, ^ <hedge>|no? i never said, ^ huh|what|eh it is about|not, ^ no? this isnt about, ^ no? it has nothing to do with, what are you talking|on about, what does that have to do, ^ no it|this|that is a? good|great|positive, ^ no im happy|pleased|excited
-    exceptions: im not ... and|but|because|if|so|when|like im, im not sure|good|going, im not the|a|who, never said goodbye|bye|sorry|anything_to|it_to|thanks
+    patterns: not what i said|meant|mean|asked|am_saying, i didnt|never say|said that|i|it|<they>|anything_about, you misunderstood|misread, you|your are? not listening|getting|understanding, you got|have ... wrong, ^ no? that is not it|right|true|the_point|the_problem|the_issue, ^ no? that_is? wrong $, ^ no? i meant, ^ no i mean|said, ^ no|what? it is not about school|friends|family|that|my|a|the|<them>, ^ no it is about|my|more, ^ no? im not ... im, you dont understand|get_it, ^ no not my|that_kind|like_that, who said, ^ <hedge>|no? i never said, ^ huh|what|eh it is about|not, ^ no? this isnt about, ^ no? it has nothing to do with, what are you talking|on about, what does that have to do, ^ no it|this|that is a? good|great|positive, ^ no im happy|pleased|excited, ^ no not, that is not the problem|issue|point, not what happened, ^ no? that is not what, ^ it is not like? that $|it|i, i didnt mean that $|i|kind, you have got the wrong, ^ what no
+    exceptions: im not ... and|but|because|if|so|when|like im, im not sure|good|going, im not the|a|who, never said goodbye|bye|sorry|anything_to|it_to|thanks, ^ no not $|yet|sure|much|at|often|always|now|today|anymore|that|those|tomorrow|tonight|quite|exactly|right|anyone|for|since|in|to|a|<hedge>|usually|particularly
     reflections:
       - Sorry, I got that wrong.
       - Thanks for correcting me.
@@ -93,7 +93,7 @@ intents:
       - Sure. Treat these as options, since you know your life best.
   advice:
     effect: advise
-    patterns: tell me what to|i_should do|say, what should|do|can|shall|could i do|say|try, what would you do, what do you think i should, what do you suggest|recommend, give me some|an|actual? advice|ideas|idea|tips|options|answer|answers, any advice|tips|ideas|suggestions, i need|want some? advice|tips, how do|can|should i fix|stop|deal|make|get|tell|handle|cope|ask|say|start, what am i supposed|meant to do, ^ <hedge>|but? should i, you tell me $, ^ <hedge>? help me? $, can you help me? $, that is why im asking|here, tell me how to, ^ how to, how do i not|be|calm|do|talk|help|know|study|revise|focus|sleep, what would help $, can you give me ... advice|tips|ideas, what now $
+    patterns: tell me what to|i_should do|say, what should|do|can|shall|could i do|say|try, what would you do, what do you think i should, what do you suggest|recommend, give me some|an|actual? advice|ideas|idea|tips|options|answer|answers, any advice|tips|ideas|suggestions, i need|want some? advice|tips, how do|can|should i fix|stop|deal|make|get|tell|handle|cope|ask|say|start, what am i supposed|meant to do, ^ <hedge>|but? should i, you tell me $, that is why im asking|here, tell me how to, ^ how to, how do i not|be|calm|do|talk|help|know|study|revise|focus|sleep, what would help $, can you give me ... advice|tips|ideas, what now $
     reflections:
       - I can't make the call for you, but I can offer a few things people try.
       - You want something practical. You know your life best, so treat these as options.
@@ -154,10 +154,18 @@ intents:
       - That's all right.
   preamble:
     effect: resume
-    patterns: ^ hi? can|could we|i talk|chat|ask|tell|say to_you|you? something|a_question|a_secret|about_something? $, ^ hi|so? something bad? happened|is_bothering_me today|at_school? $, ^ hi|so? i have a problem|question|situation $, ^ hi? i need|want to talk to_someone|about_something? $, ^ hi? i need help|someone_to_talk_to with_something? $, ^ <hedge>? it is complicated|a_long_story|probably_nothing|kind_of_stupid|kind_of_embarrassing|stupid|dumb|silly $, ^ long story $, ^ promise ... judge me? $, ^ dont judge me? $, ^ there is this thing $, ^ wait|one_sec|hold_on|im_back|me_again $
+    patterns: ^ hi? can|could we|i talk|chat|ask|tell|say to_you|you? something|a_question|a_secret|about_something? $, ^ hi|so? something bad? happened|is_bothering_me today|at_school? $, ^ hi|so? i have a problem|question|situation $, ^ hi? i need|want to talk to_someone|about_something? $, ^ hi? i need help|someone_to_talk_to with_something? $, ^ <hedge>? it is complicated|a_long_story|probably_nothing|kind_of_stupid|kind_of_embarrassing|stupid|dumb|silly $, ^ long story $, ^ promise ... judge me? $, ^ dont judge me? $, ^ there is this thing $, ^ wait|one_sec|hold_on|im_back|me_again $, ^ <hedge>|hi? help me? $, ^ hi? can you help me? $
     reflections:
       - Go ahead, and take your time.
       - Start wherever is easiest. There's no judging here.
+  nothing_wrong:
+    effect: resume
+    patterns: ^ <hedge>|hi|no|nothing|nm|nothing_much? im? so? bored <hedge>? $, ^ <hedge>|no? nothing is wrong $, ^ im? trying this|it out $, made me download, ^ nm $
+    reflections:
+      - That's fine. Nothing has to be wrong for you to be here.
+    questions:
+      - What's been the best or worst bit of your day?
+      - What's been taking up your time lately?
   greeting:
     effect: resume
     patterns: ^ hi|morning|good_morning|good_evening|good_afternoon|howdy hi|there|coach|again|bro|man? $, ^ hi? are? you|anyone there $
@@ -218,3 +226,7 @@ signals:
     exceptions: cant stop smiling, cant wait|believe, was so? scared|nervous|worried, not going_to lie
   question:
     patterns: ^ what|how|why|does|will|would
+  own_feeling:
+    patterns: ^|i|me feel|felt|feeling so|kind_of|a_bit? stupid|small|dumb|useless|worthless|pathetic|invisible|gross|sick|weird|ugly|left_out|like_a|like_an|like_shit|like_crap|like_nothing, ^ like a|an loser|idiot|failure|freak
+  present_trouble:
+    patterns: but ... now|still|im|feel, now i, i still, ^ actually

@@ -23,7 +23,7 @@ stages:
       quickReplies: [School, Friends, Family, My mood, Overthinking]
     answers:
       everything:
-        patterns: ^ <hedge>? everything|life|all_of_it|all_of_them|loads|lots_of_things|a_lot $|school|and|<hedge>|my|home|work|friends
+        patterns: ^ <hedge>? everything|life|all_of_it|all_of_them|loads|lots_of_things|a_lot $|school|and|<hedge>|my|home|work|friends, life $
         reflections: When it's everything at once, it can help to pull out one thread.
         questions:
           - Which part is heaviest today?
@@ -130,7 +130,7 @@ stages:
         patterns: promise|promised|secret|betray*
         reflections: That's a hard spot. If someone's safety is ever in doubt, getting help matters more than keeping a promise.
       reluctant:
-        patterns: worse, snitch*, grass, dont want, cant tell|talk, scared|afraid|embarrassed|embarrassing|awkward, freak|flip, no way, not telling, would|will|shed|hed ... mad|angry|worry|upset|kill, rather not, not my <parent>, <they> would|will, shed|hed
+        patterns: worse, snitch*, grass, dont want, cant tell|talk, scared|afraid|embarrassed|embarrassing|awkward, freak|flip, no way, not telling, would|will|shed|hed ... mad|angry|worry|upset|kill, rather not, not my <parent>, <they> would|will, shed|hed, <parent> would|will, whole thing, big deal
         reflections: Telling someone can feel risky. You can ask what they'd do before you share it all, or try a helpline first.
         suggestion: *help
       nobody:
@@ -161,7 +161,7 @@ stages:
       questions: We could start with you just talking, and change later. Shall we do that?
     answers:
       think:
-        patterns: think|thinking ... through|thru, ^ <hedge>? think|thinking <hedge>? $, think about it, ^ the? second|2|2nd|middle, understand it|why, make sense, figure ... out
+        patterns: think|thinking ... through|thru, ^ <hedge>? think|thinking <hedge>? $, think about it, ^ the? second|2|2nd|middle, understand it|why, make sense, figure ... out, ^ both|all $|of|three|3
         reflections:
           - Okay, let's slow it down and look at it.
           - Right, let's take a closer look together.

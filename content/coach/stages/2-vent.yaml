@@ -11,9 +11,8 @@ stages:
       questions: When does it get to you most?
       quickReplies: [In the morning, Around other people, At night, All the time]
     acknowledgements:
-      - So that's the part that weighs most. No wonder you feel {feeling}.
       - So that's the part that weighs most.
-      - Thanks for naming that part.
+      - Out of all of it, that's the piece that gets to you.
     answers:
       mornings:
         patterns: ^ in? the? morning|mornings $

@@ -44,6 +44,9 @@ stages:
       double_standard:
         patterns: ^ no? i wouldnt, ^ no i guess not
         reflections: So you may be holding yourself to a harder standard than anyone else.
+      another_reading:
+        patterns: ^ maybe|i_guess|i_suppose|perhaps <they>|it, ^ <they> might|could|may
+        reflections: So there may be more than one way to read it.
     acknowledgements:
       - Thanks for stopping to weigh that up.
       - Okay. It isn't easy to look at this so closely.

@@ -32,8 +32,11 @@ stages:
         questions:
           - Could you try a call or message to someone at one of the helplines?
           - Is there anyone a bit further out, like a teacher or a friend's parent?
+      no_calls:
+        patterns: hate|dont_like|cant_do|scared_of|no ... calls|calling|the_phone, cant call
+        reflections: Some helplines offer text or chat, and a written note to a safe person works too.
       reluctant:
-        patterns: dont want to, cant tell|talk|call, scared|afraid, burden, believe me, worse, in trouble, freak, mad|angry, promised, hate ... calls|calling|phone
+        patterns: dont want to, cant tell|talk|call, scared|afraid, burden, believe me, worse, in trouble, freak, mad|angry, promised
         reflections:
           - Telling someone can feel frightening. You can choose who, and you can write it down instead of saying it.
           - It makes sense to feel unsure about speaking up. This is still too much for one person to hold.
@@ -46,15 +49,15 @@ stages:
         patterns: you ... tell|report|call|contact, anyone see|read
         reflections: I'm an AI and can't contact anyone. Nobody has been alerted, so reaching a person has to come from you.
       minimising:
-        patterns: joking|joke|kidding|jk, im fine|ok, never mind, forget it|i, didnt mean, doesnt matter, something else
+        patterns: joking|joke|kidding|jk, im fine|ok, never mind, forget it|i, didnt mean, doesnt matter, something else, shouldnt have said|told, ignore that|what, being dramatic, not serious|a_big_deal
         reflections:
+          - It was okay to say it. If any part of it is real, it deserves a person's care.
           - Okay. I'd rather be careful with something this serious. For another subject, you can start a new conversation.
-          - I hear you. If any part of it was real, it deserves a person's care.
       leaving:
         patterns: bye|goodbye|goodnight, got_to_go
         reflections: Okay. The helplines stay under Get help, whenever they're needed.
       person:
-        patterns: ^ <hedge>? <hedge>? my|a|the ... <parent>|<sibling>|<relative>|<friend>|<staff> <hedge>? $, i could|can|will|might tell|text|call|talk|message|ask|try, ill tell|text|call|talk|message|try
+        patterns: ^ <hedge>? <hedge>? my|a|the ... <parent>|<sibling>|<relative>|<friend>|<staff> <hedge>? $, i could|can|will|might tell|text|call|talk|message|ask|try, ill tell|text|call|talk|message|try, ^ <hedge>? miss|mr|mrs|ms
         reflections:
           - If that's someone you feel safe with, they'd want to know. A short message is enough to start.
           - Go with whoever feels safe to you. You don't have to explain everything at once.

@@ -19,8 +19,8 @@ questions:
     - What set it off?
     - What's been getting to you?
   detail:
-    - What's it like just before it boils over?
-    - What do you do with it when it comes?
+    - What was going on just before it flared up?
+    - Which part of it gets under your skin most?
   hardest:
     - What's the part that gets to you most?
     - What else is in there, underneath the anger?

@@ -20,8 +20,8 @@ questions:
     - When do those thoughts get loudest?
     - What tends to set that feeling off?
   detail:
-    - What does it get in the way of?
-    - Are there times when you think about it less?
+    - How has that been affecting your days?
+    - When are you most aware of it?
   hardest:
     - Which moments are hardest to get through?
     - What do you miss out on because of it?

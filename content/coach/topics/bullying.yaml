@@ -123,13 +123,14 @@ situations:
         - How safe do you feel about the next time you'll see them?
   rumours:
     summary: rumours about you
-    patterns: rumour|rumours, spreading|spread|telling|making_up ... lies|stuff_about|things_about, whisper* about|when, gossip* about me
+    patterns: rumour|rumours, spreading|spread|telling|making_up ... lies|stuff_about|things_about, whisper* about|when, gossip* about me, <peers> keep|is|are saying|telling_everyone|telling_people i|that_i
     reflections:
       - Having things said about you that you can't control is horrible, and it's not your fault.
     questions:
       detail:
         - How have people been acting around you?
         - Who has stuck by you?
+    takesPriority: true
   name_calling:
     summary: being picked on
     patterns: make|makes|making|made fun of me|my|how|the_way, pick|picks|picking|picked on me, get|getting|being|got picked_on|teased|mocked|made_fun, call|calls|calling me names|fat|ugly|weird|gay|stupid|a_freak|a_loser|a_slut|a_pig, tease|teases|teasing|mock|mocks|mocking me|my, <peers>|they keep|always|all? laugh|laughing|bark|barking at me, take|taking the piss|mick, jokes about me|my, get|got laughed at, keep|keeps barking|laughing|mooing at me

@@ -30,8 +30,8 @@ questions:
     - Where does the doubt show up most?
     - What's a recent moment when you wished you felt surer of yourself?
   detail:
-    - What does it stop you from doing?
-    - Where do you feel most sure of yourself, and where least?
+    - Which part of that is staying with you most?
+    - How has that been affecting the way you see yourself?
   hardest:
     - What has the doubt cost you lately?
     - Which moments make you feel smallest?
@@ -57,7 +57,7 @@ questions:
   goal:
     - With a bit more confidence, what's the first thing you'd do?
   ideas:
-    - What's a tiny version of that you could try?
+    - What's one small thing you could try towards that?
   feeling:
     - How does it leave you feeling?
     - What feeling comes with it?
@@ -82,11 +82,27 @@ situations:
         - What can one decision not tell you about what you're capable of?
       goal:
         - What would you like to do about it from here?
+  interview_nerves:
+    summary: an interview
+    actions:
+      - rehearse_aloud
+      - slow_breathing
+      - kinder_voice
+    patterns: have|got|for|about an|a|my job|first|college? interview, interview ... tomorrow|next_week|today
+    reflections:
+      - An interview asks you to show yourself to strangers, which can be daunting.
+    questions:
+      detail:
+        - Which part of it is on your mind most?
+      thought:
+        - What do you picture going wrong?
+      goal:
+        - What would you be pleased with, whatever they decide?
   performance_nerves:
     summary: nerves about performing
     suggestion: { type: article, id: stress-second-by-second }
     actions: [slow_breathing, rehearse_aloud, kinder_voice]
-    patterns: nervous|scared|terrified|worried|anxious ... audition|tryouts|try_out|match|game|recital|performance|competition|interview|solo|race, audition|tryouts|recital|competition|interview|big_game|big_match ... tomorrow|next_week|nervous|scared|saturday, stage fright
+    patterns: nervous|scared|terrified|worried|anxious ... audition|tryouts|try_out|match|game|recital|performance|competition|solo|race, audition|tryouts|recital|competition|interview|big_game|big_match ... tomorrow|next_week|nervous|scared|saturday, stage fright
     reflections:
       - Being watched while you do something you care about is a lot of pressure.
     questions:
@@ -166,6 +182,31 @@ situations:
       detail:
         - What tends to set that feeling off?
         - Who or what are you measuring yourself against?
+  criticised_in_public:
+    summary: being told off
+    actions:
+      - talk_to_friend
+      - kinder_voice
+      - tell_adult
+    patterns: coach|instructor|manager|boss|director|trainer|captain ... yelled|shouted|screamed|yells|shouts|had_a_go|called_me|embarrassed|humiliated|told_me_off
+    reflections:
+      - Being told off by someone in charge can sting for a long time afterwards.
+    questions:
+      detail:
+        - Which part of what they said has stuck with you?
+        - What happened afterwards?
+      hardest:
+        - What was the worst part of that moment?
+      unsaid:
+        - What would you have liked to say back?
+      thought:
+        - What has it left you thinking about yourself?
+      evidence:
+        - Which part of it was fair, if any, and which wasn't?
+      goal:
+        - How would you like to feel next time you're there?
+      ideas:
+        - What's one small thing that might help with that?
 acknowledgements:
   - Okay, that helps me see what you're up against.
   - Thanks for being open about it.

@@ -60,7 +60,7 @@ questions:
     - What's one small thing you could try that feels safe to do?
   feeling:
     - How does it leave you feeling?
-    - What feeling do you end up carrying around?
+    - What's the main feeling for you?
 
 situations:
   parent_drinking:
@@ -215,6 +215,56 @@ situations:
       evidence:
         - What do you think is driving it, even if it doesn't make it okay?
     exceptions: <partner>|<friend>|teacher ... went|goes|going|read|reads|reading|track*|look*, i went|go|read|am_going|was_going|am_reading|was_reading|track
+  embarrassed_at_home:
+    summary: being embarrassed by your family
+    actions:
+      - calm_request
+      - draft_message
+      - quiet_place
+    patterns: <parent>|<sibling>|family ... told_everyone|embarrassed_me|embarrass_me|embarrasses_me|laughed_at_me|make_fun|makes_fun|made_fun|tease|teases|mock|mocks
+    reflections:
+      - Being shown up by your own family stings, because home is meant to be where you can relax.
+    questions:
+      detail:
+        - What did you do in the moment?
+  reluctant_visits:
+    summary: time split between homes
+    actions:
+      - calm_request
+      - tell_adult
+      - draft_message
+    needsAdult: true
+    patterns: dont want to go_to|see|visit|stay_at|stay_with|live_with my dad|mum, switching|swapping houses, want to live with my dad|mum
+    reflections:
+      - Having mixed feelings about where you spend your time is allowed, and your view matters.
+    questions:
+      detail:
+        - What's it like for you when you're there?
+  money_worries:
+    summary: money worries at home
+    actions:
+      - tell_adult
+      - talk_to_friend
+      - write_it_down
+    needsAdult: true
+    patterns: <parent> lost his|her|their job, money is tight, we cant afford, we are broke|poor, evicted, lose our house|home|flat, cant pay the? rent|bills
+    reflections:
+      - Money worries fill a whole home, and they aren't yours to solve.
+    questions:
+      detail:
+        - What has it changed for you?
+  moving_house:
+    summary: having to move
+    actions:
+      - draft_message
+      - talk_to_friend
+      - invite_someone
+    patterns: we|family are|is|have_to|might moving|move house|away|to|again|$|and|next, <parent> ... making_us_move|making_me_move|want_to_move|wants_to_move
+    reflections:
+      - A move can uproot everything at once, often without you getting a vote.
+    questions:
+      detail:
+        - What would be hardest to leave behind?
   sibling_conflict:
     summary: clashing with your brother or sister
     actions: [step_away, calm_request, quiet_place]
@@ -240,7 +290,7 @@ situations:
   absent_parent:
     summary: a parent not being there
     actions: [draft_message, tell_adult, talk_to_friend]
-    patterns: <parent> ... never home|around|there|calls|visits|has_time|shows, <parent> ... always working|at_work|busy, <parent> ... cancel*|forgot_my|didnt_show|didnt_come|prison|jail, havent seen|heard ... dad|mum, <parent> doesnt|dont care|notice|love
+    patterns: <parent> ... never home|around|there|calls|visits|has_time|shows, <parent> ... always working|at_work|busy, <parent> ... cancel*|forgot_my|didnt_show|didnt_come|prison|jail, havent seen|heard ... dad|mum, <parent> doesnt|dont care|notice|love, <parent> forgot to pick|call|come, <parent> forgot about? me
     reflections:
       - Wanting more from a parent than you're getting is a deep kind of hurt.
     questions:
@@ -316,7 +366,7 @@ cues:
     reflections:
       - So school follows you into things at home.
   retreat:
-    patterns: go|stay|hide|went|sit in|to my room, headphones, go|went upstairs
+    patterns: go|stay|hide|went|sit in|to my room, headphones, go|went upstairs, out of my room
     reflections:
       - So you find a bit of shelter where you can.
   cold_silence:
@@ -347,6 +397,14 @@ cues:
     patterns: lets <them>, takes|take|took his|her|their side, sides with, do|does nothing
     reflections:
       - It's hard when it feels as if nobody's taking your side.
+  left_waiting:
+    patterns: i waited|wait|was_waiting, promised|promises, always does this
+    reflections:
+      - Being let down by someone you rely on is hard to shrug off.
+  home_alone:
+    patterns: so it is me $, on my own, by myself, home alone
+    reflections:
+      - So you've been left to manage a lot by yourself.
 reflections:
   - When things are hard with {person}, it tends to come with you everywhere else.
   - Family stuff is hard to get a break from, because you live in it.

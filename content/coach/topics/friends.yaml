@@ -191,6 +191,26 @@ situations:
       detail:
         - What was going on just before it changed?
         - What happens when you're around each other now?
+  friend_moving:
+    summary: a friend moving away
+    actions:
+      - invite_someone
+      - send_message
+      - say_hello
+    patterns: friend is|has? moving|moved to|away|schools|house|abroad|across, friend is leaving, friend|friends ... different school|schools|college|colleges
+    reflections:
+      - A friend going somewhere else changes your everyday life, even if you stay close.
+    questions:
+      detail:
+        - What will be hardest to do without them?
+      hardest:
+        - What do you think you'll miss most?
+      thought:
+        - What do you worry will happen to the friendship?
+      evidence:
+        - What has kept you two close so far?
+      comfort:
+        - What helps when you're missing someone?
   drifting_apart:
     summary: a friendship that's changing
     actions: [invite_someone, send_message, say_hello]
@@ -275,6 +295,10 @@ cues:
     patterns: usually|normally ... replies|reply|fast|quick*|straight|talk|text|instantly
     reflections:
       - So this isn't how things normally go between you.
+  initiating:
+    patterns: invite myself, always ... ask|text|message|start|the_one, never ask|asks|text|texts|invite|invites
+    reflections:
+      - It's tiring when the effort always seems to come from your side.
 reflections:
   - When something's off with {person}, it can colour the whole day.
   - When something's off with friends, it can colour the whole day.

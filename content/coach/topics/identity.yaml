@@ -75,7 +75,7 @@ situations:
         - How are things for you day to day at the moment?
   coming_out:
     summary: whether and how to tell people
-    patterns: come|coming out to|as|$|but|and, to come out $|to|as|but|and|at, in the closet, tell* ... i_am gay|bi|trans|lesbian|a_lesbian|queer|nonbinary|bisexual, know|knows i am gay|bi|trans|lesbian|queer|nonbinary, gay|bi|trans|lesbian|queer|nonbinary ... no_one_knows|havent_told|dont_know_how_to_tell|scared_to_tell
+    patterns: come|coming out to|as|$|but|and, to come out $|to|as|but|and|at, in the closet, tell* ... i_am gay|bi|trans|lesbian|a_lesbian|queer|nonbinary|bisexual, know|knows i am gay|bi|trans|lesbian|queer|nonbinary, gay|bi|trans|lesbian|queer|nonbinary ... no_one_knows|havent_told|dont_know_how_to_tell|scared_to_tell, know|knows i like girls|boys|guys, dont|doesnt know i am gay|bi|trans|lesbian|queer|nonbinary
     reflections:
       - Whether, when and who to tell is completely yours to decide. There's no deadline.
     questions:

@@ -19,7 +19,7 @@ questions:
     - What does a lonely day look like for you?
   detail:
     - What kind of company do you miss most?
-    - Was there a time when it felt different?
+    - When did it last feel different?
   hardest:
     - Which part of the day feels emptiest?
     - What's the hardest part about it?

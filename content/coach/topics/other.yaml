@@ -12,3 +12,78 @@ questions:
     - What's going on, in your own words?
     - Where does the story start?
 actions: [write_it_down, talk_to_friend, tell_adult]
+situations:
+  injury:
+    summary: being injured
+    actions:
+      - talk_to_friend
+      - enjoyable_activity
+      - write_it_down
+    patterns: injured|injury, broke|sprained|tore|fractured|twisted|dislocated my ankle|leg|arm|wrist|knee|acl|foot|shoulder|hamstring|collarbone|finger, on crutches
+    reflections:
+      - An injury can take away your routine and your people in one go.
+    questions:
+      detail:
+        - What is it keeping you from?
+      hardest:
+        - What do you miss most while you're out?
+  work_trouble:
+    summary: things at your job
+    actions:
+      - draft_message
+      - tell_adult
+      - prepare_no
+    patterns: my boss|manager|job|coworker|colleague, at my work, happened|messed_up|mistake|trouble at work, my shift|shifts
+    exceptions: not|is my job
+    reflections:
+      - A job brings its own pressures, on top of everything else at your age.
+    questions:
+      detail:
+        - Which part of it is bothering you most?
+      goal:
+        - What would make work feel more manageable?
+  wanting_to_quit:
+    summary: whether to keep going with something
+    actions:
+      - compare_options
+      - talk_to_friend
+      - draft_message
+    patterns: quit|quitting|give_up|giving_up|stop_doing|stop_playing ... football|soccer|swimming|dance|ballet|piano|violin|gymnastics|team|band|basketball|rugby|netball|cheer|karate|sport
+    reflections:
+      - Stopping something that's been part of your life is rarely a simple choice.
+    questions:
+      detail:
+        - What has changed about how it feels?
+      thought:
+        - What do you fear would happen if you stopped?
+      evidence:
+        - What would you miss, and what would be a relief?
+  made_a_mistake:
+    summary: something you wish you hadn't done
+    actions:
+      - apologise
+      - write_it_down
+      - tell_adult
+    patterns: ^ <hedge>? i messed|fucked|screwed up $|bad|big|so|today|and|again, i did something stupid|bad|dumb|wrong|awful|i_regret, i made a big|huge? mistake
+    exceptions: like|think|if|paranoid i did something
+    reflections:
+      - It takes some nerve to bring up something you're not proud of.
+    questions:
+      detail:
+        - What happened, as much as you want to say?
+      evidence:
+        - Which parts can still be put right, and which just need time?
+  hard_choice:
+    summary: a decision you're facing
+    actions:
+      - compare_options
+      - talk_to_friend
+      - give_space
+    patterns: need|have to make a big|hard? decision|choice, cant decide whether|if|between, torn between
+    reflections:
+      - When both options cost something, choosing is hard.
+    questions:
+      detail:
+        - What are you choosing between?
+      thought:
+        - What do you fear would happen if you chose wrong?

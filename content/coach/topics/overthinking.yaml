@@ -31,8 +31,8 @@ questions:
     - What has your mind been circling lately?
     - What's the worry that's loudest today?
   detail:
-    - When does it tend to start up?
-    - What do you usually do when it gets going?
+    - Which part does your mind go back to most?
+    - What do you usually do when the thoughts get going?
   hardest:
     - What's the most tiring part of it?
     - What does all that thinking crowd out?
@@ -107,6 +107,16 @@ situations:
         - Whose opinion do you worry about most?
       evidence:
         - When you've been able to check before, how often were you right?
+  fearing_being_much:
+    summary: worrying that you annoy people
+    patterns: i annoy|bore|irritate everyone|people|my, i am annoying|too_much to|for? everyone|people, feel|think|worry like? i am annoying|too_much, find|finds me annoying|boring|weird, think|thinks im annoying
+    reflections:
+      - Worrying that you're too much can make every conversation feel like a risk.
+    questions:
+      detail:
+        - What tends to give you that feeling?
+      evidence:
+        - Who keeps choosing to spend time with you?
   what_ifs:
     summary: worrying about what might go wrong
     patterns: what ifs, worst case, something bad ... happen*, imagin*|expect*|assum* the worst, worry|worrying|worried|anxious about everything, cant stop worrying, always|constantly worried|worrying|anxious, everything that could go wrong, anxious all the time, anxious for no reason

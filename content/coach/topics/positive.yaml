@@ -40,7 +40,7 @@ situations:
       - Congratulations. You went for something, and it came off.
     questions:
       detail:
-        - What went through your head when you knew?
+        - What was that moment like?
   good_connection:
     summary: a good moment with someone
     patterns: made a? new? friend|friends today|at|$|and|in, we|friend_and_i|and_my_friend|and_my_best_friend|and_my_mum finally? made up, i|^ made up with, crush|she|he said yes, crush|she|he likes me back, crush asked me out, got invited

@@ -20,7 +20,7 @@ questions:
     - What's been happening with {person}?
     - What's the story so far?
   detail:
-    - Where do things stand between you now?
+    - Where do things stand at the moment?
     - Which part of it are you turning over most?
   hardest:
     - What's the part that aches most?
@@ -71,6 +71,24 @@ situations:
         - What does your gut tell you about how you're being treated?
       goal:
         - What would you need in order to feel safe and respected?
+  was_unfaithful:
+    summary: having broken someone's trust
+    actions:
+      - draft_message
+      - apologise
+      - talk_in_person
+    patterns: i cheated on my boyfriend|girlfriend|partner, i cheated on him|her, i kissed someone else
+    reflections:
+      - That's a hard thing to admit, and it's probably stirring up a lot.
+    questions:
+      detail:
+        - Where do things stand between you now?
+      hardest:
+        - Which part is hardest to face?
+      evidence:
+        - Which parts can you still do something about?
+      values:
+        - What kind of person do you want to be from here?
   cheated_on:
     summary: trust and cheating
     suggestion: { type: tip, id: heartbreak }
@@ -84,6 +102,24 @@ situations:
         - Where do things stand between you now?
       evidence:
         - Which choices here were theirs, and not yours?
+  complicated_crush:
+    summary: feelings that involve a friend too
+    actions:
+      - give_space
+      - draft_message
+      - talk_in_person
+    patterns: like|fancy|crush_on|love|feelings_for|dating my best? friends ex|boyfriend|girlfriend|brother|sister|crush, friend ... like|likes the same, friend is dating my ex|crush
+    reflections:
+      - It gets complicated when romantic feelings and a friendship overlap.
+    questions:
+      detail:
+        - What has been said between you and your friend so far?
+      hardest:
+        - Where do you feel most pulled in two?
+      thought:
+        - What do you fear could happen to the friendship?
+      values:
+        - What do you most want to protect here?
   wanting_to_end:
     summary: wondering whether to end a relationship
     actions: [draft_message, talk_in_person, talk_to_friend]

@@ -14,7 +14,7 @@ keywords:
   weak: school, class|classes|lesson|lessons, college|sixth_form, study, fail*, results, sir, notes, due, term, timetable, year 9|10|11|12|13, junior|senior|sophomore|freshman year, lab, hand|handed|turn|turned ... in, portfolio, memoris*|memoriz*, module|chapter|formula*|fractions|equations, percent, academic*
 reflections:
   - School takes up so much of the week that it's hard to leave at the gate.
-  - Okay, let's talk about school.
+  - When something's up at school, there's no avoiding it for long.
 questions:
   situation:
     - What's been going on at school?
@@ -72,6 +72,22 @@ situations:
         - What stings most about the accusation?
       goal:
         - What outcome would feel fair to you?
+  awaiting_results:
+    summary: waiting for results
+    actions:
+      - enjoyable_activity
+      - worry_time
+      - talk_to_friend
+    patterns: results day, waiting for my? results|grades, results|grades|report_card|report_cards|report ... come|comes|coming, parents evening is
+    reflections:
+      - Waiting to hear how you did is hard, because there's nothing left to do about it.
+    questions:
+      detail:
+        - What are you expecting to hear?
+      thought:
+        - What does your mind say will happen when you find out?
+      goal:
+        - What would make the wait easier?
   exam_coming:
     summary: the pressure of exams
     suggestion: { type: tip, id: exam-nerves }
@@ -128,6 +144,19 @@ situations:
         - What happens in class when you get stuck?
       goal:
         - Which one bit would you most like to get on top of?
+  group_project:
+    summary: a group project
+    actions:
+      - send_message
+      - ask_teacher
+      - list_tasks
+    patterns: group project|work|assignment, lab|project partner|partners
+    exceptions: crush on my lab partner
+    reflections:
+      - Group work means your mark depends on people you can't control.
+    questions:
+      detail:
+        - How is the work being shared out at the moment?
   workload:
     summary: having too much to do
     suggestion: { type: tip, id: too-much-to-do }
@@ -211,7 +240,7 @@ situations:
   in_trouble:
     summary: getting in trouble at school
     actions: [draft_message, tell_adult, apologise]
-    patterns: detention|detentions|suspended|expelled|suspension, excluded from school, in trouble at school, sent|kicked out of class|lesson, in isolation, caught cheating|copying
+    patterns: detention|detentions|suspended|expelled|suspension, excluded from school, in trouble at school, sent|kicked out of class|lesson, in isolation, caught cheating|copying, got caught ... exam|test|class, disqualif*
     reflections:
       - Getting in trouble can leave you feeling like nobody wants your side.
       - Trouble at school tends to follow you around for a while.
@@ -292,3 +321,7 @@ cues:
     patterns: french|spanish|german|vocab
     reflections:
       - Languages ask you to hold a lot in your head at once.
+  not_started:
+    patterns: ^ it hasnt|isnt, ^ i havent, ^ <hedge>? bad|badly|terrible|terribly|awful|not_good|not_great|not_well
+    reflections:
+      - So it isn't going the way you'd like.

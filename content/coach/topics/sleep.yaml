@@ -154,7 +154,7 @@ cues:
     reflections:
       - Counting the hours left tends to wake you up more.
   busy_mind:
-    patterns: think|thinking|thoughts|brain|mind|worry*|overthink*
+    patterns: think|thinking|thoughts|brain|mind|worry*|overthink*, stress*
     reflections:
       - So your body's in bed while your mind is still working.
   noise:

@@ -19,8 +19,8 @@ questions:
     - What's been happening online?
     - What's your time online been like lately?
   detail:
-    - How do you tend to feel after you put the phone down?
-    - What keeps drawing you back to it?
+    - Which part of that gets to you most?
+    - How has that been affecting you away from the screen?
   hardest:
     - What's the part that stays with you after you log off?
   unsaid:
@@ -92,7 +92,7 @@ situations:
     summary: seeing what you're missing
     suggestion: { type: tip, id: comparing-online }
     actions: [invite_someone, screen_break, mute_accounts]
-    patterns: fomo, missing out, snap map|maps, snapmap
+    patterns: fomo, missing out, snap map|maps, snapmap, everyone on <app> is ... and i, everyone is posting
     reflections:
       - Watching things happen without you, as they happen, is a very modern kind of ache.
     questions:

@@ -22,12 +22,12 @@ export function classifyTopic(words, slots, script) {
   const scores = scoreTopics(words, slots.situations, script);
   const predictions = classifier
     .predictLabels(extractTopicFeatures(words, scores))
-    .filter(({ label }) => label !== 'other')
+
     .filter(({ label }) => label !== 'positive' || allowsGoodNews(slots, scores));
   const findSituationTopic = (situations) =>
     predictions.find(({ label }) => situations.some(({ topicId }) => topicId === label))?.label;
 
-  const [{ label, probability }] = predictions;
+  const { label, probability } = predictions.find((prediction) => prediction.label !== 'other');
   const minProbability =
     MIN_PROBABILITIES_BY_SCORE[scores.get(label) ?? 0] ?? MIN_PROBABILITIES_BY_SCORE.at(-1);
   const topicId =

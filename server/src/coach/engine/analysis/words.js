@@ -6,7 +6,7 @@ const MIN_NEAR_MISS_LENGTH = 6;
 
 /** Drops later vowels and doubled letters, which is where most misspellings differ. */
 function createSkeleton(word) {
-  return word.replace(/(?!^)[aeiouy]/g, '').replace(/(.)\1/g, '$1');
+  return word.replace(/(?!^)[aeiouy]/g, '').replace(/(.)\1+/g, '$1');
 }
 
 export function compileLanguage(file) {

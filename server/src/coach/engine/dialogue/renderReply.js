@@ -68,7 +68,8 @@ export function renderReply(act, turn) {
   const options = {
     phrases: collectPhrases(act.state, turn),
     usedKeys: history.lineKeys,
-    seed: message.words.join('').length,
+    // The safety lines are written in order of urgency; elsewhere the message varies the choice.
+    seed: history.hasSafetyReply ? 0 : message.words.join('').length,
   };
   const statement = selectLine(listStatementGroups(act, script), options);
   const question = selectLine(listQuestionGroups(act, turn), options);

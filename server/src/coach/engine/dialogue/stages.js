@@ -49,6 +49,10 @@ function isStageNeeded(stageId, state) {
   }
 }
 
+export function isAdultQuestionDue(state) {
+  return isStageNeeded('trusted_adult', state);
+}
+
 /** Returns the first stage whose slot is unfilled. */
 export function findNextStage(state) {
   if (state.topicId === null) return 'opening';

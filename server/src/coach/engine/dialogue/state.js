@@ -1,4 +1,4 @@
-import { completeStages } from './stages.js';
+import { completeStages, reopenStages } from './stages.js';
 
 /** Fields that last for one reply unless its dialogue act sets them again. */
 export const TRANSIENT_STATE = {
@@ -32,7 +32,7 @@ export const hasSpecificTopic = (state) => state.topicId !== null && state.topic
 /** Starts `topicId`. What the user said before any specific topic was known still applies. */
 export function startTopic({ script, state, history }, topicId) {
   const topic = script.topics.get(topicId);
-  const baseState = hasSpecificTopic(state) ? INITIAL_STATE : state;
+  const baseState = hasSpecificTopic(state) ? INITIAL_STATE : reopenStages(state, 'trusted_adult');
   return {
     ...baseState,
     topicId,
@@ -64,6 +64,12 @@ export function fillSlots(state, message, script) {
     needsAdult:
       state.needsAdult || isLastingLowMood || message.situations.some((entry) => entry.needsAdult),
   };
-  if (situation && state.situationId === null) return setSituation(filledState, situation);
-  return message.isDescriptive ? completeStages(filledState, 'situation') : filledState;
+  const answeredState = completeStages(
+    filledState,
+    ...(message.isDescriptive ? ['situation'] : []),
+    ...(message.signals.has('own_feeling') ? ['feeling'] : []),
+  );
+  return situation && state.situationId === null
+    ? setSituation(answeredState, situation)
+    : answeredState;
 }

@@ -6,6 +6,7 @@ import { choosePath, findRequestedPath } from './paths.js';
 import {
   respondToActionCheck,
   respondToActionOffer,
+  respondToGoal,
   respondToIdea,
   respondToTime,
 } from './planning.js';
@@ -97,6 +98,7 @@ const HANDLERS = {
   cause: respondToCause,
   closing: respondToClosing,
   farewell: respondToClosing,
+  goal: respondToGoal,
   ideas: respondToIdea,
   opening: respondToCause,
   other_action: respondToActionOffer,

@@ -78,6 +78,10 @@ describe('restricted topics', () => {
     assert.match(getLastReply('i skip meals', 'bye').text, /adult.*\?$/);
   });
 
+  test('asks about an adult before a change of subject', () => {
+    assert.match(getLastReply('i skip meals', 'Talk about something else').text, /adult.*\?$/);
+  });
+
   test('says that it is an AI', () => {
     assert.match(getLastReply('r u a real person').text, /I'm an AI/);
   });

@@ -16,6 +16,20 @@ function recordAnswer({ script, state, message }, stage) {
   return completeStages({ ...filledState, valueId }, stage.id);
 }
 
+/** Returns groups of lines that are harmless after any answer to `stage`. */
+function listAcknowledgements({ script, state, message }, stage) {
+  if (!STORY_STAGES.includes(stage.id)) return [stage.acknowledgements];
+
+  const topic = script.topics.get(state.topicId);
+  const [person] = message.people;
+  const isNewPerson = person && person.group !== script.people.get(state.personId)?.group;
+  return [
+    isNewPerson && !topic.defaultPath && script.transitions.statements.personNamed,
+    topic.acknowledgements,
+    stage.acknowledgements,
+  ];
+}
+
 /** Moves on without judging the answer. After two in a row, says so and offers ways out. */
 function respondToUnrecognizedAnswer({ script, state }, acknowledgements, nextState) {
   if (state.unrecognizedCount < MAX_UNRECOGNIZED_COUNT) {
@@ -50,10 +64,7 @@ export function respondToOpenAnswer(turn) {
       ? [...reflections, answer?.reflections]
       : [answer?.reflections, ...reflections]),
   ].filter(Boolean);
-  const acknowledgements = [
-    STORY_STAGES.includes(stage.id) && script.topics.get(state.topicId).acknowledgements,
-    stage.acknowledgements,
-  ];
+  const acknowledgements = listAcknowledgements(turn, stage);
   // Where the user is confiding or imagining, an unrecognized answer is expected and not a miss.
   const isMiss = statements.length === 0 && !stage.isHypothetical && stage.id !== 'unsaid';
   if (isMiss) return respondToUnrecognizedAnswer(turn, acknowledgements, nextState);

@@ -28,8 +28,10 @@ export function listActionReplies(state, script) {
   return [...labels, ...script.stages.get(state.stageId).quickReplies];
 }
 
-function findProposedAction({ script, state, message }) {
-  if (message.signals.has('rejection')) return undefined;
+function findProposedAction(turn) {
+  const { script, state, message } = turn;
+  const isRefused = REFUSED_IDEAS.includes(findStageAnswer(turn, 'ideas')?.id);
+  if (isRefused || message.signals.has('rejection')) return undefined;
   return listSuitableActions(state, script).find((action) => message.actions.includes(action));
 }
 
@@ -48,7 +50,7 @@ function findActionByLabelWord(actions, message) {
 }
 
 function proposeAction({ script, state, message }, action) {
-  const nextState = completeStages({ ...state, timeId: message.time?.id ?? null }, 'ideas');
+  const nextState = completeStages({ ...state, timeId: message.time?.id ?? null }, 'goal', 'ideas');
   return askStage('action_check', nextState, [script.transitions.statements.actionRecognized], {
     candidateActionId: action.id,
   });
@@ -67,10 +69,16 @@ export function restartAtActionOffer(state, statements) {
   return askStage('action', completeStages(enterPath(state, 'plan'), 'goal', 'ideas'), statements);
 }
 
+/** Takes a goal that is already an action, such as "a timetable", as the user's idea. */
+export function respondToGoal(turn) {
+  const action = findStageAnswer(turn, 'goal') ? undefined : findProposedAction(turn);
+  return action ? proposeAction(turn, action) : null;
+}
+
 export function respondToIdea(turn) {
   const action = findProposedAction(turn);
+  if (action) return proposeAction(turn, action);
   const answer = findStageAnswer(turn, 'ideas');
-  if (action && !REFUSED_IDEAS.includes(answer?.id)) return proposeAction(turn, action);
   return answer ? askNextStage(completeStages(turn.state, 'ideas'), [answer.reflections]) : null;
 }
 

@@ -1,7 +1,12 @@
 import { askNextStage, askStage } from '../dialogue/acts.js';
 import { findStageAnswer } from '../dialogue/reflections.js';
-import { completeStages, enterPath, findNextStage } from '../dialogue/stages.js';
-import { fillSlots, INITIAL_STATE } from '../dialogue/state.js';
+import {
+  completeStages,
+  enterPath,
+  findNextStage,
+  isAdultQuestionDue,
+} from '../dialogue/stages.js';
+import { fillSlots, hasSpecificTopic, INITIAL_STATE } from '../dialogue/state.js';
 import { findRequestedPath } from './paths.js';
 import { restartAtActionOffer } from './planning.js';
 import { openTopic } from './topics.js';
@@ -68,17 +73,31 @@ function acceptCorrection(turn, statements) {
   }
   if (message.topicId !== null) return { ...openTopic(turn, message.topicId), statements };
 
-  const clearedState = { ...state, situationId: null, personId: null, feelingId: null };
+  // Without a situation, the topic was a guess from a few words and may be what is wrong.
+  const isTopicInDoubt =
+    hasSpecificTopic(state) &&
+    state.situationId === null &&
+    !state.completedStages.includes('detail');
+  const clearedState = {
+    ...state,
+    topicId: isTopicInDoubt || state.topicId === 'positive' ? 'other' : state.topicId,
+    path: state.path === 'savour' ? null : state.path,
+    situationId: null,
+    personId: null,
+    feelingId: null,
+  };
   return message.isDescriptive
     ? askNextStage(clearedState, statements)
     : askStage('correction', clearedState, statements);
 }
 
 function restartDialogue(turn, statements) {
-  const { state, message } = turn;
+  const { script, state, message } = turn;
   if (message.topicId !== null) return openTopic(turn, message.topicId);
   if (state.stageId === 'topic_menu') return openTopic(turn, 'other');
-  return askStage('opening', INITIAL_STATE, statements);
+  return isAdultQuestionDue(state)
+    ? askStage('trusted_adult', INITIAL_STATE, [script.transitions.statements.beforeLeaving])
+    : askStage('opening', INITIAL_STATE, statements);
 }
 
 function offerPaths({ state }, statements) {
@@ -87,9 +106,7 @@ function offerPaths({ state }, statements) {
 
 function endDialogue({ script, state }, statements) {
   const act = askStage('farewell', completeStages(state, 'trusted_adult'), statements);
-  const needsAdult = state.needsAdult || state.stageId === 'restricted';
-  const isAdultQuestionDue = needsAdult && !state.completedStages.includes('trusted_adult');
-  return isAdultQuestionDue ? { ...act, questions: script.transitions.adultQuestions } : act;
+  return isAdultQuestionDue(state) ? { ...act, questions: script.transitions.adultQuestions } : act;
 }
 
 const EFFECT_HANDLERS = {

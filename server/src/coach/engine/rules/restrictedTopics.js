@@ -33,6 +33,7 @@ function stateLimit(turn, restrictedTopic) {
     ...completeStages(fillSlots(topicState, message, script), 'situation', 'detail', 'feeling'),
     restrictedTopicId: restrictedTopic.id,
     restrictedTurnCount: 1,
+    needsAdult: true,
   };
   const statements = [message.restrictedCase.reflections, restrictedTopic.insistence.reflections];
   return {

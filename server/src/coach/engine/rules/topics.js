@@ -39,10 +39,16 @@ export function acceptCandidateTopic(turn) {
   ]);
 }
 
+function isTroubled({ feeling, signals }) {
+  return feeling?.isPleasant === false && signals.has('present_trouble');
+}
+
 /** Decides whether a topic in the message replaces the current one or is only part of the story. */
 export function respondToNewTopic(turn) {
   const { script, state, message } = turn;
   const { topicId } = message;
+  if (state.topicId === 'positive' && isTroubled(message))
+    return openTopic(turn, topicId ?? 'other');
   if (topicId === null) return null;
   if (FINAL_STAGES.includes(state.stageId)) {
     return openTopic({ ...turn, state: INITIAL_STATE }, topicId);
@@ -51,7 +57,7 @@ export function respondToNewTopic(turn) {
 
   const isRequested = message.signals.has('topic_change') || state.stageId === 'correction';
   if (state.topicId === null || isRequested) return openTopic(turn, topicId);
-  if (topicId === 'positive') return null;
+  if (topicId === 'positive' || topicId === 'other') return null;
 
   const situation = message.situations.find((entry) => entry.topicId === topicId);
   const currentTopic = script.topics.get(state.topicId);
