@@ -1,9 +1,16 @@
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-/** Has the screen reader speak `text` whenever it changes to a non-empty value. */
+import { useIsHiddenByLock } from './useIsHiddenByLock.js';
+
+/** Has the screen reader speak `text` whenever it changes, unless the app lock hides the screen. */
 export function useAnnouncement(text) {
+  const isHidden = useIsHiddenByLock();
+  const announceText = useEffectEvent(() => {
+    if (!isHidden) AccessibilityInfo.announceForAccessibility(text);
+  });
+
   useEffect(() => {
-    if (text) AccessibilityInfo.announceForAccessibility(text);
+    if (text) announceText();
   }, [text]);
 }

@@ -11,17 +11,23 @@ export const sessionSlice = createSlice({
     account: null,
     expiredUsers: [],
     isDeletionPending: false,
+    wasDeletionRequested: false,
     // `{ name, params }` of a screen that a link or a reminder asks for.
     requestedRoute: null,
   },
   reducers: {
     launchStatusChanged: (session, action) => ({ ...session, launchStatus: action.payload }),
-    accountReceived: (session, action) => ({ ...session, account: action.payload }),
+    accountReceived: (session, action) => ({
+      ...session,
+      account: action.payload,
+      wasDeletionRequested: false,
+    }),
     userClosed: (session) => ({ ...session, account: null, requestedRoute: null }),
     signedOutStateLoaded: (session, { payload: { expiredUsers, pendingDeletionIds } }) => ({
       ...session,
       expiredUsers,
       isDeletionPending: pendingDeletionIds.length > 0,
+      wasDeletionRequested: session.wasDeletionRequested || pendingDeletionIds.length > 0,
     }),
     routeRequested: (session, action) => ({ ...session, requestedRoute: action.payload }),
   },
@@ -31,6 +37,7 @@ export const sessionSlice = createSlice({
     selectEntitlement: (session) => session.account?.entitlement ?? null,
     selectExpiredUsers: (session) => session.expiredUsers,
     selectIsDeletionPending: (session) => session.isDeletionPending,
+    selectWasDeletionRequested: (session) => session.wasDeletionRequested,
     selectRequestedRoute: (session) => session.requestedRoute,
   },
 });
@@ -49,6 +56,7 @@ export const {
   selectEntitlement,
   selectExpiredUsers,
   selectIsDeletionPending,
+  selectWasDeletionRequested,
   selectRequestedRoute,
 } = sessionSlice.selectors;
 
