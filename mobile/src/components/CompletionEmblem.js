@@ -40,7 +40,7 @@ const EmittedSpark = ({ x, y, size, progress }) => {
 };
 
 /** Marks something as finished. On mounting it plays one spring and one haptic. */
-const CompletionEmblem = () => {
+const CompletionEmblem = ({ icon = Check }) => {
   const { haptics } = useDevice();
   const styles = useThemedStyles(createStyles);
   const progress = useSharedValue(0);
@@ -60,7 +60,7 @@ const CompletionEmblem = () => {
         <View style={[StyleSheet.absoluteFill, styles.tile]}>
           <Gradient name="accentGradient" direction="diagonal" />
         </View>
-        <Icon icon={Check} color="onGradient" size={60} />
+        <Icon icon={icon} color="onGradient" size={60} />
         <View style={[styles.centered, styles.badge]}>
           <Icon icon={SparkIcon} color="onSpark" size={22} />
         </View>
