@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
@@ -13,7 +13,11 @@ import Screen from '../../components/Screen.js';
 import Stack from '../../components/Stack.js';
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout.js';
 import { selectIsVerificationPending } from '../../store/session/linkThunks.js';
-import { selectExpiredUsers, selectIsDeletionPending } from '../../store/session/sessionSlice.js';
+import {
+  selectExpiredUsers,
+  selectIsDeletionPending,
+  selectWasDeletionRequested,
+} from '../../store/session/sessionSlice.js';
 import { createTheme } from '../../theme/theme.js';
 import { ThemeContext } from '../../theme/useTheme.js';
 
@@ -24,7 +28,7 @@ const WelcomeScreen = ({ navigation }) => {
   const { t } = useTranslation();
   const isCompact = useIsCompactLayout();
   const isDeletionPending = useSelector(selectIsDeletionPending);
-  const [wasDeletionRequested] = useState(isDeletionPending);
+  const wasDeletionRequested = useSelector(selectWasDeletionRequested);
   const hasExpiredUser = useSelector(selectExpiredUsers).length > 0;
   const isVerificationPending = useSelector(selectIsVerificationPending);
   const shouldOpenSignIn = isVerificationPending || (hasExpiredUser && !wasDeletionRequested);

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import AppText from '../../../components/AppText.js';
 import Card from '../../../components/Card.js';
 import IconBadge from '../../../components/IconBadge.js';
-import Stack from '../../../components/Stack.js';
+import Row from '../../../components/Row.js';
 import TimeField from '../../../components/TimeField.js';
 
 const ReminderTimeCard = ({ reminderTime, onChange }) => {
@@ -14,15 +14,12 @@ const ReminderTimeCard = ({ reminderTime, onChange }) => {
   return (
     <>
       <Card gradient="nightGradient">
-        <Stack gap="small" align="center">
+        <Row gap="large" justify="center" isWrapping>
           <IconBadge icon={Moon} tone="onGradient" size={56} />
           <AppText variant="numeral" color="onGradient">
             {reminderTime}
           </AppText>
-          <AppText color="onGradientSecondary" isCentered>
-            {t('account.onboarding.reminder.frequency')}
-          </AppText>
-        </Stack>
+        </Row>
       </Card>
       <Card>
         <AppText variant="bodyStrong">{label}</AppText>
