@@ -163,10 +163,12 @@ test('a restore stops at ten routines', async () => {
 describe('a file that another app has saved again', () => {
   const addByteOrderMark = (text) => `\uFEFF${text}`;
   const convertToCrlf = (text) => text.replaceAll('\n', '\r\n');
+  const convertToOffset = (text) => text.replaceAll('12:00:00.000Z', '17:30:00+05:30');
   const cases = [
     ['an export with a byte order mark', shareExport, addByteOrderMark],
     ['an export with CRLF', shareExport, convertToCrlf],
     ['an export on one line', shareExport, (text) => JSON.stringify(JSON.parse(text))],
+    ['an export with an offset in a timestamp', shareExport, convertToOffset],
     ['a backup with a byte order mark', shareBackup, addByteOrderMark],
     ['a backup with CRLF', shareBackup, convertToCrlf],
     ['a backup without its final line end', shareBackup, (text) => text.trimEnd()],
@@ -178,7 +180,7 @@ describe('a file that another app has saved again', () => {
 
       await restoreFile(app, convertText(await shareFile(firstApp)));
 
-      assert.deepEqual(await readEntryTexts(app), ['A']);
+      assert.deepEqual((await readRecords(app)).journalEntries, [ENTRY_A]);
     });
   }
 });

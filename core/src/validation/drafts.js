@@ -3,6 +3,7 @@ import {
   isId,
   isPlainObject,
   isString,
+  isTimestamp,
   matchArray,
   matchObject,
   matchNullish,
@@ -10,6 +11,8 @@ import {
 } from './shape.js';
 
 const isExampleList = matchOptional(matchArray(isLabel));
+const hasEntryFields = matchObject({ ...ENTRY_FIELDS, typedTag: isString });
+const hasSavedEntryFields = matchObject({ id: isId, createdAt: isTimestamp });
 const isChoice = matchObject({
   situation: isString,
   options: matchArray(matchObject({ text: isLabel, feedback: isString })),
@@ -47,7 +50,8 @@ function isValidInteraction(interaction, responses) {
 // By the part of a draft's id before its first hyphen, which names the editor.
 const VALUE_PREDICATES = {
   coach: matchObject({ text: isString }),
-  entry: matchObject({ ...ENTRY_FIELDS, id: matchNullish(isId), typedTag: isString }),
+  entry: (value, draftId) =>
+    hasEntryFields(value) && (draftId === 'entry-new' || hasSavedEntryFields(value)),
   routine: matchObject(ROUTINE_FIELDS),
   step: (value) =>
     hasStepFields(value) &&
@@ -57,5 +61,8 @@ const VALUE_PREDICATES = {
 export function isValidDraft(draft) {
   if (!isId(draft?.id)) return false;
   const [editorName] = draft.id.split('-');
-  return Object.hasOwn(VALUE_PREDICATES, editorName) && VALUE_PREDICATES[editorName](draft.value);
+  return (
+    Object.hasOwn(VALUE_PREDICATES, editorName) &&
+    VALUE_PREDICATES[editorName](draft.value, draft.id)
+  );
 }

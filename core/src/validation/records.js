@@ -68,8 +68,10 @@ const RECORD_PREDICATES = {
     dialogueActId: matchOptional(isString),
     topic: matchNullish(isId),
     quickReplies: matchOptional(matchArray(isLabel)),
-    suggestion: matchOptional(matchObject({ type: isId, id: matchNullish(isId) })),
-    risk: matchOptional(matchObject({ category: isId, isMedicalEmergency: isBoolean })),
+    suggestion: matchOptional(matchObject({ type: isId, id: isId })),
+    risk: matchOptional(
+      matchObject({ category: matchNullish(isId), isMedicalEmergency: isBoolean }),
+    ),
   }),
 };
 

@@ -67,6 +67,7 @@ const invalidCases = [
   ['moodCheckIns', { mood: '3' }],
   ['drafts', { id: 'unknown-one' }],
   ['drafts', { id: 'entry-new', value: {} }],
+  ['drafts', { id: 'entry-a-1', value: { ...ENTRY, typedTag: '' } }],
   ['enrollments', { completedStepIds: null }],
   ['reflections', { answers: [null] }],
   ['routines', { days: [] }],

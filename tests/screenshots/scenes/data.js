@@ -64,7 +64,6 @@ export default async function playDataScene(app) {
     await client.sendRequest('POST', '/auth/signout');
     device.network.emitReconnect();
   });
-  await app.pressButton('Sign in');
   await app.getControl('button', 'Erase it from this phone').scrollIntoViewIfNeeded();
   await app.captureScreen('expired-user');
   await app.pressButton('Erase it from this phone');

@@ -7,6 +7,7 @@ import { iterateTextChunks } from './documentText.js';
 
 const FORMAT_VERSION = 1;
 const MAX_RESTORED_BYTE_COUNT = 50 * 1000 * 1000;
+const TIMESTAMP_PATTERN = /^(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d:\d\d(?:\.\d+)?(?:Z|[+-]\d\d:\d\d))$/;
 
 /** Returns the members of the JSON object `fields`, without its braces. */
 const formatMembers = (fields) => JSON.stringify(fields, null, 2).slice(1, -2);
@@ -52,9 +53,15 @@ async function readText(document) {
   return chunks.join('');
 }
 
+/** Some JSON tools rewrite timestamps with another offset or precision. */
+function normalizeTimestamp(fieldName, value) {
+  const match = fieldName.endsWith('At') && TIMESTAMP_PATTERN.exec(value);
+  return match ? new Date(`${match[1]}T${match[2]}`).toJSON() : value;
+}
+
 function parseJson(text) {
   try {
-    return JSON.parse(text);
+    return JSON.parse(text, normalizeTimestamp);
   } catch (error) {
     const hasClosingBrace = text.trimEnd().endsWith('}');
     throw new AppError(hasClosingBrace ? 'restore_altered' : 'restore_truncated', { cause: error });

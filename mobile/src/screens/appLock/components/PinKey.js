@@ -34,7 +34,11 @@ const PinKey = ({ label, icon, isDisabled, onPress }) => {
 const createStyles = ({ colors }) =>
   StyleSheet.create({
     key: { alignItems: 'center' },
-    digit: { backgroundColor: colors.gradientPill },
+    digit: {
+      borderWidth: StyleSheet.hairlineWidth,
+      borderColor: colors.controlBorder,
+      backgroundColor: colors.gradientPill,
+    },
     disabled: { opacity: 0.35 },
   });
 

@@ -16,10 +16,7 @@ const ExpiredUserOffers = () => {
 
   return expiredUsers.map((expiredUser) => (
     <RowGroup key={expiredUser.id}>
-      <ListRow
-        title={t('data.expiredUser.title')}
-        detail={t('data.expiredUser.detail', { email: expiredUser.email })}
-      />
+      <ListRow title={t('data.expiredUser.title')} detail={expiredUser.email} />
       <ListRow
         title={t('data.expiredUser.export')}
         icon={Download}

@@ -1,0 +1,257 @@
+import { MINUTE_MS } from '@stillspark/core';
+import { subscribeToBackButton } from '@stillspark/mobile/src/device/backButton.js';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { BackHandler, Keyboard } from 'react-native';
+
+import { advancePhoneClock, leaveApp } from '../../support/phoneTime.js';
+import { fillField, findControl, openTab, pressButton, pressControl } from '../support/actions.js';
+import { launchApp } from '../support/app.js';
+import {
+  createPhoneWithEntry,
+  enterPin,
+  ENTRY_TEXT,
+  findHome,
+  findLockScreen,
+  launchLockedApp,
+  launchUnlockedApp,
+} from '../support/appLock.js';
+
+describe('with the lock on and an entry open', () => {
+  let phone;
+
+  beforeEach(async () => {
+    ({ phone } = await launchUnlockedApp());
+    await openTab('Journal');
+    await pressButton(new RegExp(ENTRY_TEXT));
+    await findControl('button', 'Edit');
+  });
+
+  function returnThroughReminder() {
+    act(() => phone.device.appState.emitChange('background'));
+    act(() => advancePhoneClock(phone, 2 * MINUTE_MS));
+    act(() => phone.reminders.emitTap('journal'));
+    act(() => phone.device.appState.emitChange('active'));
+  }
+
+  test('the app switcher covers the entry', () => {
+    act(() => phone.device.appState.emitChange('inactive'));
+
+    expect(screen.queryByText(ENTRY_TEXT)).toBeNull();
+  });
+
+  test('the lock appears in place of the entry two minutes later', async () => {
+    returnThroughReminder();
+
+    expect(screen.queryByText(ENTRY_TEXT)).toBeNull();
+    expect(await findLockScreen()).toBeOnTheScreen();
+  });
+
+  test('help opens without unlocking', async () => {
+    returnThroughReminder();
+
+    await pressButton('Get help');
+
+    expect(await findControl('button', /112/)).toBeOnTheScreen();
+  });
+
+  test("the reminder's activity opens after unlocking", async () => {
+    returnThroughReminder();
+
+    await enterPin();
+
+    expect(await screen.findByLabelText('Anything else?')).toBeOnTheScreen();
+  });
+});
+
+test('typed text is still in the editor after unlocking', async () => {
+  const { phone } = await launchUnlockedApp();
+  await pressButton('Write');
+  await fillField('Anything else?', 'Half a thought');
+
+  act(() => leaveApp(phone, 2 * MINUTE_MS));
+  await enterPin();
+
+  expect(await screen.findByDisplayValue('Half a thought')).toBeOnTheScreen();
+});
+
+test('locking dismisses the keyboard', async () => {
+  const { phone } = await launchUnlockedApp();
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+  act(() => leaveApp(phone, 2 * MINUTE_MS));
+
+  expect(dismissKeyboard).toHaveBeenCalledTimes(1);
+});
+
+test('a lock sets the secure flag of the window', async () => {
+  const { phone } = await launchUnlockedApp();
+
+  expect(phone.device.appWindow.isSecure).toBe(true);
+});
+
+describe("Android's back button under the lock", () => {
+  let listeners;
+
+  // Android calls the newest listener first, and stops at the first that returns true.
+  const pressBackButton = () => act(() => listeners.some((listener) => listener()));
+
+  beforeEach(async () => {
+    listeners = [];
+    jest.spyOn(BackHandler, 'addEventListener').mockImplementation((eventName, listener) => {
+      listeners = [listener, ...listeners];
+      return { remove: () => (listeners = listeners.filter((item) => item !== listener)) };
+    });
+    const { phone } = await launchUnlockedApp({ deviceOverrides: { subscribeToBackButton } });
+    await pressButton('Write');
+    act(() => leaveApp(phone, 2 * MINUTE_MS));
+    await findLockScreen();
+  });
+
+  afterEach(() => BackHandler.addEventListener.mockRestore());
+
+  test('leaves the hidden screen open', async () => {
+    pressBackButton();
+    await enterPin();
+
+    expect(await screen.findByLabelText('Anything else?')).toBeOnTheScreen();
+  });
+
+  test('returns from help to the lock screen', async () => {
+    await pressButton('Get help');
+
+    pressBackButton();
+
+    expect(await findLockScreen()).toBeOnTheScreen();
+  });
+});
+
+test('a wrong PIN is refused', async () => {
+  await launchLockedApp();
+
+  await enterPin('000000');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent("That's not your PIN. Try again.");
+});
+
+test('the fifth wrong PIN names the delay', async () => {
+  await launchLockedApp();
+
+  for (let attemptIndex = 0; attemptIndex < 5; attemptIndex += 1) {
+    await enterPin('000000');
+    await screen.findByRole('alert');
+  }
+
+  expect(await screen.findByText('Too many tries. Try again in a minute.')).toBeOnTheScreen();
+});
+
+test('a biometric mismatch leaves the app locked', async () => {
+  await launchLockedApp({ isBiometricsEnabled: true, isMatch: false });
+
+  await pressButton('Use face or fingerprint');
+  await enterPin('000000');
+
+  expect(await findLockScreen()).toBeOnTheScreen();
+});
+
+describe('a forgotten PIN', () => {
+  async function requestReset() {
+    const account = await launchLockedApp();
+    await pressButton('Forgot your PIN?');
+    await fillField('Password', account.password);
+    await pressButton('Confirm');
+    await screen.findByText(/ready in 24 hours/);
+    return account;
+  }
+
+  test('shows the remaining hours on the lock screen after a restart', async () => {
+    const { phone } = await requestReset();
+
+    await phone.setTime('2027-03-02T09:30:00+01:00');
+    await launchApp(phone);
+
+    expect(await screen.findByText(/ready in 10 hours/)).toBeOnTheScreen();
+  });
+
+  test('can be replaced after 24 hours', async () => {
+    const { phone } = await requestReset();
+
+    await phone.setTime('2027-03-02T19:05:00+01:00');
+    await pressButton('Reset my PIN');
+
+    expect(await screen.findByText('Choose a PIN')).toBeOnTheScreen();
+  });
+});
+
+describe('the offer after the first entry', () => {
+  async function enterFirstPin() {
+    const { phone } = await createPhoneWithEntry();
+    await launchApp(phone);
+    await openTab('Journal');
+    await pressButton('Add a PIN');
+    await enterPin();
+    await screen.findByText('Enter it again');
+    return phone;
+  }
+
+  test('turns the lock on', async () => {
+    const phone = await enterFirstPin();
+
+    await enterPin();
+    await screen.findByText('Your PIN is set');
+    await launchApp(phone);
+
+    expect(await findLockScreen()).toBeOnTheScreen();
+  });
+
+  test('refuses a second PIN that differs', async () => {
+    await enterFirstPin();
+
+    await enterPin('000000');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent("Those didn't match. Start again.");
+  });
+});
+
+describe('Settings, after a new check', () => {
+  async function openLockSetting(role, name) {
+    const { phone } = await launchUnlockedApp();
+    await pressButton('Settings');
+    await pressControl(role, name);
+    await enterPin();
+    await waitFor(() => expect(screen.queryByText("Check it's you")).toBeNull());
+    return phone;
+  }
+
+  test('changes the PIN', async () => {
+    const phone = await openLockSetting('button', 'Change PIN');
+
+    await enterPin('314159');
+    await screen.findByText('Enter it again');
+    await enterPin('314159');
+    await screen.findByText('Your PIN is set');
+    await launchApp(phone);
+    await enterPin('314159');
+
+    expect(await findHome()).toBeOnTheScreen();
+  });
+
+  test('turns on biometrics, which then unlock the app', async () => {
+    const phone = await openLockSetting('switch', 'Use face or fingerprint');
+
+    await pressButton('Turn on');
+    await screen.findByText('Face or fingerprint is on');
+    await launchApp(phone);
+
+    expect(await findHome()).toBeOnTheScreen();
+  });
+
+  test('turns the lock off', async () => {
+    const phone = await openLockSetting('button', 'Turn off app lock');
+
+    await pressButton('Turn off');
+    await screen.findByText('App lock is off');
+    await launchApp(phone);
+
+    expect(await findHome()).toBeOnTheScreen();
+  });
+});
