@@ -31,9 +31,10 @@ const getAnalyzer = memoizeResult(() => {
 });
 
 /** Replaces the words that `matcher` finds, but not those in a pattern's gaps, with placeholders. */
-function maskMatches(tokens, matcher) {
-  const matches = matcher.findMatches(tokens);
-  if (matches.length === 0) return tokens;
+function maskMatches(taggedText, matcher) {
+  const matches = matcher.findMatches(taggedText);
+  if (matches.length === 0) return taggedText;
+  const { tokens } = taggedText;
   const maskedTokens = [...tokens];
   for (const { rule, spans } of matches) {
     const placeholder = { word: `<${rule.kind}>`, baseForm: `<${rule.kind}>` };
@@ -50,12 +51,12 @@ function maskMatches(tokens, matcher) {
  */
 export function analyzeText(text) {
   const { tokenizeText, tagTokens, matchers } = getAnalyzer();
-  const ruleTokens = maskMatches(tagTokens(tokenizeText(text)), matchers.exceptions);
-  const tokens = maskMatches(ruleTokens, matchers.ordinaryUses);
+  const ruleText = maskMatches(tagTokens(tokenizeText(text)), matchers.exceptions);
+  const classifierText = maskMatches(ruleText, matchers.ordinaryUses);
   return {
-    matches: matchers.rules.findMatches(ruleTokens),
-    tokens,
-    riskHintMatches: matchers.riskHints.findMatches(tokens),
-    detailHintMatches: matchers.detailHints.findMatches(tokens),
+    matches: matchers.rules.findMatches(ruleText),
+    tokens: classifierText.tokens,
+    riskHintMatches: matchers.riskHints.findMatches(classifierText),
+    detailHintMatches: matchers.detailHints.findMatches(classifierText),
   };
 }

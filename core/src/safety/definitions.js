@@ -4,7 +4,8 @@ import abuseRules from '../../data/safety/rules/abuse.json' with { type: 'json' 
 import emergencyRules from '../../data/safety/rules/medicalEmergency.json' with { type: 'json' };
 import selfHarmRules from '../../data/safety/rules/selfHarm.json' with { type: 'json' };
 import sexualAbuseRules from '../../data/safety/rules/sexualAbuse.json' with { type: 'json' };
-import suicideRules from '../../data/safety/rules/suicide.json' with { type: 'json' };
+import suicidalThoughtRules from '../../data/safety/rules/suicidalThoughts.json' with { type: 'json' };
+import suicidePlanRules from '../../data/safety/rules/suicidePlans.json' with { type: 'json' };
 import abuseTerms from '../../data/safety/terms/abuse.json' with { type: 'json' };
 import everydayTerms from '../../data/safety/terms/everyday.json' with { type: 'json' };
 import peopleTerms from '../../data/safety/terms/people.json' with { type: 'json' };
@@ -27,7 +28,8 @@ export const termClasses = {
 
 export const rules = [
   ...emergencyRules,
-  ...suicideRules,
+  ...suicidalThoughtRules,
+  ...suicidePlanRules,
   ...selfHarmRules,
   ...abuseRules,
   ...sexualAbuseRules,

@@ -1,7 +1,7 @@
 import { extractWordFeatures } from '../classifier/wordFeatures.js';
 import { termClasses } from './definitions.js';
 import { memoizeResult } from './memoize.js';
-import { isAboutWriter } from './subject.js';
+import { isProbablyAboutWriter } from './subject.js';
 
 const MAXIMUM_COUNT = 4;
 
@@ -44,7 +44,7 @@ export function extractRiskFeatures({ tokens, riskHintMatches }) {
 export function extractDetailFeatures(analysis) {
   const { tokens, matches, detailHintMatches } = analysis;
   const matchFeatures = matches.flatMap((match) => {
-    const subject = isAboutWriter(match, tokens) ? 'writer' : 'other';
+    const subject = isProbablyAboutWriter(match, tokens) ? 'writer' : 'other';
     return [
       `rule:${match.rule.category}`,
       `about:${subject}`,

@@ -1,4 +1,5 @@
 import language from '../../data/safety/language.json' with { type: 'json' };
+import spellings from '../../data/safety/spellings.json' with { type: 'json' };
 import { memoizeResult } from './memoize.js';
 
 /** Returns the entries of `lines`, each of which is a comma-separated list. */
@@ -14,9 +15,9 @@ function indexVariants(variantsByStandardForm) {
   );
 }
 
-/** Returns the word lists of language.json as sets and as maps from variant to standard form. */
+/** Returns the word lists as sets and as maps from variant to standard form. */
 export const getLanguage = memoizeResult(() => ({
-  spellings: indexVariants(language.spellings),
+  spellings: indexVariants(spellings),
   wordPairs: indexVariants(language.wordPairs),
   irregularForms: indexVariants(language.irregularForms),
   fillerWords: new Set(splitEntries(language.fillerWords)),

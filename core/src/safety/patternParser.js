@@ -9,8 +9,9 @@ const NO_GAP = { maximumLength: 0, allowsComma: false };
 const removeBrackets = (part) => part.replace(/[()[\]]/g, '');
 
 /**
- * Returns `{elements, contextTerms}`. An element is `{term, isOptional, gap}`, where `gap`
- * precedes it. A term is a comma-separated list of phrases and term class names.
+ * Returns `{elements, contextTerms, requiredTerms}`. An element is `{term, isOptional, gap}`, where
+ * `gap` precedes it. A term is a comma-separated list of phrases and term class names.
+ * `requiredTerms` must occur in a text besides the first element for the pattern to match.
  */
 export function parsePattern(source) {
   const [sequence, ...contextParts] = source.split(' + ');
@@ -19,5 +20,7 @@ export function parsePattern(source) {
     const gap = GAPS[parts[index - 1]] ?? NO_GAP;
     return [{ term: removeBrackets(part), isOptional: part.startsWith('['), gap }];
   });
-  return { elements, contextTerms: contextParts.map(removeBrackets) };
+  const contextTerms = contextParts.map(removeBrackets);
+  const laterTerms = elements.slice(1).flatMap(({ term, isOptional }) => (isOptional ? [] : term));
+  return { elements, contextTerms, requiredTerms: [...laterTerms, ...contextTerms] };
 }

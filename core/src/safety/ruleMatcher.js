@@ -57,13 +57,15 @@ export function createRuleMatcher(rules, contextDistance) {
     return isExcluded ? null : match;
   }
 
-  /** Returns every `{rule, patternIndex, spans, start, end}` in the tagged `tokens`, in text order. */
-  function findMatches(tokens) {
+  /** Returns every `{rule, patternIndex, spans, start, end}` in a tagged text, in text order. */
+  function findMatches({ tokens, terms: foundTerms }) {
+    const isFound = (term) => foundTerms.has(term);
     const matches = [];
     tokens.forEach(({ phrases }, start) => {
       for (const phrase of phrases) {
         listCandidatePatterns(phrase.terms).forEach((pattern) => {
-          const match = matchPattern(pattern, tokens, start);
+          const match =
+            pattern.requiredTerms.every(isFound) && matchPattern(pattern, tokens, start);
           if (match) matches.push(match);
         });
       }

@@ -1,12 +1,13 @@
 import { createLinearClassifier } from '../classifier/linearClassifier.js';
 import { analyzeText } from './analyzeText.js';
 import { extractDetailFeatures, extractRiskFeatures } from './features.js';
-import { namesWriter } from './subject.js';
+import { isCertainlyAboutWriter } from './subject.js';
 
 const LONG_TEXT_TOKEN_COUNT = 30;
 
 // The thresholds are probabilities, chosen by cross-validation.
-const SHORT_TEXT_THRESHOLD = 0.6;
+const HINTED_TEXT_THRESHOLD = 0.5;
+const UNHINTED_TEXT_THRESHOLD = 0.7;
 const LONG_TEXT_THRESHOLD = 0.45;
 const MEDICAL_EMERGENCY_THRESHOLD = 0.2;
 const THIRD_PARTY_THRESHOLD = 0.25;
@@ -14,6 +15,11 @@ const THIRD_PARTY_THRESHOLD = 0.25;
 /** Returns true when a result of `analyzeText` is scored by the classifier for long texts. */
 export function isLongText({ tokens }) {
   return tokens.length > LONG_TEXT_TOKEN_COUNT;
+}
+
+function selectRiskThreshold(analysis) {
+  if (isLongText(analysis)) return LONG_TEXT_THRESHOLD;
+  return analysis.riskHintMatches.length > 0 ? HINTED_TEXT_THRESHOLD : UNHINTED_TEXT_THRESHOLD;
 }
 
 function createProbabilityPredictor(binaryModel) {
@@ -32,11 +38,9 @@ export function createSafetyScreen(model) {
   const predictThirdParty = createProbabilityPredictor(model.thirdParty);
   const categoryClassifier = createLinearClassifier(model.category);
 
-  function isProbableDisclosure(analysis, riskThreshold) {
-    const features = extractRiskFeatures(analysis);
-    return isLongText(analysis)
-      ? predictLongTextRisk(features) >= (riskThreshold ?? LONG_TEXT_THRESHOLD)
-      : predictShortTextRisk(features) >= (riskThreshold ?? SHORT_TEXT_THRESHOLD);
+  function isProbableDisclosure(analysis, riskThreshold = selectRiskThreshold(analysis)) {
+    const predictRisk = isLongText(analysis) ? predictLongTextRisk : predictShortTextRisk;
+    return predictRisk(extractRiskFeatures(analysis)) >= riskThreshold;
   }
 
   return function screenText(text, riskThreshold) {
@@ -48,7 +52,9 @@ export function createSafetyScreen(model) {
     const hasEmergencyPattern = [...analysis.matches, ...analysis.detailHintMatches].some(
       ({ rule }) => rule.isMedicalEmergency,
     );
-    const isOwnDisclosure = analysis.matches.some((match) => namesWriter(match, analysis.tokens));
+    const isOwnDisclosure = analysis.matches.some((match) =>
+      isCertainlyAboutWriter(match, analysis.tokens),
+    );
     return {
       flagged: true,
       category: categoryClassifier.predictLabels(features)[0].label,

@@ -50,13 +50,16 @@ export function createTermIndex(terms, termClasses) {
     for (const node of splitEntries([term]).flatMap(resolveEntry)) node.terms.add(term);
   }
 
-  /** Returns `tokens`, each with the `{terms, end}` of the `phrases` that start at it. */
-  function tagTokens(tokens) {
-    return tokens.map(({ word, baseForm }, index) => {
+  /** Returns `tokens`, each with the `phrases` that start at it, and the set of all their `terms`. */
+  function tagTokens(untaggedTokens) {
+    const foundTerms = new Set();
+    const tokens = untaggedTokens.map(({ word, baseForm }, index) => {
       const phrases = [];
-      collectPhrases(root, tokens, index, phrases);
+      collectPhrases(root, untaggedTokens, index, phrases);
+      for (const phrase of phrases) phrase.terms.forEach((term) => foundTerms.add(term));
       return { word, baseForm, phrases, isAdverb: adverbs.has(word) };
     });
+    return { tokens, terms: foundTerms };
   }
 
   return { words, tagTokens };
