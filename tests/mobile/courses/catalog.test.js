@@ -119,6 +119,16 @@ describe('a premium course that was started during the trial', () => {
   });
 });
 
+test('a premium step that is open when the trial ends can be finished', async () => {
+  const { phone } = await launchSignedInApp({ focusAreas: ['overthinking'] });
+  await pressButtons('Start day 1', 'Try it', 'Next');
+  await phone.setTime('2027-03-09T19:00:00+01:00');
+
+  await pressButton('Finish day 1');
+
+  expect(await screen.findByText('Day 1 done.')).toBeOnTheScreen();
+});
+
 describe('a bundle that was downloaded without premium access', () => {
   let phone;
 
