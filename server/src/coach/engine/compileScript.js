@@ -9,7 +9,11 @@ const listEntries = (record) => Object.entries(record).map(([id, entry]) => ({ .
 const mapById = (entries) => new Map(entries.map((entry) => [entry.id, entry]));
 
 function listSituations(topic) {
-  return listEntries(topic.situations).map((situation) => ({ ...situation, topicId: topic.id }));
+  return listEntries(topic.situations).map((situation) => ({
+    ...situation,
+    topicId: topic.id,
+    needsAdult: situation.needsAdult || topic.needsAdult,
+  }));
 }
 
 function listKeywords(topic) {

@@ -5,7 +5,7 @@ import { respondToIntent } from '../rules/repairs.js';
 import { respondToRestrictedTopic } from '../rules/restrictedTopics.js';
 import { respondAfterSafetyReply } from '../rules/safety.js';
 import { respondToSharedEntry } from '../rules/sharedEntry.js';
-import { respondToNewTopic, respondWithoutTopic } from '../rules/topics.js';
+import { respondToNewTopic, respondToPriorityTopic, respondWithoutTopic } from '../rules/topics.js';
 
 /** In order of priority. Each rule returns a dialogue act, or null when it does not apply. */
 const RULES = [
@@ -13,6 +13,7 @@ const RULES = [
   respondToRestrictedTopic,
   respondToSharedEntry,
   respondToClosedAnswer,
+  respondToPriorityTopic,
   respondToIntent,
   respondToNewTopic,
   respondToPathRequest,

@@ -42,6 +42,10 @@ export function startTopic({ script, state, history }, topicId) {
   };
 }
 
+export function findSituation(message, topicId) {
+  return message.situations.find((situation) => situation.topicId === topicId);
+}
+
 export function setSituation(state, situation) {
   const needsAdult = state.needsAdult || situation.needsAdult;
   return completeStages({ ...state, situationId: situation.id, needsAdult }, 'situation');
@@ -51,7 +55,7 @@ export function setSituation(state, situation) {
 export function fillSlots(state, message, script) {
   const personGroups = script.topics.get(state.topicId)?.personGroups ?? [];
   const person = message.people.find(({ group }) => personGroups.includes(group));
-  const situation = message.situations.find(({ topicId }) => topicId === state.topicId);
+  const situation = findSituation(message, state.topicId);
   const isFeelingRelevant = message.feeling?.isPleasant === (state.topicId === 'positive');
   const isLastingLowMood = state.topicId === 'low_mood' && message.signals.has('lasting');
   // Someone named later is more often a bystander or a supporter than the subject.

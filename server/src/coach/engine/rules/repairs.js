@@ -13,10 +13,9 @@ import { openTopic } from './topics.js';
 
 /** Asks an unanswered question in a simpler form; after a second miss, offers ways out. */
 export function retryQuestion({ script, state }, statements) {
-  if (state.stageId === 'stuck')
-    return skipQuestion({ state }, [script.transitions.statements.movingOn]);
+  const { movingOn, noTopicNeeded, stuck } = script.transitions.statements;
+  if (state.stageId === 'stuck') return skipQuestion({ state }, [movingOn]);
   if (state.retryCount > 0) {
-    const { noTopicNeeded, stuck } = script.transitions.statements;
     return state.stageId === 'opening'
       ? askStage('day', state, [noTopicNeeded])
       : askStage('stuck', state, [stuck]);

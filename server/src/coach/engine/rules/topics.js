@@ -3,6 +3,7 @@ import { listReflections } from '../dialogue/reflections.js';
 import { FINAL_STAGES } from '../dialogue/stages.js';
 import {
   fillSlots,
+  findSituation,
   hasSpecificTopic,
   INITIAL_STATE,
   setSituation,
@@ -15,12 +16,10 @@ export function openTopic(turn, topicId) {
   const { script, message } = turn;
   const topic = script.topics.get(topicId);
   const state = startTopic(turn, topicId);
-  const situation = message.situations.find((entry) => entry.topicId === topicId);
+  const reflections = listReflections({ ...turn, state: { ...state, stageId: 'opening' } });
   const statements = [
-    situation?.reflections,
-    ...(topic.takesPriority
-      ? []
-      : listReflections({ ...turn, state: { ...state, stageId: 'opening' } })),
+    findSituation(message, topicId)?.reflections,
+    ...(topic.takesPriority ? [] : reflections),
     topic.reflections,
   ];
   const path = findRequestedPath(message) ?? state.path;
@@ -39,40 +38,50 @@ export function acceptCandidateTopic(turn) {
   ]);
 }
 
-function isTroubled({ feeling, signals }) {
-  return feeling?.isPleasant === false && signals.has('present_trouble');
+/** Switches at once to bullying, a loss or the like, and leaves good news that has turned out badly. */
+export function respondToPriorityTopic(turn) {
+  const { script, state, message } = turn;
+  const isTroubled =
+    message.feeling?.isPleasant === false && message.signals.has('present_trouble');
+  if (state.topicId === 'positive' && isTroubled)
+    return openTopic(turn, message.topicId ?? 'other');
+
+  const situation = findSituation(message, message.topicId);
+  if (!situation || [state.topicId, 'positive'].includes(situation.topicId)) return null;
+  if (state.topicId === null || script.topics.get(state.topicId).takesPriority) return null;
+
+  const takesPriority =
+    situation.takesPriority || script.topics.get(situation.topicId).takesPriority;
+  return takesPriority ? openTopic(turn, situation.topicId) : null;
+}
+
+function isTopicChangeExpected({ state, message }) {
+  const isExploring = !hasSpecificTopic(state) && !state.completedStages.includes('detail');
+  const isRequested = message.signals.has('topic_change') || state.stageId === 'correction';
+  return state.topicId === null || isExploring || isRequested;
 }
 
 /** Decides whether a topic in the message replaces the current one or is only part of the story. */
 export function respondToNewTopic(turn) {
   const { script, state, message } = turn;
   const { topicId } = message;
-  if (state.topicId === 'positive' && isTroubled(message))
-    return openTopic(turn, topicId ?? 'other');
   if (topicId === null) return null;
   if (FINAL_STAGES.includes(state.stageId)) {
     return openTopic({ ...turn, state: INITIAL_STATE }, topicId);
   }
   if (topicId === state.topicId) return null;
+  if (isTopicChangeExpected(turn)) return openTopic(turn, topicId);
 
-  const isRequested = message.signals.has('topic_change') || state.stageId === 'correction';
-  if (state.topicId === null || isRequested) return openTopic(turn, topicId);
-  if (topicId === 'positive' || topicId === 'other') return null;
+  const situation = findSituation(message, topicId);
+  const isAside =
+    ['positive', 'other'].includes(topicId) ||
+    script.stages.get(state.stageId).isHypothetical ||
+    findSituation(message, state.topicId) !== undefined;
+  if (!situation || isAside) return null;
 
-  const situation = message.situations.find((entry) => entry.topicId === topicId);
   const currentTopic = script.topics.get(state.topicId);
-  const takesPriority = situation?.takesPriority || script.topics.get(topicId).takesPriority;
-  if (situation && takesPriority && !currentTopic.takesPriority) return openTopic(turn, topicId);
-  if (script.stages.get(state.stageId).isHypothetical) return null;
-
-  if (!hasSpecificTopic(state) && !state.completedStages.includes('detail')) {
-    return openTopic(turn, topicId);
-  }
-  const continuesTopic = message.situations.some((entry) => entry.topicId === state.topicId);
-  if (!situation || continuesTopic) return null;
   if (state.stageId === 'situation' && !currentTopic.takesPriority) return openTopic(turn, topicId);
   if (currentTopic.relatedTopics.includes(topicId)) return null;
-
   return askStage('topic_switch', state, [situation.reflections], {
     candidateTopicId: topicId,
     candidateSituationId: situation.id,
