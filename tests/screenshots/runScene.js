@@ -37,4 +37,5 @@ export async function runScene({ browser, sceneName, inspectScreen }) {
     await api.app.close();
   }
   if (app.pageErrors.length > 0) throw new Error(`scene ${sceneName} raised errors in the page`);
+  return { foreignUrls: app.requestedUrls.filter((url) => new URL(url).origin !== server.url) };
 }

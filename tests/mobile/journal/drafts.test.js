@@ -65,7 +65,7 @@ test('the draft returns after a 401', async () => {
 
   await user.client.sendRequest('POST', '/auth/signout');
   phone.device.appState.emitChange('active');
-  await fillField('Email', email);
+  await fillField('E-mail address', email);
   await fillField('Password', password);
   await pressButton('Sign in');
   await pressButton('Write');
