@@ -14,6 +14,7 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { useAnnouncement } from '../hooks/useAnnouncement.js';
 import { useDevice } from '../hooks/useDevice.js';
+import { useIsCompactLayout } from '../hooks/useIsCompactLayout.js';
 import { useIsHiddenByLock } from '../hooks/useIsHiddenByLock.js';
 import { formatRewardName } from '../locales/formatRewardName.js';
 import { selectLevelUp } from '../store/rewards/rewardSelectors.js';
@@ -39,6 +40,7 @@ const LevelUpCard = () => {
   const dispatch = useDispatch();
   const styles = useThemedStyles(createStyles);
   const levelUp = useSelector(selectLevelUp);
+  const isCompact = useIsCompactLayout();
   const isFocused = useIsFocused();
   const isHiddenByLock = useIsHiddenByLock();
   const [isRewardOpen, setIsRewardOpen] = useState(false);
@@ -57,12 +59,13 @@ const LevelUpCard = () => {
 
   if (levelUp === null) return null;
   const { reward } = levelUp;
+  const Layout = isCompact ? Stack : Row;
   const detail = reward
     ? t('progress.levelUp.reward', { reward: formatRewardName(reward) })
     : t('progress.levelUp.noReward');
 
   const message = (
-    <Row>
+    <Layout align={isCompact ? 'flex-start' : 'center'}>
       <Animated.View style={scaleStyle}>
         {reward ? (
           <RewardArtwork rewardId={reward.id} size={56} />
@@ -70,7 +73,7 @@ const LevelUpCard = () => {
           <Icon icon={SparkIcon} color="spark" size={40} />
         )}
       </Animated.View>
-      <Stack gap="none" isFlexible>
+      <Stack gap="none" isFlexible={!isCompact}>
         <AppText variant="heading" maxFontSizeMultiplier={1.5}>
           {title}
         </AppText>
@@ -78,11 +81,11 @@ const LevelUpCard = () => {
           {detail}
         </AppText>
       </Stack>
-    </Row>
+    </Layout>
   );
 
   return (
-    <Row gap="none" style={styles.card}>
+    <Row gap="none" align={isCompact ? 'flex-start' : 'center'} style={styles.card}>
       <Stack isFlexible>
         {reward ? (
           <Touchable label={[title, detail]} onPress={() => setIsRewardOpen(true)}>

@@ -89,7 +89,9 @@ export function createReminderService(notifications = Notifications) {
   async function schedule(routine) {
     const requests = buildRequests(routine);
     const fingerprint = JSON.stringify([requests, new Date().getTimezoneOffset()]);
-    if (fingerprintsById.get(routine.id) === fingerprint) return;
+    const pendingIdentifiers = await listIdentifiers();
+    const isPending = requests.every(({ identifier }) => pendingIdentifiers.includes(identifier));
+    if (isPending && fingerprintsById.get(routine.id) === fingerprint) return;
     await cancel(routine.id);
     for (const request of requests) await notifications.scheduleNotificationAsync(request);
     fingerprintsById.set(routine.id, fingerprint);

@@ -64,12 +64,12 @@ describe('scheduling', () => {
     });
   });
 
-  test('an offline launch restores notifications that the system lost', async () => {
-    const { phone, notifications, relaunchApp } = await launchWithReminders([{}]);
+  test('returning offline restores notifications that the system lost', async () => {
+    const { phone, notifications } = await launchWithReminders([{}]);
     notifications.pendingRequests.clear();
     phone.device.network.setIsOnline(false);
 
-    await relaunchApp();
+    phone.device.appState.emitChange('active');
 
     await expectIdentifiers(notifications, ['nightly:daily', `${FIRST_ID}:1`]);
   });

@@ -10,6 +10,13 @@ async function launchWithRoutines(fieldList) {
   return phone;
 }
 
+const storeCheck = (user, routineId, date) =>
+  user.records.collections.routineChecks.saveRecord({
+    id: `${date}-${routineId}`,
+    routineId,
+    date,
+  });
+
 const findCheckbox = (checked) =>
   screen.findByRole('checkbox', { name: 'Routine 1, 07:00', checked });
 
@@ -124,6 +131,18 @@ describe("today's routines on Home", () => {
     expect(screen.getByText('3 sparks')).toBeOnTheScreen();
   });
 
+  test('an eleventh tick on one date awards nothing', async () => {
+    const { phone, user } = await createPhoneWithRoutines([{}]);
+    for (let index = 0; index < 10; index += 1)
+      await storeCheck(user, `deleted-${index}`, '2027-03-01');
+    phone.device.network.setIsOnline(false);
+    await launchApp(phone);
+
+    await setChecked(true);
+
+    expect(screen.getByText('0 sparks')).toBeOnTheScreen();
+  });
+
   test('a tick that cannot be saved shows an error', async () => {
     const phone = await launchWithRoutines([{}]);
     phone.interceptCalls((call, runOriginal) =>
@@ -188,13 +207,7 @@ describe("today's routines on Home", () => {
 
 test('a launch reads no check of an earlier date', async () => {
   const { phone, user } = await createPhoneWithRoutines([{}]);
-  for (const date of ['2027-03-01', '2027-03-08']) {
-    await user.records.collections.routineChecks.saveRecord({
-      id: `${date}-${FIRST_ID}`,
-      routineId: FIRST_ID,
-      date,
-    });
-  }
+  for (const date of ['2027-03-01', '2027-03-08']) await storeCheck(user, FIRST_ID, date);
   await phone.setTime('2027-03-08T07:00:00+01:00');
   const readText = jest.spyOn(phone.device.files, 'readText');
 

@@ -8,6 +8,7 @@ import FieldError from '../../../components/FieldError.js';
 import Row from '../../../components/Row.js';
 import Stack from '../../../components/Stack.js';
 import Touchable from '../../../components/Touchable.js';
+import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout.js';
 import { useThemedStyles } from '../../../theme/useTheme.js';
 import { DAY_PRESETS, findPresetName, WEEK_DAYS } from '../weekDays.js';
 
@@ -16,17 +17,28 @@ const DAY_SIZE = 44;
 const DayPicker = ({ days, errorCode, onChange }) => {
   const { t } = useTranslation();
   const styles = useThemedStyles(createStyles);
+  const isCompact = useIsCompactLayout();
 
   function renderDay(day) {
     const isChecked = days.includes(day);
+    const dayName = t(`routines.days.names.${day}`);
+    const toggleDay = () =>
+      onChange(isChecked ? days.filter((other) => other !== day) : [...days, day]);
+
+    // Once the days wrap, a single letter no longer tells Saturday from Sunday.
+    if (isCompact) {
+      return (
+        <Chip key={day} role="checkbox" label={dayName} isChecked={isChecked} onPress={toggleDay} />
+      );
+    }
     return (
       <Touchable
         key={day}
         role="checkbox"
-        label={t(`routines.days.names.${day}`)}
+        label={dayName}
         aria-checked={isChecked}
         style={styles.target}
-        onPress={() => onChange(isChecked ? days.filter((other) => other !== day) : [...days, day])}
+        onPress={toggleDay}
       >
         <View style={[styles.day, isChecked && styles.checkedDay]}>
           <AppText
@@ -44,9 +56,13 @@ const DayPicker = ({ days, errorCode, onChange }) => {
   return (
     <Stack gap="tiny">
       <AppText variant="bodyStrong">{t('routines.editor.days')}</AppText>
-      <Row gap="none" isWrapping style={styles.days}>
-        {WEEK_DAYS.map(renderDay)}
-      </Row>
+      {isCompact ? (
+        <ChipGroup>{WEEK_DAYS.map(renderDay)}</ChipGroup>
+      ) : (
+        <Row gap="none" isWrapping style={styles.days}>
+          {WEEK_DAYS.map(renderDay)}
+        </Row>
+      )}
       <FieldError errorCode={errorCode} />
       <ChipGroup>
         {Object.entries(DAY_PRESETS).map(([presetName, presetDays]) => (

@@ -3,11 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 
-import AppText from '../../../components/AppText.js';
 import Chip from '../../../components/Chip.js';
 import Icon from '../../../components/Icon.js';
-import IconButton from '../../../components/IconButton.js';
-import Stack from '../../../components/Stack.js';
 import { useToast } from '../../../components/ToastProvider.js';
 import { useAsyncAction } from '../../../hooks/useAsyncAction.js';
 import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout.js';
@@ -26,54 +23,48 @@ const RoutineCheckRow = ({ routine: { id, name, time, activity }, isChecked }) =
   const showToast = useToast();
   const styles = useThemedStyles(createStyles);
   const isCompact = useIsCompactLayout();
-  const { icon } = ACTIVITY_STYLES[activity];
   const activityTitle = t(`routines.activities.${activity}.title`);
-  const openLabel = t('routines.openLabel', { activity: activityTitle, name });
-  const openLinkedActivity = () => dispatch(openActivity(activity));
 
   const toggling = useAsyncAction(async () => {
     if (isChecked) return dispatch(uncheckRoutine(id));
     showToast({ text: t('routines.ticked'), sparkCount: await dispatch(checkRoutine(id)) });
   });
 
-  const openControl = isCompact ? (
-    <IconButton label={openLabel} icon={icon} color="primary" onPress={openLinkedActivity} />
-  ) : (
+  const checkMark = (
+    <View style={[styles.check, isChecked && styles.filledCheck]}>
+      {isChecked && <Icon icon={Check} color="surface" size={18} strokeWidth={3} />}
+    </View>
+  );
+
+  const openControl = activity !== 'custom' && (
     <Chip
       label={t('routines.open')}
-      accessibilityLabel={openLabel}
-      icon={icon}
+      accessibilityLabel={t('routines.openLabel', { activity: activityTitle, name })}
+      icon={ACTIVITY_STYLES[activity].icon}
       tone="primary"
-      onPress={openLinkedActivity}
+      onPress={() => dispatch(openActivity(activity))}
     />
   );
 
   return (
     <SplitRow
       role="checkbox"
-      label={[name, time]}
       aria-checked={isChecked}
-      trailingControl={activity !== 'custom' && openControl}
+      title={name}
+      detail={time}
+      isMuted={isChecked}
+      leading={checkMark}
+      trailingControl={!isCompact && openControl}
+      footer={isCompact && openControl && <View style={styles.footer}>{openControl}</View>}
       errorCode={toggling.errorCode}
       onPress={toggling.runAction}
-    >
-      <View style={[styles.check, isChecked && styles.filledCheck]}>
-        {isChecked && <Icon icon={Check} color="surface" size={18} strokeWidth={3} />}
-      </View>
-      <Stack gap="none" isFlexible>
-        <AppText variant="bodyStrong" color={isChecked ? 'textSecondary' : 'text'}>
-          {name}
-        </AppText>
-        <AppText variant="detail" color="textSecondary">
-          {time}
-        </AppText>
-      </Stack>
-    </SplitRow>
+    />
   );
 };
 
-const createStyles = ({ colors }) =>
+const createStyles = ({ colors, spacing }) =>
   StyleSheet.create({
+    footer: { paddingBottom: spacing.medium },
     check: {
       width: CHECK_SIZE,
       height: CHECK_SIZE,

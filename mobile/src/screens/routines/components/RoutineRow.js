@@ -3,9 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
 
-import AppText from '../../../components/AppText.js';
 import IconBadge from '../../../components/IconBadge.js';
-import Stack from '../../../components/Stack.js';
 import SwitchIndicator from '../../../components/SwitchIndicator.js';
 import Touchable from '../../../components/Touchable.js';
 import { useAsyncAction } from '../../../hooks/useAsyncAction.js';
@@ -45,21 +43,17 @@ const RoutineRow = ({ routine }) => {
   return (
     <SplitRow
       label={[name, time, formatDays(days, t)]}
+      title={name}
+      detail={time}
+      isMuted={!enabled}
+      leading={
+        !isCompact && <IconBadge icon={icon} tone={enabled ? tone : 'neutral'} size={BADGE_SIZE} />
+      }
       trailingControl={enabledSwitch}
       footer={<DayLetters days={days} style={!isCompact && styles.indented} />}
       errorCode={toggling.errorCode}
       onPress={() => navigation.navigate('RoutineEditor', { routineId: id })}
-    >
-      {!isCompact && <IconBadge icon={icon} tone={enabled ? tone : 'neutral'} size={BADGE_SIZE} />}
-      <Stack gap="none" isFlexible>
-        <AppText variant="bodyStrong" color={enabled ? 'text' : 'textSecondary'}>
-          {name}
-        </AppText>
-        <AppText variant="detail" color="textSecondary">
-          {time}
-        </AppText>
-      </Stack>
-    </SplitRow>
+    />
   );
 };
 
