@@ -3,12 +3,18 @@ import { FALLBACK_COUNTRY_CODE, FOCUS_AREAS, JOURNAL_PROMPT_KINDS } from '../con
 const hasTexts = (item, fields) => fields.every((field) => typeof item?.[field] === 'string');
 const hasTopic = (item) => FOCUS_AREAS.includes(item.topic);
 
+function isValidInteraction(interaction) {
+  if (interaction?.type === 'choice') return Array.isArray(interaction.options);
+  return interaction?.type !== 'thought_record' || Array.isArray(interaction.questions);
+}
+
 const ITEM_CHECKS = {
   courses: (course) =>
     hasTexts(course, ['id', 'title', 'summary']) &&
     hasTopic(course) &&
     [course.outcomes, course.focusAreas].every(Array.isArray),
-  steps: (step) => hasTexts(step, ['id', 'courseId', 'title']),
+  steps: (step) =>
+    hasTexts(step, ['id', 'courseId', 'title']) && isValidInteraction(step.interaction),
   tips: (tip) =>
     hasTexts(tip, ['id', 'situation']) &&
     hasTopic(tip) &&

@@ -1,6 +1,7 @@
 import { isBlank } from '@stillspark/core';
 import { useTranslation } from 'react-i18next';
 
+import AnswerList from '../../../components/AnswerList.js';
 import AppText from '../../../components/AppText.js';
 import Card from '../../../components/Card.js';
 import RewardArtwork from '../../../components/RewardArtwork.js';
@@ -33,16 +34,7 @@ const EntryContent = ({ entry }) => {
       </Card>
       <Card>
         <Stack gap="gutter">
-          {answeredPrompts.map((prompt) => (
-            <Stack key={prompt.q} gap="tiny">
-              <AppText variant="label" color="textSecondary">
-                {prompt.q}
-              </AppText>
-              <AppText variant="reading" selectable>
-                {prompt.a}
-              </AppText>
-            </Stack>
-          ))}
+          {answeredPrompts.length > 0 && <AnswerList answers={answeredPrompts} />}
           {!isBlank(entry.freeText) && (
             <AppText variant="reading" selectable>
               {entry.freeText}
