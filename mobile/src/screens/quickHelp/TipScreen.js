@@ -7,6 +7,7 @@ import Button from '../../components/Button.js';
 import { getContentIcon } from '../../components/contentIcons.js';
 import Header from '../../components/Header.js';
 import IconBadge from '../../components/IconBadge.js';
+import ReviewCredit from '../../components/ReviewCredit.js';
 import Row from '../../components/Row.js';
 import Screen from '../../components/Screen.js';
 import { selectTips } from '../../store/content/contentSlice.js';
@@ -37,6 +38,7 @@ const TipScreen = ({ navigation, route }) => {
         {tip.validation}
       </AppText>
       <TipSteps steps={tip.steps} tone={tip.topic} />
+      <ReviewCredit item={tip} />
       <AlternativeRows />
     </Screen>
   );

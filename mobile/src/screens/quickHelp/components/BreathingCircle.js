@@ -11,8 +11,8 @@ import { useTheme } from '../../../theme/useTheme.js';
 import { TICK_INTERVAL_MS } from '../hooks/useBreathingTimer.js';
 
 const MAX_SIZE = 320;
-const MAX_WINDOW_HEIGHT_FRACTION = 0.38;
-const MIN_SCALE = 0.74;
+const MAX_WINDOW_HEIGHT_FRACTION = 0.42;
+const MIN_SCALE = 0.76;
 const MIN_OPACITY = 0.45;
 // Longer than a tick, so the circle is still moving when its next target arrives.
 const TIMING = { duration: TICK_INTERVAL_MS * 1.5, easing: Easing.linear };

@@ -25,7 +25,7 @@ const BreathingGuide = ({ timer }) => {
     <Stack gap="tiny" align="center" style={styles.container}>
       {timer.isRunning && <BreathingCues phase={phase} />}
       <BreathingCircle expansion={timer.expansion}>
-        <AppText variant="title" color="onGradient" maxFontSizeMultiplier={1.1}>
+        <AppText variant="title" color="onGradient" maxFontSizeMultiplier={1}>
           {t(`help.breathing.${isPaused ? 'paused' : phase}`)}
         </AppText>
       </BreathingCircle>
