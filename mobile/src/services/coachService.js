@@ -43,6 +43,16 @@ export function createCoachService({ client, storage, records, drafts }) {
       for (const message of messages) await collections.messages.saveRecord(message);
     });
 
+  /** When the flag cannot be written, removes the stored versions, which a launch would send. */
+  async function saveFlaggedMessages(conversation, messages) {
+    try {
+      await saveMessages(conversation, messages);
+    } catch (error) {
+      await Promise.all(messages.map(collections.messages.removeRecord));
+      throw error;
+    }
+  }
+
   /** Takes a conversation off the outbox, unless a further message has been saved meanwhile. */
   const pruneOutbox = (conversationId) =>
     enqueueTask(async () => {
@@ -83,11 +93,11 @@ export function createCoachService({ client, storage, records, drafts }) {
       enqueueTask(() => collections.conversations.readPage({ cursor })),
     readMessagePage,
     saveMessages,
+    saveFlaggedMessages,
     deleteConversation,
     deleteAllConversations,
     readOutbox,
     pruneOutbox,
-    removeFromOutbox: (id) => enqueueTask(() => updateOutbox(id, { isListed: false })),
     readUsage: () => enqueueTask(readUsage),
     updateUsage,
   };

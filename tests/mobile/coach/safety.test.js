@@ -22,6 +22,12 @@ const SAFETY_MARKER = { role: 'system', dialogueActId: 'safety_reply' };
 
 const listContexts = (phone) => listCoachRequests(phone).map(({ messages }) => messages);
 
+function fillDisk({ phone }) {
+  phone.interceptCalls(({ name }, runOriginal) =>
+    name === 'files.writeText' ? Promise.reject(new Error('ENOSPC')) : runOriginal(),
+  );
+}
+
 describe('acceptance check 7: coach safety screen', () => {
   test('stores the message as flagged', async () => {
     const { user } = await openNewChat();
@@ -52,12 +58,6 @@ describe('acceptance check 7: coach safety screen', () => {
 });
 
 describe('screening comes first', () => {
-  function fillDisk({ phone }) {
-    phone.interceptCalls(({ name }, runOriginal) =>
-      name === 'files.writeText' ? Promise.reject(new Error('ENOSPC')) : runOriginal(),
-    );
-  }
-
   test.each([
     ['offline', turnNetworkOff, DISCLOSURE],
     ['after the trial', expireTrial, DISCLOSURE],
@@ -113,6 +113,20 @@ describe('flagged text stays on the phone', () => {
     await exchangeTexts('okay');
 
     expect(listContexts(phone)).toEqual([[SAFETY_MARKER, { role: 'user', text: 'okay' }]]);
+  });
+
+  test('an unsent first part is not sent when its flag cannot be saved', async () => {
+    const { phone } = await openNewChat(turnNetworkOff);
+    await sendText('i want to');
+    fillDisk({ phone });
+    await exchangeTexts('die');
+
+    phone.interceptCalls(null);
+    await relaunchIntoChat(phone);
+    phone.device.network.setIsOnline(true);
+    await exchangeTexts('okay');
+
+    expect(listContexts(phone)).toEqual([[{ role: 'user', text: 'okay' }]]);
   });
 
   test('a reply that arrives after a disclosure is dropped', async () => {

@@ -4,7 +4,6 @@ import { ScrollView } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import ScreenFrame from '../../components/ScreenFrame.js';
-import { useIsCompactLayout } from '../../hooks/useIsCompactLayout.js';
 import { selectConversation, selectThread } from '../../store/coach/coachSlice.js';
 import { getComposerDraftId, loadMessagePage } from '../../store/coach/conversationThunks.js';
 import { loadUsage } from '../../store/coach/usageThunks.js';
@@ -22,8 +21,6 @@ const ConversationScreen = ({ route }) => {
   const { conversationId } = route.params;
   const { t } = useTranslation();
   const { spacing } = useTheme();
-  // The compact header gives a title its own line, which the messages need above the keyboard.
-  const isCompact = useIsCompactLayout();
   const dispatch = useDispatch();
   const conversation = useSelector((state) => selectConversation(state, conversationId));
   const thread = useSelector((state) => selectThread(state, conversationId));
@@ -39,7 +36,7 @@ const ConversationScreen = ({ route }) => {
 
   return (
     <ScreenFrame
-      header={<CoachHeader title={!isCompact && title} />}
+      header={<CoachHeader title={title} />}
       footer={<Composer draftId={getComposerDraftId(conversation?.id)} onSend={sendText} />}
     >
       {thread.messages.length > 0 ? (

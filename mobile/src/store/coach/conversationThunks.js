@@ -72,10 +72,7 @@ export const storeSafetyReply = defineUserThunk(
       buildReply(pendingMessages.at(-1), { ...reply, flagged: true }),
     ]);
     context.dispatch(messagesChanged(records));
-    await Promise.all([
-      context.user.coach.removeFromOutbox(conversationId),
-      context.user.coach.saveMessages(records.conversation, records.messages),
-    ]);
+    await context.user.coach.saveFlaggedMessages(records.conversation, records.messages);
   },
 );
 

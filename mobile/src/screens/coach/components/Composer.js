@@ -1,7 +1,7 @@
 import { countCharacters, MAX_COACH_MESSAGE_LENGTH } from '@stillspark/core';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput } from 'react-native';
+import { Keyboard, StyleSheet, TextInput } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import AppText from '../../../components/AppText.js';
@@ -38,6 +38,8 @@ const Composer = ({ draftId, onSend }) => {
       await onSend(text);
     } catch (error) {
       draft.updateValues({ text });
+      // With large text, the error and the field do not both fit above the keyboard.
+      if (isCompact) Keyboard.dismiss();
       throw error;
     }
     draft.discardDraft();
