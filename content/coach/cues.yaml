@@ -125,7 +125,7 @@ cues:
     reflections:
       - You wish you could go back and do that part differently.
   crying:
-    patterns: i ... cry|cried|crying|sobbing, ^ crying|cried, in tears, me cry|want_to_cry
+    patterns: i ... cry|cried|crying|sobbing, ^ crying|cried, in tears, me cry|want_to_cry, been|keep|still|hours|mostly crying, crying $
     exceptions: <them>|<they>|<parent>|<sibling> is|was|started? cry|cried|crying, not|never cry|cried|crying
     reflections:
       - Tears are a sign of how much this is affecting you.
@@ -152,7 +152,7 @@ cues:
     reflections:
       - So you've been keeping out of the way to get through it.
   cannot_stop_thinking:
-    patterns: cant stop thinking, keep thinking|replaying|going_over|wondering, out of my head, over and over, all i can? think about
+    patterns: cant stop thinking, keep thinking|replaying|going_over|wondering, out of my head, it over and over, all i can? think about
     reflections:
       - It keeps pulling your attention back.
       - Your mind won't leave it alone.

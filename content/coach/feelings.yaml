@@ -61,7 +61,7 @@ feelings:
     exceptions: i am so|too? embarrassing
   scared:
     phrase: scared
-    patterns: scared|terrified|afraid|frightened|scary|terrifying|petrified|fear
+    patterns: scared|terrified|afraid|frightened|scary|terrifying|petrified|fear, terror
     reflections:
       - Feeling scared is a lot to carry around.
       - So there's real fear in this for you.
@@ -110,6 +110,11 @@ feelings:
     reflections:
       - It hurt, and there's no need to play that down.
       - Feeling hurt shows that this isn't small to you.
+  exposed:
+    phrase: exposed
+    patterns: violated|exposed|invaded
+    reflections:
+      - It feels like a line was crossed, and that's hard to shake.
   rejected:
     phrase: unwanted
     patterns: unwanted|unloved|abandoned|forgotten

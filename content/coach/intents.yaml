@@ -81,7 +81,7 @@ intents:
       - Of course. You choose the subject.
   refusal:
     effect: skip
-    patterns: ^ <hedge>? skip it|this|that|$, ^ pass|next $, next question, ^ <hedge>? i? dont want to say|answer|talk_about_it|talk_about_that|go_into, rather not say|answer|$, none of your business, ^ <hedge>? never mind $, ^ <hedge>? forget it $, ^ it? doesnt matter $
+    patterns: ^ <hedge>? skip it|this|that|$, ^ pass|next $, next question, ^ <hedge>? i? dont want to say|answer|talk_about_it|talk_about_that|go_into, rather not say|answer|$, none of your business, ^ <hedge>? never mind $, ^ <hedge>? forget it $, ^ it? doesnt matter $, ^ nothing|no|whatever forget_it|never_mind|it_doesnt_matter $
     reflections:
       - That's fine. You decide what to share.
       - No problem, we'll leave that question.

@@ -119,6 +119,7 @@ spellings:
   have: hav, hve
   who is: whos
   birthday: bday
+  through: thru
 
 emoji:
   sad: [😢, 😞, 😔, ☹, 🙁, 😥]

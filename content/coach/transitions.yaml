@@ -83,8 +83,6 @@ statements:
     - Nothing has to be wrong, and you don't need a topic.
   actionChosen:
     - Okay, that's your step.
-  personNamed:
-    - So this involves {namedPerson} as well.
   beforeLeaving:
     - Of course. Just one question before we leave that.
 

@@ -45,7 +45,7 @@ function createLineSchema(maxWordCount) {
 }
 
 /** Accepts one line or a list of variants, and always yields a list. */
-function createVariantsSchema(lineSchema) {
+export function createVariantsSchema(lineSchema) {
   return z.preprocess(
     (value) => (typeof value === 'string' ? [value] : value),
     z.array(lineSchema).min(1),
@@ -63,23 +63,21 @@ export function createPhraseSchema(placeholderName) {
   return createLineSchema(MAX_PLACEHOLDER_WORDS[placeholderName]);
 }
 
-export function createStatementsSchema(maxWordCount) {
-  return createVariantsSchema(
-    createLineSchema(maxWordCount).regex(
-      /^[^?]+\.$/,
-      'End with a full stop, and ask no question here.',
-    ),
+export function createStatementSchema(maxWordCount) {
+  return createLineSchema(maxWordCount).regex(
+    /^[^?]+\.$/,
+    'End with a full stop, and ask no question here.',
   );
 }
 
-export function createQuestionsSchema(maxWordCount) {
-  return createVariantsSchema(
-    createLineSchema(maxWordCount).regex(/^[^?]+\?$/, 'Ask one question, and put it last.'),
-  );
+export function createQuestionSchema(maxWordCount) {
+  return createLineSchema(maxWordCount).regex(/^[^?]+\?$/, 'Ask one question, and put it last.');
 }
 
-export const statements = createStatementsSchema(MAX_STATEMENT_WORDS);
-export const questions = createQuestionsSchema(MAX_QUESTION_WORDS);
+export const statement = createStatementSchema(MAX_STATEMENT_WORDS);
+export const question = createQuestionSchema(MAX_QUESTION_WORDS);
+export const statements = createVariantsSchema(statement);
+export const questions = createVariantsSchema(question);
 export const quickReply = z.string().min(1).max(40);
 export const quickReplies = z.array(quickReply).min(1).max(6);
 export const wordList = createCommaListSchema(z.string().regex(/^[a-z0-9_^$*]+$/));

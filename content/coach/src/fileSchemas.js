@@ -1,12 +1,15 @@
 import { z } from 'zod';
 import {
   createPhraseSchema,
-  createQuestionsSchema,
-  createStatementsSchema,
+  createQuestionSchema,
+  createStatementSchema,
+  createVariantsSchema,
   patterns,
+  question,
   questions,
   quickReplies,
   quickReply,
+  statement,
   statements,
   suggestion,
   wordList,
@@ -31,14 +34,18 @@ const createEntriesSchema = (shape) =>
 const subjectShape = {
   summary: createPhraseSchema('summary'),
   reflections: statements,
-  questions: z.record(id, questions),
+  details: z.array(z.strictObject({ question, acknowledgement: statement })).default([]),
+  questions: z.record(id, questions).default({}),
   actions: z.array(id).default([]),
   suggestion: suggestion.optional(),
   needsAdult: flag,
 };
 
 // Four words are reserved for `entryPrefix`.
-const limitShape = { reflections: statements, questions: createQuestionsSchema(15) };
+const limitShape = {
+  reflections: statements,
+  questions: createVariantsSchema(createQuestionSchema(15)),
+};
 
 const cues = createEntriesSchema({
   isMinor: flag,
@@ -138,7 +145,7 @@ export const FILE_SCHEMAS = {
     }),
   }),
   transitions: createFileSchema({
-    entryPrefix: createStatementsSchema(4),
+    entryPrefix: createStatementSchema(4),
     statements: z.record(z.string(), statements),
     summaries: z.partialRecord(path, statements),
     adultQuestions: questions,

@@ -4,6 +4,7 @@ import { listFiles, listStrings } from './traversal.js';
 const USER_VISIBLE_FIELDS = new Set([
   'acknowledgements',
   'adultQuestions',
+  'details',
   'entryPrefix',
   'label',
   'nextStepReply',

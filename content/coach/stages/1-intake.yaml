@@ -23,7 +23,7 @@ stages:
       quickReplies: [School, Friends, Family, My mood, Overthinking]
     answers:
       everything:
-        patterns: ^ <hedge>? everything|life|all_of_it|all_of_them|loads|lots_of_things|a_lot $|school|and|<hedge>|my|home|work|friends, life $
+        patterns: ^ <hedge>? everything|life|all_of_it|all_of_them|loads|lots_of_things|a_lot $|school|and|<hedge>|my|home|work|friends, not you life $
         reflections: When it's everything at once, it can help to pull out one thread.
         questions:
           - Which part is heaviest today?

@@ -16,7 +16,7 @@ stages:
       - What's worrying you most about it?
     answers:
       appearance:
-        patterns: fat|ugly|big|bigger|huge|skinny|skinnier|thin|thinner|gross|disgusting|chubby|dress|bikini|prettier, my <body>, how|way i look
+        patterns: fat|ugly|big|bigger|huge|skinny|skinnier|thin|thinner|gross|disgusting|chubby|dress|bikini|prettier, my <body>, how|way i look, look awful|bad|horrible|terrible|good|nice|better
         reflections: Feeling uneasy in your own body is painful. You deserve care with that, at any size.
       online_claims:
         patterns: saw|read|watched|seen|took|did ... <app>|video|videos|quiz, googled
@@ -24,6 +24,9 @@ stages:
       feeling_different:
         patterns: make|makes|making me feel? sick|weird|numb|tired|dizzy|worse|flat|like, zombie, not working|helping
         reflections: That's worth telling a doctor, nurse or pharmacist, in just those words.
+    acknowledgements:
+      - Thanks for being open about that.
+      - That's worth saying to someone who can help, too.
   stuck:
     questions:
       - Would you like to skip this question, change the subject, or stop for now?

@@ -14,13 +14,15 @@ keywords:
 reflections:
   - Anger is a signal that something matters, even when it comes out louder than you'd like.
   - There's room for anger here. You don't have to tone it down.
+details:
+  - question: What else had been going on that day?
+    acknowledgement: Anger rarely starts from zero.
+  - question: Which part of it gets under your skin most?
+    acknowledgement: So that's the bit with the most heat in it.
 questions:
   situation:
     - What set it off?
     - What's been getting to you?
-  detail:
-    - What was going on just before it flared up?
-    - Which part of it gets under your skin most?
   hardest:
     - What's the part that gets to you most?
     - What else is in there, underneath the anger?
@@ -56,10 +58,12 @@ situations:
     reflections:
       - Snapping takes a second, and the feeling afterwards can last all day.
       - It takes some honesty to look back at a moment when you lost it.
+    details:
+      - question: What had been building up before that moment?
+        acknowledgement: A snap often has a longer story behind it than anyone sees.
+      - question: How have things been since?
+        acknowledgement: The time after an outburst can be as uncomfortable as the outburst.
     questions:
-      detail:
-        - What had been building up before that moment?
-        - How have things been since?
       hardest:
         - What's been the worst part, afterwards?
       goal:
@@ -72,27 +76,29 @@ situations:
     patterns: i|^ ... punched|punch|kicked|smashed|threw|slammed|punching ... wall|door|controller|phone|things|stuff|desk|chair|hole, i got in|into a fight at, i hit|punched|pushed|shoved someone|him|her|a|my, want to punch|hit|break|smash|throw, i broke|smashed my headset|controller|keyboard|headphones|door ... mad|angry|rage, mad|angry ... i broke|smashed|threw
     reflections:
       - When anger gets that physical, it can be frightening for you as well. Keeping everyone safe comes first.
-    questions:
-      detail:
-        - What was happening just before it got that strong?
+    details:
+      - question: What was happening just before it got that strong?
+        acknowledgement: That moment just before is where there's most room to change what happens next.
   short_fuse:
     summary: having a short fuse
     patterns: short fuse|temper|tempered, angry|mad|annoyed|irritated|irritable ... no_reason|all_the_time|so_easily|easily|small*|little|tiny|nothing|everything|so_fast, everything|everyone ... annoys|annoying|irritat*|pisses|pissing|nerves, always so? angry|irritable|annoyed, control my anger|temper, anger issues|problems, done with everyone
     reflections:
       - When everything grates, it's often a sign that you were already carrying a lot.
-    questions:
-      detail:
-        - What else has been going on for you lately?
-        - When in the day is your fuse shortest?
+    details:
+      - question: What else has been going on for you lately?
+        acknowledgement: Whatever else is going on can use up patience before the day has started.
+      - question: When in the day is your fuse shortest?
+        acknowledgement: Patience does run lower at some hours than others.
   wrongly_blamed:
     summary: being blamed unfairly
     actions: [draft_message, step_away, calm_request]
     patterns: blamed|blames|blame|blaming me? for something|everything|stuff|things, get|got the blame, for something i didnt do
     reflections:
       - Getting the blame when it doesn't feel deserved is infuriating.
+    details:
+      - question: What's your side, the one that didn't get heard?
+        acknowledgement: It's hard to calm down while your version still hasn't been heard.
     questions:
-      detail:
-        - What's your side, the one that didn't get heard?
       goal:
         - What would make this feel fairer?
   holding_grudge:
@@ -102,9 +108,10 @@ situations:
     patterns: still so? angry|mad|furious|fuming, cant forgive, cant let it go, grudge|resent*|revenge
     reflections:
       - Anger that hangs around usually means something still feels unfinished.
+    details:
+      - question: What would have needed to happen for it to feel settled?
+        acknowledgement: So there's something you needed and didn't get.
     questions:
-      detail:
-        - What would have needed to happen for it to feel settled?
       goal:
         - What would it look like if this took up less of you?
   game_rage:
@@ -112,9 +119,9 @@ situations:
     patterns: rage quit*, rage|raging|angry|mad|tilted ... game|games|gaming|fifa|fortnite|valorant
     reflections:
       - Games are built to make losing feel personal, and the anger is real.
-    questions:
-      detail:
-        - What kind of moment in a game tips you over?
+    details:
+      - question: What kind of moment in a game tips you over?
+        acknowledgement: Those moments can go from fun to fury in a second.
 acknowledgements:
   - That helps me see how it builds.
   - Thanks for being honest about it.

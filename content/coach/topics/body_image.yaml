@@ -15,13 +15,15 @@ keywords:
 reflections:
   - Feeling bad about how you look is hard, because you can't take a day off from your body.
   - Thoughts about appearance can be loud and very unkind.
+details:
+  - question: How has that been affecting your days?
+    acknowledgement: So this doesn't stay in the mirror. It comes along with you.
+  - question: When are you most aware of it?
+    acknowledgement: Some moments turn the volume up on those thoughts.
 questions:
   situation:
     - When do those thoughts get loudest?
     - What tends to set that feeling off?
-  detail:
-    - How has that been affecting your days?
-    - When are you most aware of it?
   hardest:
     - Which moments are hardest to get through?
     - What do you miss out on because of it?
@@ -55,10 +57,12 @@ situations:
     patterns: comment* on|about my <body>|looks|appearance|size, <parent>|<relative>|<sibling>|someone|friend ... said|says|called|calls|told|tells ... fat|ugly|chubby|skinny|gained|bigger|put_on
     reflections:
       - Comments about your body can stick for a long time. It isn't anyone's to review.
+    details:
+      - question: What has stayed with you since?
+        acknowledgement: A remark can take seconds to make and much longer to shake off.
+      - question: How did you react at the time?
+        acknowledgement: There's no good script for a moment like that, whatever you did.
     questions:
-      detail:
-        - What has stayed with you since?
-        - How did you react at the time?
       unsaid:
         - What would you like to have said back?
   skin_worries:
@@ -67,10 +71,12 @@ situations:
     exceptions: under my skin, my skin colour
     reflections:
       - Skin is so visible that it can feel like the first thing anyone sees.
+    details:
+      - question: What do you do differently on a bad skin day?
+        acknowledgement: So your skin gets a say in how the day goes, and that's tiring.
+      - question: When are you most aware of it?
+        acknowledgement: Feeling looked at makes it hard to think about anything else.
     questions:
-      detail:
-        - What do you do differently on a bad skin day?
-        - When are you most aware of it?
       evidence:
         - How much do you remember about other people's skin from today?
   being_seen:
@@ -79,37 +85,41 @@ situations:
     patterns: changing|locker room|rooms, changed|changing for pe|gym, swimsuit|bikini|swimming_costume|bathing_suit|shirtless, shirt|top off, baggy, hide|cover my <body>, nothing ... looks good|right on, clothes ... fit
     reflections:
       - Feeling on show can turn an ordinary moment into something to dread.
-    questions:
-      detail:
-        - How do you get through those moments now?
-        - What do you find yourself avoiding?
+    details:
+      - question: How do you get through those moments now?
+        acknowledgement: It takes effort to get through something other people barely think about.
+      - question: What do you find yourself avoiding?
+        acknowledgement: So feeling exposed is shaping what you do.
   hating_photos:
     summary: seeing yourself in photos
     patterns: hate ... photos|pictures|pics|selfies|photo, look ... in photos|pictures|pics|every_photo|the_photo, saw a photo|picture|pic|video of me|myself, picture|photo day, ugliest|ugly|fat|bad|awful ... in ... photo|photos|pictures|pics|picture
     reflections:
       - One frozen frame can knock your whole day, though nobody sees you that way in real life.
-    questions:
-      detail:
-        - What do you do after you see one?
-        - What do you notice first in photos of other people?
+    details:
+      - question: What do you do after you see one?
+        acknowledgement: One picture can have a long afterlife in your head.
+      - question: What do you notice first in photos of other people?
+        acknowledgement: People rarely inspect anyone else's photo the way they inspect their own.
   growing_differently:
     summary: your body changing at its own pace
     patterns: too|so|am|being short|tall|flat_chested, shortest|tallest|smallest, my height, puberty, late bloomer, look ... younger|like_a_kid|12, voice hasnt, flat chest*
     reflections:
       - Bodies grow on their own timetables, and it's hard to feel like the odd one out.
-    questions:
-      detail:
-        - When do you notice it most?
-        - How do other people act about it?
+    details:
+      - question: When do you notice it most?
+        acknowledgement: Standing out when you didn't choose to is uncomfortable.
+      - question: How do other people act about it?
+        acknowledgement: Other people's reactions, even small ones, can make it harder to forget about.
   comparing_looks:
     summary: comparing your looks with other people's
-    patterns: prettier|skinnier|thinner|hotter|better_looking|muscly|muscular|fitter than, ugly|fat friend|one, wish i looked|was_pretty|was_prettier, look like <them>|those|the_girls|the_guys, everyone|friends|girls|guys ... so_pretty|prettier|gorgeous|abs|perfect_bodies|perfect_body|jacked|ripped
+    patterns: prettier|skinnier|thinner|hotter|better_looking|muscly|muscular|fitter than, ugly|fat friend|one, wish i looked|was_pretty|was_prettier, look like <them>|those|the_girls|the_guys, everyone|friends|girls|guys ... so_pretty|prettier|gorgeous|abs|perfect_bodies|perfect_body|jacked|ripped, compar* my <body>|looks, so much prettier|skinnier|thinner
     reflections:
       - Comparing looks is a game where you only ever count the other person's points.
-    questions:
-      detail:
-        - Where does the comparing happen most?
-        - How do you feel on days when you compare less?
+    details:
+      - question: Where does the comparing happen most?
+        acknowledgement: Some places make comparing almost automatic.
+      - question: How do you feel on days when you compare less?
+        acknowledgement: So the comparing itself may be part of what shapes the day.
   disliking_feature:
     summary: being unhappy with how you look
     patterns: hate|cant_stand|dont_like|insecure_about|conscious_about|conscious_of|embarrassed_of|embarrassed_by|ashamed_of my <body>|looks|appearance|reflection, hate|dont_like how|the_way i look, my <body> is|are so|too|huge|weird|massive|ugly, ^|and|but|because|think|like|know i am|feel|look so? ugly|fat|hideous|gross|disgusting, hate my stupid|ugly|dumb|big|own|horrible <body>
@@ -117,10 +127,11 @@ situations:
     reflections:
       - It's painful to look at yourself and hear only criticism.
       - Those are hard thoughts to have about the body you live in.
-    questions:
-      detail:
-        - When do those thoughts get loudest?
-        - What do those thoughts stop you from doing?
+    details:
+      - question: When do those thoughts get loudest?
+        acknowledgement: Those thoughts aren't equally loud everywhere, which says something about the thoughts.
+      - question: What do those thoughts stop you from doing?
+        acknowledgement: So they affect what you do, as well as how you feel.
 acknowledgements:
   - Thanks for putting that into words. It's a tender subject.
   - That helps me see how much room this takes up.

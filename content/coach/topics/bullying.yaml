@@ -26,17 +26,19 @@ relatedTopics:
     romance,
   ]
 keywords:
-  strong: bully|bullies|bullied|bullying|cyberbull*, harass*, gang|gangs|ganging|ganged up, torment*|taunt*|trolls|trolling|targeted|targeting, insult|insults|insulting|roast|roasting|imitate|imitating|mimic*|humiliate|humiliating|cornered|corner me|my|the, impression|impressions of me, wont leave me alone, follow|follows|followed|following me home|around, banter, nickname, my life hell, punchline, as a joke|dare, snigger*|snicker*, dirty looks, noises when|at, shout|shouts|yell|yells|say|saying|chant|write|wrote stuff|things at|about me, get|got|getting shoved|pushed|tripped|laughed_at|called, messing with me, in|into lockers|a_locker, against me
+  strong: bully|bullies|bullied|bullying|cyberbull*, harass*, gang|gangs|ganging|ganged up, torment*|taunt*|trolls|trolling|targeted|targeting, insult|insults|insulting|roast|roasting|imitate|imitating|mimic*|humiliate|humiliating|cornered|corner me|my|the, impression|impressions of me, wont leave me alone, follow|follows|followed|following me home|around, banter, nickname, my life hell, punchline, as a joke|dare, snigger*|snicker*, dirty looks, noises when|at, shout|shouts|yell|yells|say|saying|chant|write|wrote stuff|things at|about me, get|got|getting shoved|pushed|tripped|laughed_at|called, messing with me, in|into lockers|a_locker, against me, same ... <peers> keep|keeps|always
   weak: mean|nasty|cruel|horrible to me, laugh* at me, they keep|always|all, these boys|girls|kids|guys|people, group of, older kids|boys|girls, popular, corridor|hallway|locker|bus, my bag, laugh*, whisper*, on purpose, freak|snitch, anonymous
 reflections:
   - Nobody deserves to be treated badly, and it isn't your fault.
   - Being targeted is serious, and you were right to bring it up.
+details:
+  - question: Where and when does it tend to happen?
+    acknowledgement: Wherever it happens, you have a right to be left in peace there.
+  - question: How has it changed your days?
+    acknowledgement: You shouldn't have to arrange your life around how others behave.
 questions:
   situation:
     - What's been happening, as much as you want to say?
-  detail:
-    - Where and when does it tend to happen?
-    - How has it changed your days?
   hardest:
     - What's been the hardest part to carry?
     - What has this taken away from you?
@@ -69,9 +71,10 @@ situations:
     patterns: friend|<sibling>|someone|kid|girl|boy ... is|gets|getting|being bullied|picked_on, bullying|picking_on my|a|this friend|<sibling>|kid|girl|boy|little
     reflections:
       - It's hard to watch someone be treated like that, and it matters that you noticed.
+    details:
+      - question: What have you seen happening?
+        acknowledgement: That's not easy to witness, and it isn't your job alone to stop it.
     questions:
-      detail:
-        - What have you seen happening?
       hardest:
         - What's the hardest part of seeing it?
       unsaid:
@@ -97,39 +100,42 @@ situations:
     patterns: cyberbull*, mean|nasty|hate|horrible|abusive|anonymous|anon|cruel comments|messages|dms|texts|account|page, fake account ... me, account|page|meme|memes|sticker|stickers|poll about|of me, posted|posting|shared|sharing|sent|sending|spreading ... photo|video|pic|picture|photos|videos|pics of me, filmed|recorded me, bullied|harassed online|on, made ... account|page ... fun of me
     reflections:
       - When it's on your phone, it can follow you everywhere. That's not okay, and it's not your fault.
-    questions:
-      detail:
-        - Is it still going on, and who can see it?
-        - How has it been affecting you away from the screen?
+    details:
+      - question: Is it still going on, and who can see it?
+        acknowledgement: However many people have seen it, the shame belongs to whoever did it.
+      - question: How has it been affecting you away from the screen?
+        acknowledgement: What happens on a screen doesn't stay there.
     exceptions: <parent>|<relative> ... posted|posting|shared|sent|filmed, make|makes|making|made mean|nasty|horrible|cruel comments, i posted|sent|shared
   prejudice:
     summary: being targeted for who you are
     patterns: racist|racism|homophobic_comments|slur|slurs|sexist|islamophob*, fun_of|mock*|laugh*|tease*|bullied ... accent|religion|race|hijab|culture|disability|stutter|skin_colour|being_gay|being_trans
     reflections:
       - Being targeted for who you are is wrong. The problem is their behaviour, not you.
-    questions:
-      detail:
-        - How have the people around you reacted?
-        - Where does it tend to happen?
+    details:
+      - question: How have the people around you reacted?
+        acknowledgement: Whatever others did, you deserved backup.
+      - question: Where does it tend to happen?
+        acknowledgement: There's nowhere that it would be acceptable.
     exceptions: <parent>|<relative>|family is|are ... racist|sexist, called|calling me racist|sexist
   intimidation:
     summary: being pushed around or threatened
-    patterns: shove|shoved|shoves|shoving|tripped|trip|trips|tripping|threaten* me, push|pushed|pushes|pushing me in|into|over|around|down|on, get|got|getting shoved|tripped|pushed_around, throw|throws|throwing|threw stuff|things|food|paper|stones|rocks|pens|rubbish|trash at me, <peers>|they|teammates ... take|took|steal|stole|hide|hid|taking|stealing|hiding my bag|money|stuff|things|shoes|lunch|clothes|books|pencil|glasses|backpack, they wait|are_waiting for me after|outside|by, beat me up, jump me, threaten* to hurt|hit|get|jump|kill|fight|batter
+    patterns: shove|shoved|shoves|shoving|tripped|trip|trips|tripping|threaten* me, push|pushed|pushes|pushing me in|into|over|around|down|on, get|got|getting shoved|tripped|pushed_around, throw|throws|throwing|threw stuff|things|food|paper|stones|rocks|pens|rubbish|trash at me, <peers>|they|teammates ... take|took|steal|stole|hide|hid|taking|stealing|hiding my bag|money|stuff|things|shoes|lunch|clothes|books|pencil|glasses|backpack, they wait|are_waiting for me after|outside|by, beat me up, jump me, threaten* to hurt|hit|get|jump|kill|fight|batter, <peers>|they ... nick|nicks|nicked|nicking|grab*|chuck*|throw*|kick* my bag|stuff|things|shoes|books|backpack|chair
     exceptions: <sibling>|<parent> ... shove*|push*|threw|throw*|threaten*, guilt trip|trips|tripping|tripped, i tripped|shoved, a|my|the|school|whole trip
     reflections:
       - That's not messing about, it's intimidation. You have a right to be safe.
-    questions:
-      detail:
-        - How safe do you feel about the next time you'll see them?
+    details:
+      - question: How safe do you feel about the next time you'll see them?
+        acknowledgement: Your sense of how safe you are is worth taking seriously.
   rumours:
     summary: rumours about you
     patterns: rumour|rumours, spreading|spread|telling|making_up ... lies|stuff_about|things_about, whisper* about|when, gossip* about me, <peers> keep|is|are saying|telling_everyone|telling_people i|that_i
     reflections:
       - Having things said about you that you can't control is horrible, and it's not your fault.
-    questions:
-      detail:
-        - How have people been acting around you?
-        - Who has stuck by you?
+    details:
+      - question: How have people been acting around you?
+        acknowledgement: It's exhausting to walk around wondering who has heard what.
+      - question: Who has stuck by you?
+        acknowledgement: A time like this shows how much it matters to have even one person.
     takesPriority: true
   name_calling:
     summary: being picked on
@@ -138,10 +144,11 @@ situations:
     reflections:
       - Being picked on wears you down, even when people call it a joke. You don't deserve it.
       - Words like that can stick. It says something about their behaviour, not your worth.
-    questions:
-      detail:
-        - What do other people do when it happens?
-        - Where does it tend to happen?
+    details:
+      - question: What do other people do when it happens?
+        acknowledgement: What other people do in those moments can make a big difference.
+      - question: Where does it tend to happen?
+        acknowledgement: You should be able to be there without bracing yourself.
 acknowledgements:
   - Thank you for telling me. You shouldn't have to put up with this.
   - That's a lot to face, and none of it is your fault.

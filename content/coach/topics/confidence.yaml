@@ -25,13 +25,15 @@ keywords:
 reflections:
   - Self-doubt can make you hold back from things you'd really like to do.
   - Confidence tends to come and go with the situation.
+details:
+  - question: Which part of that is staying with you most?
+    acknowledgement: So that's the part that has stuck.
+  - question: How has that been affecting the way you see yourself?
+    acknowledgement: Doubt can take one moment and turn it into a story about who you are.
 questions:
   situation:
     - Where does the doubt show up most?
     - What's a recent moment when you wished you felt surer of yourself?
-  detail:
-    - Which part of that is staying with you most?
-    - How has that been affecting the way you see yourself?
   hardest:
     - What has the doubt cost you lately?
     - Which moments make you feel smallest?
@@ -70,10 +72,12 @@ situations:
     patterns: didnt make|get ... team|squad|part|role|cut|picked|callback|solo|lead, cut|dropped from ... team|squad, benched, on the bench, failed my driving|audition
     reflections:
       - Going for something and not getting it stings, because you put yourself out there.
+    details:
+      - question: What did getting it mean to you?
+        acknowledgement: The more something means, the more missing it hurts.
+      - question: What were you told about the decision?
+        acknowledgement: Being on the receiving end of that decision is hard, whatever was said.
     questions:
-      detail:
-        - What did getting it mean to you?
-        - What were you told about the decision?
       hardest:
         - What's the worst part of missing out?
       thought:
@@ -91,9 +95,10 @@ situations:
     patterns: have|got|for|about an|a|my job|first|college? interview, interview ... tomorrow|next_week|today
     reflections:
       - An interview asks you to show yourself to strangers, which can be daunting.
+    details:
+      - question: Which part of it is on your mind most?
+        acknowledgement: It's hard to feel ready for something you can't fully predict.
     questions:
-      detail:
-        - Which part of it is on your mind most?
       thought:
         - What do you picture going wrong?
       goal:
@@ -102,13 +107,15 @@ situations:
     summary: nerves about performing
     suggestion: { type: article, id: stress-second-by-second }
     actions: [slow_breathing, rehearse_aloud, kinder_voice]
-    patterns: nervous|scared|terrified|worried|anxious ... audition|tryouts|try_out|match|game|recital|performance|competition|solo|race, audition|tryouts|recital|competition|interview|big_game|big_match ... tomorrow|next_week|nervous|scared|saturday, stage fright
+    patterns: nervous|scared|terrified|worried|anxious ... audition|tryouts|try_out|match|game|recital|performance|competition|solo|race, audition|tryouts|recital|competition|interview|big_game|big_match ... tomorrow|next_week|nervous|scared|saturday, stage fright, want to try_out|audition
     reflections:
       - Being watched while you do something you care about is a lot of pressure.
+    details:
+      - question: Which moment are you most nervous about?
+        acknowledgement: So that's the moment the nerves gather around.
+      - question: How does it go when nobody's watching?
+        acknowledgement: An audience can change how the very same thing feels.
     questions:
-      detail:
-        - Which moment are you most nervous about?
-        - How does it go when nobody's watching?
       thought:
         - What do you picture going wrong?
       goal:
@@ -117,13 +124,15 @@ situations:
     summary: an embarrassing moment
     suggestion: { type: article, id: the-embarrassing-t-shirt }
     actions: [kinder_voice, talk_to_friend, enjoyable_activity]
-    patterns: embarrassed|humiliated myself, fool|idiot of myself, most|something embarrassing, i tripped|fell|slipped ... front|everyone, voice cracked, i missed ... penalty|shot|goal, cost|lost us|my_team the, own goal
+    patterns: embarrassed|humiliated myself, fool|idiot of myself, most|something embarrassing, i tripped|fell|slipped ... front|everyone, voice cracked, i missed ... penalty|shot|goal, cost|lost us|my_team the, own goal, called my|the teacher mum|dad, i ... farted|threw_up|fell_over|tripped_over|wet_myself|spilled ... front|class|assembly|everyone
     reflections:
       - A moment like that can feel as if it's on a big screen, on repeat.
+    details:
+      - question: What happened straight afterwards?
+        acknowledgement: The seconds after something like that can feel endless.
+      - question: How have people been with you since?
+        acknowledgement: After a moment like that, it's hard not to scan every face.
     questions:
-      detail:
-        - What happened straight afterwards?
-        - How have people been with you since?
       hardest:
         - Which second of it makes you wince most?
       thought:
@@ -140,10 +149,11 @@ situations:
     reflections:
       - Having things to say and feeling them get stuck is frustrating.
       - Speaking up can feel like stepping onto a stage.
-    questions:
-      detail:
-        - What happens inside just before you'd speak?
-        - Who is it easiest to talk around?
+    details:
+      - question: What happens inside just before you'd speak?
+        acknowledgement: A lot can go on inside during a silence that nobody else notices.
+      - question: Who is it easiest to talk around?
+        acknowledgement: Who's around can change how easily words come.
     exceptions: it|house|room|everything is so|too quiet|awkward, was|be|got|are so|too awkward|quiet
   perfectionism:
     summary: the fear of getting things wrong
@@ -151,10 +161,12 @@ situations:
     patterns: perfectionis*, be|is_not perfect, scared|afraid|terrified|fear|hate of|to? failing|failure|making_mistakes|mistakes|messing_up|being_wrong|getting_it_wrong|try, in case i fail|mess|get, give up ... not good, before i can fail
     reflections:
       - When mistakes don't feel allowed, even starting takes courage.
+    details:
+      - question: What does a mistake feel like it would mean?
+        acknowledgement: So a mistake has come to feel like more than a mistake.
+      - question: Where do you think that standard came from?
+        acknowledgement: Standards can settle in so early that they feel like facts.
     questions:
-      detail:
-        - What does a mistake feel like it would mean?
-        - Where do you think that standard came from?
       evidence:
         - What really happened the last time you got something wrong?
   people_pleasing:
@@ -164,9 +176,10 @@ situations:
     patterns: people pleas*, cant|never|how_to say no, stand|stick up for myself, pushover|doormat, walk|walks all? over me, apologise|apologising|sorry for everything, never|cant stand|stick up for myself
     reflections:
       - Keeping everyone else happy can leave very little room for what you want.
+    details:
+      - question: What's something you went along with recently and wished you hadn't?
+        acknowledgement: A yes can slip out before you've checked what you want.
     questions:
-      detail:
-        - What's something you went along with recently and wished you hadn't?
       thought:
         - What do you expect would happen if you said no?
       evidence:
@@ -178,10 +191,11 @@ situations:
     reflections:
       - Feeling that you don't measure up is painful, and a feeling isn't the same as a fact.
       - That's a hard verdict to be handing yourself.
-    questions:
-      detail:
-        - What tends to set that feeling off?
-        - Who or what are you measuring yourself against?
+    details:
+      - question: What tends to set that feeling off?
+        acknowledgement: Knowing what sets it off helps show that it's a reaction, not a fact.
+      - question: Who or what are you measuring yourself against?
+        acknowledgement: Any measuring stick leaves out most of a person.
   criticised_in_public:
     summary: being told off
     actions:
@@ -191,10 +205,12 @@ situations:
     patterns: coach|instructor|manager|boss|director|trainer|captain ... yelled|shouted|screamed|yells|shouts|had_a_go|called_me|embarrassed|humiliated|told_me_off
     reflections:
       - Being told off by someone in charge can sting for a long time afterwards.
+    details:
+      - question: Which part of what they said has stuck with you?
+        acknowledgement: Words from someone in charge can echo for a long time.
+      - question: What happened afterwards?
+        acknowledgement: It's hard to carry on as normal after a moment like that.
     questions:
-      detail:
-        - Which part of what they said has stuck with you?
-        - What happened afterwards?
       hardest:
         - What was the worst part of that moment?
       unsaid:

@@ -23,13 +23,15 @@ personGroups: [family]
 keywords:
   strong: <parent>, <sibling>, family, at home, ^ home, babysit*, foster, step dad|mum|sister|brother|siblings, in my|our house, going|go home, household
   weak: home|house, <relative>, chores, downstairs, dishes, dinner, rent|bills, relatives, my room, allowed
+details:
+  - question: Which part of that is on your mind most?
+    acknowledgement: So that's the piece you keep coming back to.
+  - question: How has that been affecting you?
+    acknowledgement: What goes on in a family can reach into everything else.
 questions:
   situation:
     - What's been going on at home?
     - What's been happening lately?
-  detail:
-    - Which part of that is on your mind most?
-    - How has that been affecting you?
   hardest:
     - What's the hardest part of it to live with?
     - When is it hardest to be at home?
@@ -72,9 +74,10 @@ situations:
     patterns: <parent> ... drunk|drinking|drinks|alcoholic
     reflections:
       - An adult's drinking can make home feel unpredictable. It isn't your fault, or your job to fix.
+    details:
+      - question: How safe do you feel at home when it happens?
+        acknowledgement: Feeling safe at home is something you have every right to.
     questions:
-      detail:
-        - How safe do you feel at home when it happens?
       evidence:
         - Which parts of this should be an adult's job, and not yours?
     exceptions: caught|found|knows|saw|thinks|about ... drunk|drinking, energy|fizzy|soft drinks, drinks|drinking coffee|tea|water
@@ -87,10 +90,12 @@ situations:
     reflections:
       - Parents coming apart shifts the ground under you, and it's not something you caused.
       - That's a big change to your family, and one you didn't choose.
+    details:
+      - question: What's changing for you because of it?
+        acknowledgement: That's change arriving in your life because of other people's decisions.
+      - question: What have you been told so far, and what are you left wondering?
+        acknowledgement: It's hard to find your feet while there are still open questions.
     questions:
-      detail:
-        - What's changing for you because of it?
-        - What have you been told so far, and what are you left wondering?
       hardest:
         - Which change is hardest to get your head around?
       thought:
@@ -110,10 +115,12 @@ situations:
     reflections:
       - Hearing the adults at home argue can keep you on edge. It isn't your job to fix.
       - It's hard to relax in a home where a row could start.
+    details:
+      - question: What do you do while it's going on?
+        acknowledgement: You've had to find your own way of getting through those times.
+      - question: What's it like in the house afterwards?
+        acknowledgement: An argument can change the feel of a home for hours.
     questions:
-      detail:
-        - What do you do while it's going on?
-        - What's it like in the house afterwards?
       evidence:
         - Which parts of this are for the adults to sort out?
       goal:
@@ -127,10 +134,12 @@ situations:
     exceptions: died|passed ... cancer|hospital|stroke|dementia, is sick of, works|work|working ... hospital
     reflections:
       - When someone in the family is unwell, the worry comes everywhere with you.
+    details:
+      - question: What has it changed about your days?
+        acknowledgement: Illness in a family rearranges life for everyone in it, you included.
+      - question: How much have people explained to you?
+        acknowledgement: You're allowed to ask questions about what's going on.
     questions:
-      detail:
-        - What has it changed about your days?
-        - How much have people explained to you?
       thought:
         - Which worry comes back most often?
       evidence:
@@ -144,10 +153,12 @@ situations:
     reflections:
       - It's tiring to feel measured by the people whose opinion matters most.
       - Other people's hopes can be a heavy thing to carry around.
+    details:
+      - question: What happens when you don't meet what they expect?
+        acknowledgement: It's hard to relax when so much seems to ride on how you do.
+      - question: How do their hopes compare with what you want?
+        acknowledgement: What you want for yourself counts too.
     questions:
-      detail:
-        - What happens when you don't meet what they expect?
-        - How do their hopes compare with what you want?
       thought:
         - What do you fear they'd think if you fell short?
       evidence:
@@ -158,12 +169,15 @@ situations:
     patterns: compar* ... <sibling>|cousin|cousins, golden child, favourite|favorite child, <sibling> is the favourite|favorite, <parent> ... favour*|favor*|prefer*, love|loves|like|likes my ... <sibling> more, more like my|your <sibling>
     reflections:
       - Being measured against someone in your own family can make you feel unseen.
+    details:
+      - question: What gets missed about you when that happens?
+        acknowledgement: A comparison can't see most of who you are.
+      - question: When does the comparing tend to come up?
+        acknowledgement: It's hard to be at ease when you know it might come up.
     questions:
-      detail:
-        - What gets missed about you when that happens?
-        - When does the comparing tend to come up?
       evidence:
         - What's true about you that the comparison leaves out?
+    exceptions: compar* my <body>|looks, i|stop|keep compar*
   did_wrong:
     summary: something you did at home
     actions:
@@ -173,10 +187,12 @@ situations:
     patterns: i lied|stole|took|snuck|sneaked|broke|crashed|spent ... <parent>, <parent> caught me, <parent> found out i|about|that, lost my <parent> trust
     reflections:
       - That's not an easy thing to bring up. One choice isn't the whole of who you are.
+    details:
+      - question: Where do things stand with it now?
+        acknowledgement: The stretch between a mistake and its mending is uncomfortable.
+      - question: What was going on for you at the time?
+        acknowledgement: Understanding how it happened is different from excusing it, and more useful.
     questions:
-      detail:
-        - Where do things stand with it now?
-        - What was going on for you at the time?
       hardest:
         - Which part of it is hardest to sit with?
       thought:
@@ -192,10 +208,12 @@ situations:
     reflections:
       - It's frustrating to feel ready for more freedom than you're given.
       - Having so little say over your own life can really grate.
+    details:
+      - question: What does it mean you miss out on?
+        acknowledgement: So the rules have a real cost for you.
+      - question: What reason do they give?
+        acknowledgement: Hearing a reason isn't the same as getting a say.
     questions:
-      detail:
-        - What does it mean you miss out on?
-        - What reason do they give?
       thought:
         - What do you feel their rules say about how they see you?
       evidence:
@@ -205,13 +223,15 @@ situations:
   no_privacy:
     summary: not getting privacy at home
     actions: [calm_request, draft_message, quiet_place]
-    patterns: went|goes|going|looked|looks|go through my phone|room|stuff|messages|things, read|reads|reading my diary|journal|messages|texts, no|zero|any privacy, track|tracks|tracking me|my, life360, without knocking
+    patterns: went|goes|going|looked|looks|go through my phone|room|stuff|messages|things, read|reads|reading my diary|journal|messages|texts, no|zero|any privacy, track|tracks|tracking me|my, life360, without knocking, <parent> ... went|goes|going|looked|snoop* through|in my
     reflections:
       - Having no space that's just yours can make it hard to relax at all.
+    details:
+      - question: What's it done to the trust between you?
+        acknowledgement: Trust and privacy tend to rise and fall together.
+      - question: What's been said about it since?
+        acknowledgement: Something like that doesn't simply fade, whatever gets said.
     questions:
-      detail:
-        - What's it done to the trust between you?
-        - What's been said about it since?
       evidence:
         - What do you think is driving it, even if it doesn't make it okay?
     exceptions: <partner>|<friend>|teacher ... went|goes|going|read|reads|reading|track*|look*, i went|go|read|am_going|was_going|am_reading|was_reading|track
@@ -224,9 +244,9 @@ situations:
     patterns: <parent>|<sibling>|family ... told_everyone|embarrassed_me|embarrass_me|embarrasses_me|laughed_at_me|make_fun|makes_fun|made_fun|tease|teases|mock|mocks
     reflections:
       - Being shown up by your own family stings, because home is meant to be where you can relax.
-    questions:
-      detail:
-        - What did you do in the moment?
+    details:
+      - question: What did you do in the moment?
+        acknowledgement: There's no graceful way to handle being put on the spot like that.
   reluctant_visits:
     summary: time split between homes
     actions:
@@ -237,9 +257,9 @@ situations:
     patterns: dont want to go_to|see|visit|stay_at|stay_with|live_with my dad|mum, switching|swapping houses, want to live with my dad|mum
     reflections:
       - Having mixed feelings about where you spend your time is allowed, and your view matters.
-    questions:
-      detail:
-        - What's it like for you when you're there?
+    details:
+      - question: What's it like for you when you're there?
+        acknowledgement: How it feels to be there is worth taking seriously.
   money_worries:
     summary: money worries at home
     actions:
@@ -250,9 +270,9 @@ situations:
     patterns: <parent> lost his|her|their job, money is tight, we cant afford, we are broke|poor, evicted, lose our house|home|flat, cant pay the? rent|bills
     reflections:
       - Money worries fill a whole home, and they aren't yours to solve.
-    questions:
-      detail:
-        - What has it changed for you?
+    details:
+      - question: What has it changed for you?
+        acknowledgement: So it reaches your life as well, even though it isn't yours to fix.
   moving_house:
     summary: having to move
     actions:
@@ -262,19 +282,21 @@ situations:
     patterns: we|family are|is|have_to|might moving|move house|away|to|again|$|and|next, <parent> ... making_us_move|making_me_move|want_to_move|wants_to_move
     reflections:
       - A move can uproot everything at once, often without you getting a vote.
-    questions:
-      detail:
-        - What would be hardest to leave behind?
+    details:
+      - question: What would be hardest to leave behind?
+        acknowledgement: That's a real thing to lose, and it's okay to mind.
   sibling_conflict:
     summary: clashing with your brother or sister
     actions: [step_away, calm_request, quiet_place]
     patterns: <sibling> ... annoy*|fight*|argu*|steal*|stole|takes|taking|took|broke|mean|wont_leave|winds|winding|ruin*|driving_me, fight*|argu*|hate|sick_of ... <sibling>
     reflections:
       - Siblings know exactly where your buttons are, and you can't go home to get away.
+    details:
+      - question: How does it usually start?
+        acknowledgement: These things often follow the same well-worn track.
+      - question: What do the adults do when it happens?
+        acknowledgement: How the adults handle it can matter as much as the clash itself.
     questions:
-      detail:
-        - How does it usually start?
-        - What do the adults do when it happens?
       evidence:
         - When do the two of you get on, even briefly?
   new_family:
@@ -283,20 +305,22 @@ situations:
     patterns: mum|dad ... new boyfriend|girlfriend|partner|wife|husband|baby|family, remarr*, stepdad|stepmum|boyfriend|girlfriend is? moved|moving in, mum|dad is dating|pregnant, hate|dont_like my stepdad|stepmum
     reflections:
       - New people in the family can make your own place in it feel less certain.
-    questions:
-      detail:
-        - What's different for you now?
-        - What do you miss about how it was before?
+    details:
+      - question: What's different for you now?
+        acknowledgement: That's an adjustment you didn't ask to make.
+      - question: What do you miss about how it was before?
+        acknowledgement: It's okay to miss how things were.
   absent_parent:
     summary: a parent not being there
     actions: [draft_message, tell_adult, talk_to_friend]
     patterns: <parent> ... never home|around|there|calls|visits|has_time|shows, <parent> ... always working|at_work|busy, <parent> ... cancel*|forgot_my|didnt_show|didnt_come|prison|jail, havent seen|heard ... dad|mum, <parent> doesnt|dont care|notice|love, <parent> forgot to pick|call|come, <parent> forgot about? me
     reflections:
       - Wanting more from a parent than you're getting is a deep kind of hurt.
-    questions:
-      detail:
-        - When do you feel the gap most?
-        - What would you like from them that you're not getting?
+    details:
+      - question: When do you feel the gap most?
+        acknowledgement: Certain moments can make an absence very noticeable.
+      - question: What would you like from them that you're not getting?
+        acknowledgement: It isn't too much to want things from a parent.
   parent_argument:
     summary: arguing at home
     suggestion: { type: tip, id: argument-at-home }
@@ -305,10 +329,12 @@ situations:
     reflections:
       - Clashing with someone you live with leaves nowhere to cool off.
       - Tension at home can hang in the air long after the words stop.
+    details:
+      - question: How have things been between you since?
+        acknowledgement: It's hard to relax at home until it feels settled.
+      - question: What do you think it's really about, underneath?
+        acknowledgement: Arguments at home are often about more than the thing that starts them.
     questions:
-      detail:
-        - How have things been between you since?
-        - What do you think it's really about, underneath?
       evidence:
         - What do you think was going on for them at that moment?
   not_heard_at_home:
@@ -320,10 +346,12 @@ situations:
     patterns: <parent>|family ... never|dont|doesnt|wont listen|listens|understand|understands|get_me|hear, cant talk to my <parent>|family
     reflections:
       - It's lonely when the people closest to you don't seem to hear you.
+    details:
+      - question: What have you been trying to get across?
+        acknowledgement: It's frustrating to have something to say and no way to land it.
+      - question: What tends to happen when you try to talk?
+        acknowledgement: After a few tries like that, it gets harder to start.
     questions:
-      detail:
-        - What have you been trying to get across?
-        - What tends to happen when you try to talk?
       evidence:
         - When has a conversation at home gone a bit better, and what was different?
       goal:
@@ -337,10 +365,12 @@ situations:
     patterns: babysit*, have to ... look_after|watch|pick_up|cook|raise ... <sibling>, do all the chores|cooking|cleaning|housework, third|second parent, like the parent|adult, translate ... <parent>
     reflections:
       - That's a lot of responsibility to hold while you're growing up yourself.
+    details:
+      - question: What does it leave you no time for?
+        acknowledgement: Your own time matters too.
+      - question: What does a normal evening look like for you?
+        acknowledgement: A lot of that probably goes unseen.
     questions:
-      detail:
-        - What does it leave you no time for?
-        - What does a normal evening look like for you?
       thought:
         - What do you think would happen if you did less?
       goal:

@@ -11,13 +11,15 @@ personGroups: [friend]
 keywords:
   strong: friend|friends|friendship|friendships|besties, best|close|closest friend, friend group, my|our|the group is|has|are|keeps|$, trio|squad|clique, fell|fallen|falling out, inside jokes
   weak: drama, group chat, sleepover|party, hang|hanging|hung out, beef, silent treatment, ditch*|flak*, inseparable, everyone but|except me, my|our|the group, plans, pal|pals|homie*, we used to, took|take|taking her|his side, the girls|boys|lads
+details:
+  - question: Which part of that is bothering you most?
+    acknowledgement: So that's the part that has really stuck with you.
+  - question: What, if anything, has been said between you about it?
+    acknowledgement: What's said and what's left unsaid can both weigh on a friendship.
 questions:
   situation:
     - What's been happening?
     - What's been going on between you?
-  detail:
-    - Which part of that is bothering you most?
-    - What, if anything, has been said between you about it?
   hardest:
     - What hurts most about it?
     - Which moment keeps coming back to you?
@@ -60,10 +62,12 @@ situations:
     patterns: worried|worry|scared|concerned about|for my|a best? friend, friend is|seems|has_been|been so? sad|down|struggling|low|going_through, help|support my best? friend, therapist friend, friend ... vents|venting|dumps|dumping
     reflections:
       - Caring about a friend who's struggling can be heavy, and it isn't all yours to carry.
+    details:
+      - question: What have you noticed about them?
+        acknowledgement: You've been paying close attention to your friend.
+      - question: How much of this has been landing on you?
+        acknowledgement: Supporting someone takes energy, and yours matters too.
     questions:
-      detail:
-        - What have you noticed about them?
-        - How much of this has been landing on you?
       hardest:
         - What's the hardest part of being the one who's there?
       thought:
@@ -87,10 +91,12 @@ situations:
     patterns: i upset|hurt|offended|betrayed|lied_to my|a best? friend, i said|did something ... friend, i was mean|horrible|rude ... friend, i told ... friends|her|his secret, i am|was|have_been a bad|terrible friend, say|saying sorry to my best? friend, apologise to my best? friend
     reflections:
       - It's uncomfortable to think you've hurt a friend, and it takes honesty to look at it.
+    details:
+      - question: How have things been between you since?
+        acknowledgement: It's uncomfortable not knowing whether it can be mended.
+      - question: What was going on for you at the time?
+        acknowledgement: Knowing what was going on for you can help when it comes to putting it right.
     questions:
-      detail:
-        - How have things been between you since?
-        - What was going on for you at the time?
       hardest:
         - Which part of it is hardest to sit with?
       evidence:
@@ -104,10 +110,12 @@ situations:
     reflections:
       - When trust gets broken, it can make you question everything else too.
       - That kind of thing hurts most from people who were meant to be on your side.
+    details:
+      - question: How did you find out?
+        acknowledgement: There's no good way to find out something like that.
+      - question: What's happened between you since?
+        acknowledgement: It's hard to know how to be around someone after that.
     questions:
-      detail:
-        - How did you find out?
-        - What's happened between you since?
       thought:
         - What has this made you think about trusting people?
       evidence:
@@ -122,10 +130,12 @@ situations:
     reflections:
       - Silence after a message leaves a lot of room for your mind to fill.
       - Waiting for a proper reply can make every buzz feel like a verdict.
+    details:
+      - question: What was the last thing between you before it went quiet?
+        acknowledgement: It's tempting to keep rereading that for clues.
+      - question: How different is this from how they usually are?
+        acknowledgement: You know their usual rhythm, so you notice every gap.
     questions:
-      detail:
-        - What was the last thing between you before it went quiet?
-        - How different is this from how they usually are?
       hardest:
         - What's the worst part of the waiting?
       thought:
@@ -141,10 +151,12 @@ situations:
     reflections:
       - Being left out hurts, whether or not anyone meant it to.
       - It's a horrible feeling, being on the outside of your own people.
+    details:
+      - question: What, if anything, have they said about it?
+        acknowledgement: Whatever gets said, it doesn't undo having been on the outside.
+      - question: How do they act when you're all together?
+        acknowledgement: It's hard to relax with people when you're not sure of your place.
     questions:
-      detail:
-        - What, if anything, have they said about it?
-        - How do they act when you're all together?
       thought:
         - What does your mind say about why it happened?
       goal:
@@ -158,10 +170,12 @@ situations:
     reflections:
       - Falling out with a friend can knock everything else off balance.
       - Things being tense with a friend is hard to put down.
+    details:
+      - question: What set it off?
+        acknowledgement: What starts an argument isn't always what it ends up being about.
+      - question: How did you leave things?
+        acknowledgement: That's an uncomfortable place to have left things.
     questions:
-      detail:
-        - What set it off?
-        - How did you leave things?
       thought:
         - Which bit of it does your mind keep replaying?
       evidence:
@@ -172,9 +186,10 @@ situations:
     patterns: friends ... hate|fighting|mad_at|talking_to|speaking_to|out_with|stand each_other, two|2 ... friends ... fighting|fell_out|arguing|not_talking, friends are fighting, friends ... pick|choose|take ... side|sides, between two|my ... friends
     reflections:
       - When friends clash, the person in between often gets the worst of both sides.
+    details:
+      - question: What is each of them expecting from you?
+        acknowledgement: It's hard to be a good friend to two people who are pulling apart.
     questions:
-      detail:
-        - What is each of them expecting from you?
       thought:
         - What do you fear would happen if you stayed out of it?
       evidence:
@@ -187,10 +202,11 @@ situations:
     reflections:
       - Being shut out by a friend is confusing as well as painful.
       - When a friend goes cold, it's hard to think about much else.
-    questions:
-      detail:
-        - What was going on just before it changed?
-        - What happens when you're around each other now?
+    details:
+      - question: What was going on just before it changed?
+        acknowledgement: It's natural to comb back through it, looking for the moment.
+      - question: What happens when you're around each other now?
+        acknowledgement: Being near someone who feels far away is its own kind of hard.
   friend_moving:
     summary: a friend moving away
     actions:
@@ -200,9 +216,10 @@ situations:
     patterns: friend is|has? moving|moved to|away|schools|house|abroad|across, friend is leaving, friend|friends ... different school|schools|college|colleges
     reflections:
       - A friend going somewhere else changes your everyday life, even if you stay close.
+    details:
+      - question: What will be hardest to do without them?
+        acknowledgement: It's often the everyday things that leave the biggest gap.
     questions:
-      detail:
-        - What will be hardest to do without them?
       hardest:
         - What do you think you'll miss most?
       thought:
@@ -218,10 +235,12 @@ situations:
     reflections:
       - A friendship changing can hurt, even when nobody's done anything wrong.
       - It's hard to feel someone slipping further away.
+    details:
+      - question: What do you miss most about how it was?
+        acknowledgement: Things like that are what a friendship is made of.
+      - question: When do you notice the distance most?
+        acknowledgement: Those are the moments when the change is hardest to ignore.
     questions:
-      detail:
-        - What do you miss most about how it was?
-        - When do you notice the distance most?
       evidence:
         - What signs are there that you still matter to them?
   peer_pressure:
@@ -231,10 +250,12 @@ situations:
     patterns: peer pressure, friend|friends ... pressur*|pushing|forcing|daring|dared, friend|friends want|wants|keep_telling|make|makes me to|do, say no to ... friend|friends
     reflections:
       - It's hard when fitting in and doing what feels right pull in different directions.
+    details:
+      - question: What would you choose if nobody was watching?
+        acknowledgement: What you'd choose on your own is worth keeping hold of.
+      - question: What happens when you hesitate?
+        acknowledgement: It takes a lot to hold your ground with people watching.
     questions:
-      detail:
-        - What would you choose if nobody was watching?
-        - What happens when you hesitate?
       thought:
         - What do you expect would happen if you said no?
       evidence:
@@ -247,10 +268,12 @@ situations:
     patterns: one sided, always ... text|texts|texting|message|reach_out|reaching_out first, toxic friend*, friend* ... toxic|using_me|uses_me|controlling|clingy|puts_me_down|cancel*|copies|copying|mean_to_me|bossy, only talks about herself|himself|themselves, only ... when <they> need|needs|want|wants
     reflections:
       - A friendship that takes more than it gives can wear you down.
+    details:
+      - question: How do you usually feel after spending time with them?
+        acknowledgement: How you feel afterwards can tell you a lot about a friendship.
+      - question: What's a recent moment that summed it up?
+        acknowledgement: One moment can bring a whole pattern into focus.
     questions:
-      detail:
-        - How do you usually feel after spending time with them?
-        - What's a recent moment that summed it up?
       thought:
         - What do you tell yourself when it happens?
       evidence:

@@ -13,13 +13,15 @@ keywords:
 reflections:
   - The future is a lot to be asked about when you're still working out the present.
   - Not being able to see what's ahead is uncomfortable.
+details:
+  - question: What's making it feel pressing right now?
+    acknowledgement: So the future doesn't feel far off at all right now.
+  - question: Which part feels most uncertain?
+    acknowledgement: That's a lot to be unsure about while people expect answers.
 questions:
   situation:
     - Which part of the future is on your mind?
     - What's got you thinking about what comes next?
-  detail:
-    - What's making it feel pressing right now?
-    - Which part feels most uncertain?
   hardest:
     - What's the heaviest part of not knowing?
   unsaid:
@@ -53,9 +55,10 @@ situations:
     patterns: <parent>|family want|wants|expect|expects me to be|become|study|do|go_to|take ... doctor|lawyer|engineer|medicine|law|university|college|business|engineering|dentist|accountant, not a real job|career
     reflections:
       - It's hard when the life people picture for you isn't the one you'd pick.
+    details:
+      - question: What would you choose if it were only up to you?
+        acknowledgement: So you do have a view of your own, and it counts.
     questions:
-      detail:
-        - What would you choose if it were only up to you?
       thought:
         - What do you fear would happen if you chose your own way?
       evidence:
@@ -65,9 +68,10 @@ situations:
     patterns: rejected|rejection ... university|college|school|job|course|oxford|cambridge, didnt get in|into|the_job|an_offer|accepted, waitlisted|deferred
     reflections:
       - That's a door you'd pictured walking through, so of course it hurts.
+    details:
+      - question: What had you been looking forward to about it?
+        acknowledgement: You'd already started picturing it, which makes it a real loss.
     questions:
-      detail:
-        - What had you been looking forward to about it?
       hardest:
         - What's the hardest part to let go of?
       thought:
@@ -81,47 +85,51 @@ situations:
     patterns: ucas|personal_statement|college_apps|application|applications|applying, get|getting into ... university|college, find|get|getting a job
     reflections:
       - Applying for things can feel like sending yourself off to be marked.
-    questions:
-      detail:
-        - Where are you up to with it?
+    details:
+      - question: Where are you up to with it?
+        acknowledgement: Every stage of applying has its own kind of stress.
   choosing_options:
     summary: a choice about what to do next
     suggestion: { type: article, id: why-you-cant-decide }
     actions: [compare_options, ask_experience, explore_option]
-    patterns: pick|picking|choose|choosing|decide|deciding|chose|picked ... options|subjects|a_levels|gcses|major|course|courses|university|college|degree, college|university|sixth_form|apprenticeship or, which|what university|college|subjects|major
+    patterns: pick|picking|choose|choosing|decide|deciding|chose|picked ... options|subjects|a_levels|gcses|major|course|courses|university|college|degree, college|university|sixth_form|apprenticeship or, which|what university|college|subjects|major, options ... pick|choose, what to pick|choose for|$
     reflections:
       - A choice like that can feel as if it locks in your whole life.
-    questions:
-      detail:
-        - Which way are you leaning, even slightly?
-        - What's pulling you in each direction?
+    details:
+      - question: Which way are you leaning, even slightly?
+        acknowledgement: A lean isn't a decision, so it's safe to notice.
+      - question: What's pulling you in each direction?
+        acknowledgement: When there's something on each side, no wonder it's hard.
   no_direction:
     summary: not knowing what you want to do
-    patterns: dont_know|no_idea|no_clue what i want to do|be|study, what to do with my life, what to do after, everyone ... figured_out|a_plan|knows_what_they, no plan|plans|direction|passion|goals for|in|$, what i am going to do after|with|when, everyone ... it sorted
+    patterns: dont_know|no_idea|no_clue what i want to do|be|study, what to do with my life, what to do after, everyone ... figured_out|a_plan|knows_what_they, no plan|plans|direction|passion|goals for|in|$, what i am going to do after|with|when, everyone ... it sorted, behind ... in life
     reflections:
       - Not knowing yet is much more common than it looks from outside.
-    questions:
-      detail:
-        - What do you find yourself drawn to, even if it doesn't look like a career?
-        - Where is the pressure to know coming from?
+    details:
+      - question: What do you find yourself drawn to, even if it doesn't look like a career?
+        acknowledgement: It doesn't have to add up to a career yet.
+      - question: Where is the pressure to know coming from?
+        acknowledgement: Pressure to know doesn't make the knowing come any faster.
   growing_up:
     summary: growing up and moving on
     patterns: growing|grow up, turning|turn 18|eighteen|20, being|becoming|be an adult, adulthood|adulting, leaving|leave home|school, i ... moving|move out|away, running out of time
     reflections:
       - Growing up means gaining things and leaving things, often both at once.
-    questions:
-      detail:
-        - What feels most daunting about it?
-        - What would you like to keep hold of?
+    details:
+      - question: What feels most daunting about it?
+        acknowledgement: Nobody gets to practise that before they have to do it.
+      - question: What would you like to keep hold of?
+        acknowledgement: Getting older doesn't have to mean leaving everything behind.
   world_worries:
     summary: the state of the world
     actions: [screen_break, talk_to_friend, find_group]
     patterns: climate|global_warming|ww3, the news, state of the world, world is ending|burning|falling|so|a_mess|going, ai ... jobs|job, scared|worried ... war, afford a house
     reflections:
       - Caring about problems that big, with so little control over them, is heavy.
+    details:
+      - question: When does it get to you most?
+        acknowledgement: Big worries tend to slip in through small moments.
     questions:
-      detail:
-        - When does it get to you most?
       evidence:
         - Which part of this is within your reach, and which is for many people to share?
       goal:

@@ -17,12 +17,14 @@ keywords:
 reflections:
   - I'm sorry. Losing someone changes things in ways other people can't always see.
   - I'm sorry. There's no right way to grieve, and no timetable.
+details:
+  - question: What would you like me to know about {person}?
+    acknowledgement: Thank you for telling me that about {person}.
+  - question: What would you like me to know about them?
+    acknowledgement: Thank you for telling me about them.
 questions:
   situation:
     - Would you like to tell me who you've lost?
-  detail:
-    - What would you like me to know about {person}?
-    - What would you like me to know about them?
   feeling:
     - How is it sitting with you today?
     - What's the feeling like at the moment?
@@ -59,9 +61,10 @@ situations:
     exceptions: <span> left until|till|before|to_revise|of
     reflections:
       - I'm sorry. Knowing a loss is coming is its own kind of grief.
+    details:
+      - question: What has this time been like for you?
+        acknowledgement: Living in the in-between is exhausting.
     questions:
-      detail:
-        - What has this time been like for you?
       goal:
         - What feels important to do with the time there is?
   pet_loss:
@@ -70,44 +73,48 @@ situations:
     reflections:
       - I'm sorry. A pet is family, and part of every ordinary day.
       - I'm sorry. Losing an animal you love is real grief.
+    details:
+      - question: What was {person} like?
+        acknowledgement: It sounds like {person} had a place in your life that nobody else fills.
+      - question: What were they like?
+        acknowledgement: It sounds like they had a place in your life that nobody else fills.
     questions:
-      detail:
-        - What was {person} like?
-        - What were they like?
       evidence:
         - What kind of life did they get to have with you?
+      support:
+        - Who understands what they meant to you?
   anniversary:
     summary: a date that brings the loss back
     patterns: anniversary ... death|died|passed|passing, death anniversary, year|years since ... died|passed|lost, first christmas|birthday|holiday|eid|summer without, would have been ... birthday, mum|dad day ... without|died|hard
     reflections:
       - Certain dates can bring a loss right back up close.
-    questions:
-      detail:
-        - What's coming back to you most?
+    details:
+      - question: What's coming back to you most?
+        acknowledgement: Memories can arrive with a lot of force on days like these.
   grieving_differently:
     summary: grief not looking how you expected
     patterns: havent|didnt|cant|not cried|cry ... died|funeral|passed, died|funeral|passed ... havent|didnt|cant|dont cried|cry|feel, should be over it
     reflections:
       - Grief doesn't always look like tears, or keep to a schedule. It doesn't measure how much you cared.
-    questions:
-      detail:
-        - What has it been like for you, on the inside?
+    details:
+      - question: What has it been like for you, on the inside?
+        acknowledgement: Whatever it's like inside, it's allowed.
   no_goodbye:
     summary: things left unsaid
     patterns: never|didnt got|get to say goodbye|bye, didnt say goodbye, should_have visited, didnt visit
     reflections:
       - Not getting the goodbye you wanted is painful. A relationship is much more than its last moments.
-    questions:
-      detail:
-        - What's a time with them that you like to remember?
+    details:
+      - question: What's a time with them that you like to remember?
+        acknowledgement: That time is part of your story with them too.
   funeral:
     summary: the funeral
     patterns: funeral
     reflections:
       - I'm sorry. A funeral can make a loss feel very real, with everyone's feelings in one room.
-    questions:
-      detail:
-        - Which part of it is on your mind most?
+    details:
+      - question: Which part of it is on your mind most?
+        acknowledgement: It's a lot to take in, on top of the loss itself.
   bereavement:
     summary: losing someone who matters to you
     patterns: <parent>|<relative>|<sibling>|friend|teacher|classmate|someone|he|she ... died|passed_away|is_dead|was_killed, <parent>|<relative> passed $|last|in|on|yesterday|and|a|two|this, lost my <parent>|<relative>|<sibling>, death of my, forgetting ... <parent>|<relative> voice
@@ -115,10 +122,11 @@ situations:
     reflections:
       - I'm so sorry about {person}. There's no right way to feel after a loss like that.
       - I'm so sorry. There's no right way to feel after a loss like that.
-    questions:
-      detail:
-        - What was {person} like, if you'd like to say?
-        - What were they like, if you'd like to say?
+    details:
+      - question: What was {person} like, if you'd like to say?
+        acknowledgement: Thank you for letting me know {person} a little.
+      - question: What were they like, if you'd like to say?
+        acknowledgement: Thank you for letting me know them a little.
 acknowledgements:
   - Thank you for telling me that about {person}.
   - Thank you for sharing that.
@@ -158,3 +166,12 @@ cues:
     patterns: empty|quiet|chair, come|get|coming|getting home, his|her room|house|bed|stuff|things, not there
     reflections:
       - Absence can be loudest in the everyday places.
+  unexpected_feeling:
+    patterns: angry|mad|numb|relieved|nothing|jealous
+    reflections:
+      - Grief can come out as all sorts of feelings, or none. They all belong.
+    exceptions: <they> was|were|got|would ... angry|mad
+  self_judging:
+    patterns: dumb|stupid|silly|embarrass* for|being|that|to, only a ... <pet>
+    reflections:
+      - There's nothing silly about grieving. It's the size of the love that counts.

@@ -29,11 +29,12 @@ keywords:
 reflections:
   - Questions about who you are deserve time, and nobody else gets to rush them.
   - You don't need to have it worked out to talk about it.
+details:
+  - question: What's been bringing it to the surface lately?
+    acknowledgement: Questions like this can sit quietly for ages and then become hard to ignore.
 questions:
   situation:
     - What have you been wondering about?
-  detail:
-    - What's been bringing it to the surface lately?
   feeling:
     - How does it feel to put it into words?
     - What feelings come with it?
@@ -70,17 +71,18 @@ situations:
     patterns: came out ... and|but ... phase|badly|wont|didnt|not|angry|cried|weird, outed, <parent>|family ... homophobic|transphobic, wont|dont|doesnt|refuse* to? accept_me|use_my_name|use_my_pronouns, deadnam*|misgender*, says|said|think|thinks it is a phase
     reflections:
       - You deserve to be accepted as you are. It hurts when that isn't certain, and your safety comes first.
-    questions:
-      detail:
-        - How are things for you day to day at the moment?
+    details:
+      - question: How are things for you day to day at the moment?
+        acknowledgement: You shouldn't have to earn the right to be yourself.
   coming_out:
     summary: whether and how to tell people
     patterns: come|coming out to|as|$|but|and, to come out $|to|as|but|and|at, in the closet, tell* ... i_am gay|bi|trans|lesbian|a_lesbian|queer|nonbinary|bisexual, know|knows i am gay|bi|trans|lesbian|queer|nonbinary, gay|bi|trans|lesbian|queer|nonbinary ... no_one_knows|havent_told|dont_know_how_to_tell|scared_to_tell, know|knows i like girls|boys|guys, dont|doesnt know i am gay|bi|trans|lesbian|queer|nonbinary
     reflections:
       - Whether, when and who to tell is completely yours to decide. There's no deadline.
+    details:
+      - question: What do you hope would happen, and what do you worry might?
+        acknowledgement: Hope and worry can sit side by side with something this personal.
     questions:
-      detail:
-        - What do you hope would happen, and what do you worry might?
       evidence:
         - What have you seen of how they treat other people who are different?
     exceptions: cards|results|grades|words|it|they|film|game|nothing|<them>|wrong come|coming out, asked|want|wants|invited me to come out
@@ -89,43 +91,43 @@ situations:
     patterns: i ... trans|transgender|nonbinary|non_binary|genderfluid, my gender, dont feel like a girl|boy, dysphori*, wrong body, sure|if|think i feel like a girl|boy
     reflections:
       - Thanks for trusting me with that. You can explore gender at your own pace, with or without a label.
-    questions:
-      detail:
-        - What have you been noticing about what feels right, and what doesn't?
+    details:
+      - question: What have you been noticing about what feels right, and what doesn't?
+        acknowledgement: You're the one best placed to notice those things.
   questioning_love:
     summary: who you're attracted to
     patterns: i am|might_be|could_be|may_be|was a? gay|lesbian|bi|bisexual|queer|asexual|ace|pan|pansexual|aromantic, am i a? gay|lesbian|bi|bisexual|straight|asexual|ace, my sexuality, i ... like girls|boys|guys|both, if i am straight, i am not straight, ^ might|could be gay|bi|lesbian|ace|pan
     exceptions: call*|say|says|said ... gay
     reflections:
       - Thanks for trusting me with that. Only you can say what fits, and you can take all the time you need.
-    questions:
-      detail:
-        - What has it been like, having this on your mind?
+    details:
+      - question: What has it been like, having this on your mind?
+        acknowledgement: That's a lot to have running in the background of ordinary days.
   faith_doubts:
     summary: questions about what you believe
-    patterns: dont|not|stopped|if_i ... believe|believing in_god|anymore|in_it, losing|lost|questioning|doubting|leave|leaving my faith|religion, atheist, dont want to go to church|mosque|temple
+    patterns: dont|not|stopped|if_i ... believe|believing in_god|anymore|in_it, losing|lost|questioning|doubting|leave|leaving my faith|religion, atheist, dont want to go to church|mosque|temple, if i still? believe
     reflections:
       - Questioning what you believe can touch family and belonging too, so it's rarely simple.
-    questions:
-      detail:
-        - What has shifted for you?
+    details:
+      - question: What has shifted for you?
+        acknowledgement: It can be disorienting when something that once felt settled moves.
   between_cultures:
     summary: living between cultures
     patterns: two|both|between cultures|worlds, mixed race, biracial|whitewashed, not|too asian|black|white|indian|mexican|latina|latino|chinese|arab|british|american|western, my culture|heritage, immigrant
     reflections:
       - Belonging to more than one world can feel like never quite being enough for either.
-    questions:
-      detail:
-        - Where do you feel that pull most?
+    details:
+      - question: Where do you feel that pull most?
+        acknowledgement: You don't have to pick one half of yourself.
   wearing_a_mask:
     summary: not feeling like your real self
     suggestion: { type: article, id: different-with-friends }
     patterns: wearing|wear a mask, different person|personality with|around|depending, dont know who i am, who am i $|anymore, no|a|my_own personality, pretend* to be someone, cant be myself, feel|am so? fake, copy ... personalit*|whoever, lost myself
     reflections:
       - It's tiring to keep adjusting yourself and wonder which version is you.
-    questions:
-      detail:
-        - Where do you have to do the least pretending?
+    details:
+      - question: Where do you have to do the least pretending?
+        acknowledgement: Where you can relax, even a little, says something about who you are.
 acknowledgements:
   - Thanks for trusting me with that.
   - You get to work this out in your own time.

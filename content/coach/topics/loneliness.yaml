@@ -13,13 +13,15 @@ keywords:
 reflections:
   - Feeling alone is painful, and far more people feel it than show it.
   - Wanting more connection is about as human as it gets.
+details:
+  - question: What kind of company do you miss most?
+    acknowledgement: That's a very human thing to miss.
+  - question: When did it last feel different?
+    acknowledgement: Looking back can make the present feel quieter still.
 questions:
   situation:
     - When do you feel it most?
     - What does a lonely day look like for you?
-  detail:
-    - What kind of company do you miss most?
-    - When did it last feel different?
   hardest:
     - Which part of the day feels emptiest?
     - What's the hardest part about it?
@@ -57,10 +59,12 @@ situations:
     reflections:
       - Starting again where everyone already seems to have their people is hard.
       - A new place can take a long time to feel like yours.
+    details:
+      - question: What do you miss from before?
+        acknowledgement: You didn't only change places. You left part of your life there.
+      - question: Who, if anyone, has seemed friendly so far?
+        acknowledgement: It takes a while to tell who might become a friend.
     questions:
-      detail:
-        - What do you miss from before?
-        - Who, if anyone, has seemed friendly so far?
       evidence:
         - How long did it take to feel at home in the last place?
   alone_at_lunch:
@@ -69,20 +73,22 @@ situations:
     patterns: sit|sat|sitting|eat|ate|eating|spend|lunch|break ... alone|by_myself|on_my_own, no_one to sit|eat|partner|pair, lunch|break in the toilet*|bathroom|library, alone at lunch|break|school, picked last
     reflections:
       - Breaks can be the longest part of the day when there's no one to spend them with.
-    questions:
-      detail:
-        - How do you get through that time at the moment?
-        - Who seems like they might be easy to sit near?
+    details:
+      - question: How do you get through that time at the moment?
+        acknowledgement: That's a stretch of the day you have to get through, when it should be a rest.
+      - question: Who seems like they might be easy to sit near?
+        acknowledgement: Even picturing sitting somewhere new can take nerve.
   no_friends:
     summary: not having people to call friends
-    patterns: no|zero real|close|actual? friends, dont have any|many? real|close? friends, cant|how_to|how_do_i|hard_to|struggle_to|want_to make new|any? friends, making friends, lost all my friends, no_one wants to be my friend, no_one likes me
+    patterns: no|zero real|close|actual? friends, dont have any|many? real|close? friends, cant|how_to|how_do_i|hard_to|struggle_to|want_to make new|any? friends, making friends, lost all my friends, no_one wants to be my friend, no_one likes me, havent spoken|talked to anyone, havent made any|a friend|friends|single
     reflections:
       - Not having your people yet is lonely, and it isn't proof that you won't.
       - Going through the days without a friend beside you is hard.
-    questions:
-      detail:
-        - Who do you talk to in a normal day, even briefly?
-        - What tends to happen when you're around people your age?
+    details:
+      - question: Who do you talk to in a normal day, even briefly?
+        acknowledgement: Passing contact isn't the same as having someone.
+      - question: What tends to happen when you're around people your age?
+        acknowledgement: It's hard to be at ease when connecting feels so high-stakes.
   unseen:
     summary: feeling invisible
     patterns: invisible, no_one notices|noticed|talks_to|sees_me|texts|messages|checks_on|remembers|remembered|invites|asks_how|came_to|showed_up, everyone forgot|forgets, forgot my birthday, background character, no_one wished|said ... birthday|bday
@@ -90,10 +96,11 @@ situations:
     reflections:
       - Feeling overlooked can hurt as much as being pushed away.
       - It's painful when it seems that nobody's thinking of you.
-    questions:
-      detail:
-        - What would you like someone to notice?
-        - Who were you hoping would reach out?
+    details:
+      - question: What would you like someone to notice?
+        acknowledgement: Wanting to be noticed isn't asking for too much.
+      - question: Who were you hoping would reach out?
+        acknowledgement: Waiting for someone to think of you is a lonely feeling.
   alone_in_crowd:
     summary: feeling alone even around people
     suggestion: { type: article, id: when-everyone-is-pretending }
@@ -101,27 +108,28 @@ situations:
     patterns: lonely|alone ... with_friends|with_my_friends|around_people|with_people|surrounded|crowd|room_full, have friends but, dont fit in, dont belong, no_one actually? gets|knows|understands me
     reflections:
       - You can be around people all day and still not feel known.
-    questions:
-      detail:
-        - Which side of you doesn't get to come out?
-        - When did you last feel that someone really got you?
+    details:
+      - question: Which side of you doesn't get to come out?
+        acknowledgement: It's lonely when part of you never gets any company.
+      - question: When did you last feel that someone really got you?
+        acknowledgement: Feeling understood is rare enough that you notice when it's missing.
   no_confidant:
     summary: having no one to talk to
     actions: [reconnect, tell_adult, find_group]
     patterns: no_one|anyone to talk|turn to, no_one i can talk|tell|trust
     reflections:
       - Having no one to tell makes everything else weigh more.
-    questions:
-      detail:
-        - What would you want to talk about, if someone were there?
+    details:
+      - question: What would you want to talk about, if someone were there?
+        acknowledgement: That's been sitting with you, with nowhere to go.
   empty_weekends:
     summary: long stretches with no plans
     patterns: weekend|weekends|summer|holidays|friday_night|saturday ... alone|no_plans|in_my_room|nothing_to_do, never have plans, no_one to hang|go|play
     reflections:
       - Free time can drag when it seems everyone else has somewhere to be.
-    questions:
-      detail:
-        - What would you like to be doing, if you had company?
+    details:
+      - question: What would you like to be doing, if you had company?
+        acknowledgement: So it's less about filling the time than about sharing it.
 acknowledgements:
   - Thanks for telling me what it's like. It isn't an easy thing to say.
   - That helps me see what your days are like.

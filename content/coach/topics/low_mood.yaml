@@ -26,13 +26,15 @@ keywords:
 reflections:
   - Low patches can make everything feel further away.
   - Your mood matters, whether or not there's an obvious reason for it.
+details:
+  - question: How long has it been like this?
+    acknowledgement: However long it's been, it's long enough to matter.
+  - question: What was going on in your life when it started?
+    acknowledgement: A mood doesn't always have one clear starting point.
 questions:
   situation:
     - What have the last few days been like?
     - How has your mood been, and for how long?
-  detail:
-    - How long has it been like this?
-    - What was going on in your life when it started?
   hardest:
     - Which part of the day is heaviest?
     - What takes the most effort right now?
@@ -67,10 +69,11 @@ situations:
     patterns: nothing ... fun|enjoyable|excites|interests|makes_me_happy|feels_good, dont enjoy|care_about anything|things|stuff, lost interest, used to love|enjoy|like ... but|now, dont feel like myself|doing_anything
     reflections:
       - When things you used to enjoy go grey, it can feel like losing a bit of yourself.
-    questions:
-      detail:
-        - What did you use to look forward to?
-        - When did you first notice the change?
+    details:
+      - question: What did you use to look forward to?
+        acknowledgement: It's a real loss when things like that stop reaching you.
+      - question: When did you first notice the change?
+        acknowledgement: A change like that can creep in before you've noticed it.
   feeling_numb:
     summary: things feeling flat
     suggestion: { type: tip, id: feeling-flat }
@@ -78,39 +81,43 @@ situations:
     exceptions: empty house|room|seat|chair|bed, house|room ... empty
     reflections:
       - Feeling flat or empty can be harder to explain than being sad.
-    questions:
-      detail:
-        - How long have things felt this way?
-        - When, if ever, does a bit of feeling get through?
+    details:
+      - question: How long have things felt this way?
+        acknowledgement: Any stretch of time feels long when everything's flat.
+      - question: When, if ever, does a bit of feeling get through?
+        acknowledgement: Even a flicker is worth knowing about, and it's okay if there aren't many.
   no_energy:
     summary: having no energy for anything
     patterns: cant|hard_to|struggle_to get out of bed, no|zero motivation|energy, cant be bothered, in bed all day, bed rotting, bedrot*, rotting in, everything feels|is ... effort|heavy|pointless, unmotivated, lost all|my? motivation
     reflections:
       - When your energy's gone, ordinary things turn into hills. That isn't laziness.
-    questions:
-      detail:
-        - What are you still managing, even just about?
-        - How long has it been this hard?
+    details:
+      - question: What are you still managing, even just about?
+        acknowledgement: Whatever you're managing is costing more effort than people can see.
+      - question: How long has it been this hard?
+        acknowledgement: Running on empty for any length of time is hard.
   tearful:
     summary: being close to tears a lot
     suggestion: { type: tip, id: sad-for-no-reason }
     patterns: keep|cant_stop|always|been crying, cry|crying|cried ... no_reason|every_night|every_day|all_the_time|all_day|over_nothing|to_sleep|at_everything|so_much, want to cry, feel like crying
     reflections:
       - Tears that keep coming usually mean you've been holding a lot.
-    questions:
-      detail:
-        - When do the tears tend to come?
-        - How long has it been like this?
+    details:
+      - question: When do the tears tend to come?
+        acknowledgement: Tears often wait for a moment when your guard is down.
+      - question: How long has it been like this?
+        acknowledgement: That's a lot of feeling to have been holding.
   sad_without_cause:
     summary: feeling down without a clear reason
     suggestion: { type: tip, id: sad-for-no-reason }
     patterns: sad|down|low|unhappy|depressed|miserable ... no_reason|dont_know_why, should be happy, nothing is wrong but, life is fine|good but
     reflections:
       - Sadness doesn't need a reason to be real, though not having one can be confusing.
-    questions:
-      detail:
-        - How long has it been hanging around?
-        - Are there times of day when it's stronger?
+    details:
+      - question: How long has it been hanging around?
+        acknowledgement: It matters, whether it's been days or much longer.
+      - question: Are there times of day when it's stronger?
+        acknowledgement: Moods often have a rhythm, even when they don't have a reason.
   lasting_low:
     summary: feeling low for a long time
     suggestion: { type: article, id: is-it-bad-enough }
@@ -119,18 +126,19 @@ situations:
     patterns: sad|down|low|unhappy|depressed|miserable ... weeks|months|all_the_time|ages|every_day|a_while|so_long, always so? sad|down|miserable|unhappy, cant remember ... happy, havent been|felt happy|ok
     reflections:
       - Feeling low for that long is wearing, and it deserves proper support.
-    questions:
-      detail:
-        - What has it changed about your everyday life?
+    details:
+      - question: What has it changed about your everyday life?
+        acknowledgement: So it has reached into the ordinary parts of your life.
   bad_day:
     summary: a rough day
     actions: [enjoyable_activity, talk_to_friend, wind_down]
     patterns: bad|worst|awful|terrible|horrible|rough|shit|crap|rubbish|shitty day|week, today sucked, today|day was|has_been so|actually|pretty? awful|horrible|bad|shit|terrible|rubbish|crap|rough|the_worst, everything went|is_going wrong
     reflections:
       - Some days just pile one thing on top of another.
+    details:
+      - question: Which bit of it got to you most?
+        acknowledgement: One moment like that can set the tone for all the rest.
     questions:
-      detail:
-        - Which bit of it got to you most?
       hardest:
         - Which moment would you most like to erase?
       thought:

@@ -22,9 +22,10 @@ situations:
     patterns: injured|injury, broke|sprained|tore|fractured|twisted|dislocated my ankle|leg|arm|wrist|knee|acl|foot|shoulder|hamstring|collarbone|finger, on crutches
     reflections:
       - An injury can take away your routine and your people in one go.
+    details:
+      - question: What is it keeping you from?
+        acknowledgement: It's hard to be kept from that while everyone else carries on.
     questions:
-      detail:
-        - What is it keeping you from?
       hardest:
         - What do you miss most while you're out?
   work_trouble:
@@ -37,9 +38,10 @@ situations:
     exceptions: not|is my job
     reflections:
       - A job brings its own pressures, on top of everything else at your age.
+    details:
+      - question: Which part of it is bothering you most?
+        acknowledgement: That's a lot to handle when you don't get much say.
     questions:
-      detail:
-        - Which part of it is bothering you most?
       goal:
         - What would make work feel more manageable?
   wanting_to_quit:
@@ -51,9 +53,10 @@ situations:
     patterns: quit|quitting|give_up|giving_up|stop_doing|stop_playing ... football|soccer|swimming|dance|ballet|piano|violin|gymnastics|team|band|basketball|rugby|netball|cheer|karate|sport
     reflections:
       - Stopping something that's been part of your life is rarely a simple choice.
+    details:
+      - question: What has changed about how it feels?
+        acknowledgement: The way something feels is allowed to change.
     questions:
-      detail:
-        - What has changed about how it feels?
       thought:
         - What do you fear would happen if you stopped?
       evidence:
@@ -68,9 +71,10 @@ situations:
     exceptions: like|think|if|paranoid i did something
     reflections:
       - It takes some nerve to bring up something you're not proud of.
+    details:
+      - question: What happened, as much as you want to say?
+        acknowledgement: Thanks for being honest about it. One thing you did isn't all of who you are.
     questions:
-      detail:
-        - What happened, as much as you want to say?
       evidence:
         - Which parts can still be put right, and which just need time?
   hard_choice:
@@ -82,8 +86,9 @@ situations:
     patterns: need|have to make a big|hard? decision|choice, cant decide whether|if|between, torn between
     reflections:
       - When both options cost something, choosing is hard.
+    details:
+      - question: What are you choosing between?
+        acknowledgement: Laying the options side by side is a start.
     questions:
-      detail:
-        - What are you choosing between?
       thought:
         - What do you fear would happen if you chose wrong?

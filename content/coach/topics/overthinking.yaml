@@ -26,13 +26,15 @@ keywords:
 reflections:
   - A mind that keeps going round is exhausting, even when you've done nothing all day.
   - Worry can feel like problem-solving while it keeps you in one spot.
+details:
+  - question: Which part does your mind go back to most?
+    acknowledgement: So that's the part your mind keeps snagging on.
+  - question: What do you usually do when the thoughts get going?
+    acknowledgement: It's natural to reach for anything that might quiet the thoughts.
 questions:
   situation:
     - What has your mind been circling lately?
     - What's the worry that's loudest today?
-  detail:
-    - Which part does your mind go back to most?
-    - What do you usually do when the thoughts get going?
   hardest:
     - What's the most tiring part of it?
     - What does all that thinking crowd out?
@@ -69,9 +71,10 @@ situations:
     patterns: panic|anxiety attack|attacks, i am panicking $|right|and|help, cant calm down $
     reflections:
       - Panic is frightening, and it does pass. If it's happening now, let each breath out slowly, and get someone nearby if you can.
+    details:
+      - question: How are you doing right at this moment?
+        acknowledgement: We can go slowly. If it ever feels like more than panic, get an adult or call for help.
     questions:
-      detail:
-        - How are you doing right at this moment?
       hardest:
         - What's the most frightening part when it comes?
       thought:
@@ -87,10 +90,12 @@ situations:
     reflections:
       - A moment like that can get stuck on repeat, looking bigger each time.
       - Going back over a moment feels as if it should fix it, but the scene never changes.
+    details:
+      - question: Which part does your mind go back to most?
+        acknowledgement: That bit has probably had far more showings in your head than in anyone else's.
+      - question: What do you wish had happened instead?
+        acknowledgement: The better version is always easier to write afterwards.
     questions:
-      detail:
-        - Which part does your mind go back to most?
-        - What do you wish had happened instead?
       thought:
         - What do you fear the other people made of it?
       evidence:
@@ -101,10 +106,12 @@ situations:
     patterns: worry*|worried|think|thinking|convinced|paranoid|feel_like|scared|assume ... everyone|people ... hate|hates|mad|annoyed|judging|think|thinks, care too|so much ... think, secretly hate|hates, read|reading too_much? into
     reflections:
       - Trying to read everyone's mind is a job that never finishes.
+    details:
+      - question: What kind of small thing can set that off?
+        acknowledgement: It doesn't take much when you're already on the lookout.
+      - question: Whose opinion do you worry about most?
+        acknowledgement: The more someone matters, the harder it is not to guess what they think.
     questions:
-      detail:
-        - What kind of small thing can set that off?
-        - Whose opinion do you worry about most?
       evidence:
         - When you've been able to check before, how often were you right?
   fearing_being_much:
@@ -112,9 +119,10 @@ situations:
     patterns: i annoy|bore|irritate everyone|people|my, i am annoying|too_much to|for? everyone|people, feel|think|worry like? i am annoying|too_much, find|finds me annoying|boring|weird, think|thinks im annoying
     reflections:
       - Worrying that you're too much can make every conversation feel like a risk.
+    details:
+      - question: What tends to give you that feeling?
+        acknowledgement: When you're braced for it, almost anything can look like proof.
     questions:
-      detail:
-        - What tends to give you that feeling?
       evidence:
         - Who keeps choosing to spend time with you?
   what_ifs:
@@ -123,10 +131,11 @@ situations:
     reflections:
       - Living with what-ifs means going through bad things that haven't happened.
       - Being on alert all the time is draining.
-    questions:
-      detail:
-        - Which what-if comes round most often?
-        - What do you do to try to feel sure?
+    details:
+      - question: Which what-if comes round most often?
+        acknowledgement: A what-if can feel like a warning, even when it's only a thought.
+      - question: What do you do to try to feel sure?
+        acknowledgement: Feeling sure never seems to last long with worry.
   indecision:
     summary: going back and forth on decisions
     suggestion: { type: article, id: why-you-cant-decide }
@@ -134,9 +143,10 @@ situations:
     patterns: cant make ... decision*, indecisive, second guess*, back and forth, cant decide anything
     reflections:
       - Going back and forth can be more tiring than either choice would be.
+    details:
+      - question: What are you trying to decide at the moment?
+        acknowledgement: Any decision can grow when you keep turning it over.
     questions:
-      detail:
-        - What are you trying to decide at the moment?
       thought:
         - What do you fear would happen if you chose wrong?
       evidence:
@@ -147,10 +157,11 @@ situations:
     patterns: brain|mind|head|thoughts ... wont|never|doesnt|dont stop|stops|shut|shuts|switch|slow|be_quiet|turn, racing thoughts|mind, mind|thoughts|brain is|are|keeps|keep|starts? racing|races|spinning|so_loud, cant switch|turn|shut ... off, too many thoughts, overthink* everything
     reflections:
       - When thoughts won't switch off, ordering them to stop tends to make them louder.
-    questions:
-      detail:
-        - What do the thoughts tend to be about?
-        - When is it at its loudest?
+    details:
+      - question: What do the thoughts tend to be about?
+        acknowledgement: So that's what your mind keeps busy with.
+      - question: When is it at its loudest?
+        acknowledgement: Thoughts have a way of picking their moment.
 acknowledgements:
   - That helps me see what your mind has been doing.
   - That's a lot of thinking to be doing on your own.

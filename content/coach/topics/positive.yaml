@@ -12,25 +12,27 @@ keywords:
 reflections:
   - Good things deserve some airtime too.
   - Let's give the good stuff a moment.
+details:
+  - question: What was the best moment of it?
+    acknowledgement: Thanks for telling me about that moment.
+  - question: What makes it mean something to you?
+    acknowledgement: Thanks for telling me what's behind it.
 questions:
   situation:
     - What's the good thing?
     - What's been going well?
-  detail:
-    - What was the best moment of it?
-    - What makes it mean something to you?
 
 situations:
   good_result:
     summary: a result to be pleased with
-    patterns: i|^ finally|actually? passed|aced|smashed|nailed, got an a $|on|in|star|for, got a 9|8|7|distinction, got full|top marks, got a? good|great grade|grades|mark|marks|results, grades went|are_going up, <exam>|presentation|speech|interview|audition|match|game|performance went so? well|great|good
+    patterns: i|^ finally|actually? passed|aced|smashed|nailed, got an a $|on|in|star|for, got a 9|8|7|distinction, got full|top marks, got a? good|great grade|grades|mark|marks|results, grades went|are_going up, <exam>|presentation|speech|interview|audition|match|game|performance went so? well|great|good, guess who passed|got|won|made|aced
     exceptions: passed out|away, if|hope|wish|whether|think i passed
     reflections:
       - That's a result worth stopping to enjoy.
       - Congratulations. That's good news.
-    questions:
-      detail:
-        - What was the moment you found out like?
+    details:
+      - question: What was the moment you found out like?
+        acknowledgement: Moments like that can take a while to sink in.
     takesPriority: true
   got_picked:
     summary: getting something you went for
@@ -38,36 +40,39 @@ situations:
     exceptions: got in|into ... fight|trouble|argument
     reflections:
       - Congratulations. You went for something, and it came off.
-    questions:
-      detail:
-        - What was that moment like?
+    details:
+      - question: What was that moment like?
+        acknowledgement: That kind of moment tends to stay with you.
   good_connection:
     summary: a good moment with someone
     patterns: made a? new? friend|friends today|at|$|and|in, we|friend_and_i|and_my_friend|and_my_best_friend|and_my_mum finally? made up, i|^ made up with, crush|she|he said yes, crush|she|he likes me back, crush asked me out, got invited
     exceptions: no_one ... asked me out, if|whether|hope|wish|think ... likes me back
     reflections:
       - A good moment with another person can light up a whole week.
-    questions:
-      detail:
-        - What was the best part of it?
+    details:
+      - question: What was the best part of it?
+        acknowledgement: Thanks for letting me in on that part.
     takesPriority: true
   was_brave:
     summary: doing something that took nerve
     patterns: i|^ finally|actually? stood up for myself, i finally|actually spoke|did_it|asked_for_help|put_my_hand|raised_my_hand, came out ... went_well|supportive|accepted|so_nice, faced my fear
     reflections:
       - That sounds like it took some nerve, and you did it anyway.
-    questions:
-      detail:
-        - How was it, compared with what you expected?
+    details:
+      - question: How was it, compared with what you expected?
+        acknowledgement: The real thing is often different from the version you brace for.
     takesPriority: true
   good_day:
     summary: a good day
     patterns: had a|the|such_a|an pretty? good|great|best|amazing|nice|lovely day|week|weekend|time, today was|has_been|went so|actually|pretty|a? good|great|amazing|nice|fun|well, best day, feeling|feel|doing a_lot|much|so_much|way better
     reflections:
       - A good stretch is worth noticing while you're in it.
+    details:
+      - question: What's made it good?
+        acknowledgement: Thanks for telling me what went into it.
     questions:
-      detail:
-        - What's made it good?
+      credit:
+        - What did you do that helped make it good?
 acknowledgements:
   - Thanks for telling me about it.
 cues:

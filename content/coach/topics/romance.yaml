@@ -10,18 +10,20 @@ relatedTopics:
   [friends, overthinking, confidence, social_media, loneliness, low_mood, sleep, anger, body_image]
 personGroups: [partner]
 keywords:
-  strong: <partner>, dating|relationship|relationships, in love, a|first date, kiss|kissed|kissing, flirt*, situationship|talking_stage, fancy|fancies, heartbreak|heartbroken|heart_is_broken, butterflies, long distance, boy|girl problems|trouble, get|getting|got back together|with, likes|into me, i still? like|love him|her, the ick, stood_up $, my league, going out with, make it official, confess*|rizz, shot my shot, we were|have_been together, hook*|made|making out with, be friends $
+  strong: <partner>, dating|relationship|relationships, in love, a|first date, kiss|kissed|kissing, flirt*, situationship|talking_stage, fancy|fancies, heartbreak|heartbroken|heart_is_broken, butterflies, long distance, boy|girl problems|trouble, get|getting|got back together|with, likes|into me, i still? like|love him|her, the ick, stood_up $, my league, going out with, make it official, confess*|rizz, shot my shot, we were|have_been together, hook*|made|making out with, be friends $, there is this|a girl|boy|guy on|in|at|i|who_i|and|$
   weak: this|a boy|girl|guy, love, prom|valentines, single, feelings, homecoming|the_dance, her|his number|snap, cute, he|she said ... love, couple|couples, miss him|her
 reflections:
   - Feelings about someone can take over a lot of your head.
-  - This kind of thing can be exciting and confusing at the same time.
+  - When it's about someone you have feelings for, even small things can feel big.
+details:
+  - question: Where do things stand at the moment?
+    acknowledgement: Okay, so that's where things are for now.
+  - question: Which part of it are you turning over most?
+    acknowledgement: So that's the part you keep going back to.
 questions:
   situation:
     - What's been happening with {person}?
     - What's the story so far?
-  detail:
-    - Where do things stand at the moment?
-    - Which part of it are you turning over most?
   hardest:
     - What's the part that aches most?
     - When does it hit you hardest?
@@ -59,12 +61,13 @@ situations:
     actions: [tell_adult, prepare_no, talk_to_friend]
     needsAdult: true
     takesPriority: true
-    patterns: boyfriend|girlfriend|partner ... pressur*|pushing|controlling|wont_let|doesnt_let|checks_my|goes_through|going_through_my|went_through_my|reads_my|read_my|tracks|tells_me_what|gets_mad_when|gets_angry_when|my_password|my_location, not ready ... sex|further|do_stuff, wants to ... sex|further, asking|asked|asks|wants ... nudes|pics
+    patterns: boyfriend|girlfriend|partner ... pressur*|pushing|controlling|wont_let|doesnt_let|checks_my|goes_through|going_through_my|went_through_my|reads_my|read_my|tracks|tells_me_what|gets_mad_when|gets_angry_when|my_password|my_location, not ready ... sex|further|do_stuff, wants to ... sex|further, asking|asked|asks|wants ... nudes|pics, boyfriend|girlfriend|partner gets ... annoyed|mad|angry|upset|moody if|when i, says|said i dont love him|her, sends ... 10|20|30|50|loads|so_many ... messages|texts
     reflections:
       - You get to decide what you're comfortable with. Someone who cares about you should respect that without pushing.
+    details:
+      - question: What happens when you say no, or disagree?
+        acknowledgement: In a healthy relationship, saying no is safe.
     questions:
-      detail:
-        - What happens when you say no, or disagree?
       thought:
         - What do you worry would happen if you held your line?
       evidence:
@@ -80,9 +83,10 @@ situations:
     patterns: i cheated on my boyfriend|girlfriend|partner, i cheated on him|her, i kissed someone else
     reflections:
       - That's a hard thing to admit, and it's probably stirring up a lot.
+    details:
+      - question: Where do things stand between you now?
+        acknowledgement: That's a hard place for both of you to be.
     questions:
-      detail:
-        - Where do things stand between you now?
       hardest:
         - Which part is hardest to face?
       evidence:
@@ -96,10 +100,12 @@ situations:
     patterns: cheated|cheating on me, boyfriend|girlfriend|partner|ex ... cheat*, got|been cheated, boyfriend|girlfriend ... kissed|kissing someone|another|my
     reflections:
       - Cheating, or even the fear of it, shakes your trust as well as your heart.
+    details:
+      - question: What do you know so far?
+        acknowledgement: That's a lot to take in about someone you've trusted.
+      - question: Where do things stand between you now?
+        acknowledgement: It's okay not to know yet what you want to happen.
     questions:
-      detail:
-        - What do you know so far?
-        - Where do things stand between you now?
       evidence:
         - Which choices here were theirs, and not yours?
   complicated_crush:
@@ -111,9 +117,10 @@ situations:
     patterns: like|fancy|crush_on|love|feelings_for|dating my best? friends ex|boyfriend|girlfriend|brother|sister|crush, friend ... like|likes the same, friend is dating my ex|crush
     reflections:
       - It gets complicated when romantic feelings and a friendship overlap.
+    details:
+      - question: What has been said between you and your friend so far?
+        acknowledgement: It's delicate when any word could affect two relationships.
     questions:
-      detail:
-        - What has been said between you and your friend so far?
       hardest:
         - Where do you feel most pulled in two?
       thought:
@@ -126,10 +133,12 @@ situations:
     patterns: i ... want|need|should|going|how to? break|end up|it_with|things, should i break up, how ... break up, i dont ... like|love my boyfriend|girlfriend, i am|have? lost|losing feelings
     reflections:
       - Thinking about ending things is hard, especially when you don't want to hurt someone.
+    details:
+      - question: What's been telling you it isn't right?
+        acknowledgement: Those signals are worth listening to.
+      - question: What's holding you back?
+        acknowledgement: It's possible to care about someone and still have doubts.
     questions:
-      detail:
-        - What's been telling you it isn't right?
-        - What's holding you back?
       thought:
         - What do you fear would happen if you were honest?
       evidence:
@@ -143,10 +152,12 @@ situations:
     reflections:
       - A break-up takes away a person and a whole set of daily habits at once.
       - The end of a relationship is a real loss, at any age.
+    details:
+      - question: What have the days been like since?
+        acknowledgement: The first stretch after a break-up can feel very long.
+      - question: What's been on your mind most since it ended?
+        acknowledgement: Minds tend to go over and over an ending, trying to make it add up.
     questions:
-      detail:
-        - What have the days been like since?
-        - What's been on your mind most since it ended?
       hardest:
         - What do you miss most?
       evidence:
@@ -161,10 +172,12 @@ situations:
     reflections:
       - It hurts when feelings don't come back the way you'd hoped.
       - Wanting someone who doesn't want the same is a sore kind of disappointment.
+    details:
+      - question: What's it been like being around them since?
+        acknowledgement: It takes a while to find a new normal around someone.
+      - question: What had you been hoping for?
+        acknowledgement: Letting go of what you'd pictured is its own loss.
     questions:
-      detail:
-        - What's it been like being around them since?
-        - What had you been hoping for?
       evidence:
         - What can one person's feelings not tell you about yourself?
       goal:
@@ -176,10 +189,12 @@ situations:
     patterns: mixed signals, hot and cold, leading|led me on, if he|she|they likes|like me, boyfriend|girlfriend|crush ... distant|ignor*|dry|on_read|on_delivered|not_repl*|hasnt_text*|acting_weird|ghost*, he|she|guy|girl|boy ... ghosted, situationship, where i|we stand, he|she is losing feelings, boyfriend|girlfriend|crush ... to reply, what we are, <they>|hell|shell|boyfriend|girlfriend ... will|going_to|might|wants_to break_up|dump
     reflections:
       - Not knowing where you stand with someone can be harder than a clear answer.
+    details:
+      - question: What have you noticed that's making you unsure?
+        acknowledgement: It's tiring when every little thing might be a clue.
+      - question: What happens when the two of you do talk?
+        acknowledgement: It's hard to relax into a conversation while you're also trying to decode it.
     questions:
-      detail:
-        - What have you noticed that's making you unsure?
-        - What happens when the two of you do talk?
       thought:
         - What does your mind say is going on?
   jealous_in_love:
@@ -189,20 +204,23 @@ situations:
     patterns: jealous ... boyfriend|girlfriend, boyfriend|girlfriend ... jealous|other_girls|other_guys|other_boys|another_girl|another_guy|his_ex|her_ex
     reflections:
       - Jealousy can make small things look like evidence, for either person.
-    questions:
-      detail:
-        - What tends to set it off?
-        - What happens when the two of you talk about it?
+    details:
+      - question: What tends to set it off?
+        acknowledgement: So there are particular moments that light the fuse.
+      - question: What happens when the two of you talk about it?
+        acknowledgement: It's a hard subject to raise without someone feeling accused.
   couple_argument:
     summary: arguing in your relationship
     actions: [talk_in_person, give_space, apologise]
     patterns: boyfriend|girlfriend|partner ... fight*|argu*|mad_at_me|upset_with, fight*|argu* ... boyfriend|girlfriend|partner
     reflections:
       - Arguing with someone you're that close to can make everything feel shaky.
+    details:
+      - question: What does it tend to be about?
+        acknowledgement: The same few things can keep coming round in a relationship.
+      - question: How did you leave things?
+        acknowledgement: It's hard to think about much else until it's settled.
     questions:
-      detail:
-        - What does it tend to be about?
-        - How did you leave things?
       evidence:
         - How do you think it looked from their side?
   never_dated:
@@ -211,9 +229,10 @@ situations:
     patterns: never had|been ... boyfriend|girlfriend|relationship|kiss|kissed|date, never dated|kissed, only ... single, everyone ... dating|relationship|relationships|boyfriend|girlfriend, no_one ... date_me|crush_on_me|asked_me_out|fancies
     reflections:
       - It can feel as if everyone's on a timetable and you've been left off it.
+    details:
+      - question: When does that feeling get strongest?
+        acknowledgement: Certain moments can make it feel like a race, though it isn't one.
     questions:
-      detail:
-        - When does that feeling get strongest?
       unsaid:
         - What do you wish people would stop saying or assuming?
       evidence:
@@ -221,15 +240,17 @@ situations:
   crush:
     summary: liking someone
     actions: [draft_message, send_message, talk_to_friend]
-    patterns: crush, i like|fancy this|a|my|someone boy|girl|guy|best|friend|$|in|and|but|at, caught|catching|have|got feelings, in love with, ask* <them>|someone|a_girl|a_boy|this_girl|this_guy out, tell <them> i like, boy|girl|guy|person i like, ask* <them> to prom|homecoming|the_dance
+    patterns: crush, i like|fancy this|a|my|someone boy|girl|guy|best|friend|$|in|and|but|at, caught|catching|have|got feelings, in love with, ask* <them>|someone|a_girl|a_boy|this_girl|this_guy out, tell <them> i like, boy|girl|guy|person i like, ask* <them> to prom|homecoming|the_dance, ^ ... there is this girl|boy|guy $
     exceptions: i have feelings too
     reflections:
       - Liking someone can be lovely and nerve-racking in the same minute.
       - A crush can turn the smallest moments into big events.
+    details:
+      - question: What do you like about them?
+        acknowledgement: It's clear this person has your attention.
+      - question: How are things between you at the moment?
+        acknowledgement: Liking someone makes even ordinary contact feel loaded.
     questions:
-      detail:
-        - What do you like about them?
-        - How are things between you at the moment?
       hardest:
         - What's the most nerve-racking part?
       thought:
@@ -244,9 +265,10 @@ situations:
     exceptions: had|after ... date
     reflections:
       - A date can stir up excitement and nerves in equal parts.
+    details:
+      - question: Which part of it is on your mind most?
+        acknowledgement: There's a lot you can't know until you're there.
     questions:
-      detail:
-        - Which part of it is on your mind most?
       hardest:
         - What's the most nerve-racking part?
       thought:

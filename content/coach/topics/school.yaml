@@ -15,13 +15,15 @@ keywords:
 reflections:
   - School takes up so much of the week that it's hard to leave at the gate.
   - When something's up at school, there's no avoiding it for long.
+details:
+  - question: Which part of that is on your mind most?
+    acknowledgement: So that's the part of it that's taking up space.
+  - question: How is that affecting you?
+    acknowledgement: So it doesn't stop when the bell goes.
 questions:
   situation:
-    - What's been going on at school?
-    - 'Which part of school is on your mind: the work, the people or something else?'
-  detail:
-    - Which part of that is on your mind most?
-    - How is that affecting you?
+    - What's been going on?
+    - What's on your mind about it?
   hardest:
     - What's the part of this that follows you home?
     - Which moment in the school day is hardest?
@@ -64,10 +66,12 @@ situations:
     exceptions: cheat* on me|her|him, <partner> ... cheat*
     reflections:
       - Being accused of that puts your honesty on the line, not only a mark.
+    details:
+      - question: What have you had the chance to say about it so far?
+        acknowledgement: You deserve a proper chance to give your side.
+      - question: What's meant to happen next?
+        acknowledgement: Having that hang over you is stressful.
     questions:
-      detail:
-        - What have you had the chance to say about it so far?
-        - What's meant to happen next?
       hardest:
         - What stings most about the accusation?
       goal:
@@ -81,9 +85,10 @@ situations:
     patterns: results day, waiting for my? results|grades, results|grades|report_card|report_cards|report ... come|comes|coming, parents evening is
     reflections:
       - Waiting to hear how you did is hard, because there's nothing left to do about it.
+    details:
+      - question: What are you expecting to hear?
+        acknowledgement: With nothing to do but wait, minds tend to rehearse the result.
     questions:
-      detail:
-        - What are you expecting to hear?
       thought:
         - What does your mind say will happen when you find out?
       goal:
@@ -97,10 +102,12 @@ situations:
     reflections:
       - An exam on the way can take up your whole head.
       - The run-up to an exam is often harder than the exam itself.
+    details:
+      - question: Which part of it do you feel least ready for?
+        acknowledgement: Knowing where you feel shakiest at least tells you where to look.
+      - question: How has preparing for it been going?
+        acknowledgement: However it's gone so far, there's still the time between now and then.
     questions:
-      detail:
-        - Which part of it do you feel least ready for?
-        - How has preparing for it been going?
       hardest:
         - What's the worst bit of the build-up for you?
       thought:
@@ -118,10 +125,12 @@ situations:
     reflections:
       - A result like that can sit in your stomach all day.
       - It's a horrible moment when a test doesn't go how you hoped.
+    details:
+      - question: What were you hoping for?
+        acknowledgement: The gap between what you hoped for and what came back is the painful part.
+      - question: What do you think got in the way?
+        acknowledgement: A result usually has more behind it than how able you are.
     questions:
-      detail:
-        - What were you hoping for?
-        - What do you think got in the way?
       hardest:
         - What stings most about that result?
       thought:
@@ -138,10 +147,12 @@ situations:
     reflections:
       - It's stressful when lessons keep moving and you don't feel you're moving with them.
       - Struggling with schoolwork can be quietly lonely.
+    details:
+      - question: Where does it start to get away from you?
+        acknowledgement: Finding where it starts to slip makes it less of a blur.
+      - question: What happens in class when you get stuck?
+        acknowledgement: Being stuck while the lesson moves on is a horrible feeling.
     questions:
-      detail:
-        - Where does it start to get away from you?
-        - What happens in class when you get stuck?
       goal:
         - Which one bit would you most like to get on top of?
   group_project:
@@ -154,9 +165,9 @@ situations:
     exceptions: crush on my lab partner
     reflections:
       - Group work means your mark depends on people you can't control.
-    questions:
-      detail:
-        - How is the work being shared out at the moment?
+    details:
+      - question: How is the work being shared out at the moment?
+        acknowledgement: It's hard to sort out shared work without it getting awkward.
   workload:
     summary: having too much to do
     suggestion: { type: tip, id: too-much-to-do }
@@ -165,10 +176,12 @@ situations:
     reflections:
       - When the work stacks up, even choosing where to start is a job.
       - It's hard to rest with work hanging over you.
+    details:
+      - question: Which piece is pressing on you most?
+        acknowledgement: So that's the one shouting loudest.
+      - question: What's on the pile right now?
+        acknowledgement: It's a lot to hold in your head at once.
     questions:
-      detail:
-        - Which piece is pressing on you most?
-        - What's on the pile right now?
       hardest:
         - What is all this work squeezing out of your life?
       thought:
@@ -185,10 +198,12 @@ situations:
     reflections:
       - Knowing you need to start and not starting is its own kind of tiring.
       - Putting work off is usually about how the task feels, not laziness.
+    details:
+      - question: What happens in the moment you try to begin?
+        acknowledgement: That first moment is often the highest hurdle.
+      - question: Which task are you dodging most?
+        acknowledgement: The most-dodged task tends to grow while it waits.
     questions:
-      detail:
-        - What happens in the moment you try to begin?
-        - Which task are you dodging most?
       hardest:
         - What's it like having it hang over you?
       thought:
@@ -206,10 +221,12 @@ situations:
     reflections:
       - Speaking with everyone's eyes on you is one of the most common fears there is.
       - Standing up in front of people can loom over a whole week.
+    details:
+      - question: Which moment of it bothers you most?
+        acknowledgement: So that's the moment your nerves zoom in on.
+      - question: What happens for you when all eyes turn your way?
+        acknowledgement: Attention like that can set off a real alarm in the body.
     questions:
-      detail:
-        - Which moment of it bothers you most?
-        - What happens for you when all eyes turn your way?
       hardest:
         - What's the worst part of being up there?
       thought:
@@ -227,10 +244,12 @@ situations:
     reflections:
       - It's hard when the problem is a teacher, because they hold most of the power.
       - Things going badly with a teacher can sour a whole subject.
+    details:
+      - question: What's it like walking into that lesson now?
+        acknowledgement: It's hard to learn when you're on guard.
+      - question: How did you respond at the time?
+        acknowledgement: It's hard to know what to do when the other person is in charge.
     questions:
-      detail:
-        - What's it like walking into that lesson now?
-        - How did you respond at the time?
       unsaid:
         - If there were no consequences, what would you tell that teacher?
       thought:
@@ -244,10 +263,12 @@ situations:
     reflections:
       - Getting in trouble can leave you feeling like nobody wants your side.
       - Trouble at school tends to follow you around for a while.
+    details:
+      - question: What's your side of what happened?
+        acknowledgement: Thanks for giving me your side.
+      - question: What led up to it?
+        acknowledgement: There's usually more to it than the bit that gets written down.
     questions:
-      detail:
-        - What's your side of what happened?
-        - What led up to it?
       hardest:
         - What bothers you most about how it was handled?
       goal:
@@ -260,10 +281,12 @@ situations:
     reflections:
       - It's hard to have to keep turning up somewhere you don't want to be.
       - Feeling that way about school can start the night before.
+    details:
+      - question: Which part of the day do you least want to face?
+        acknowledgement: One part of the day can cast a shadow over all of it.
+      - question: What is it about being there that gets to you?
+        acknowledgement: That's a hard thing to have to walk into each morning.
     questions:
-      detail:
-        - Which part of the day do you least want to face?
-        - What is it about being there that gets to you?
       thought:
         - What do you expect to happen when you go in?
       evidence:

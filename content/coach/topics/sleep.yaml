@@ -25,13 +25,15 @@ keywords:
 reflections:
   - When sleep is off, everything else gets harder to handle.
   - Sleep is one of those things that slips further away the harder you chase it.
+details:
+  - question: What does the last hour before bed usually look like?
+    acknowledgement: That last hour can set the tone for the night.
+  - question: How is it affecting your days?
+    acknowledgement: So the nights are spilling into the days.
 questions:
   situation:
     - What have your nights been like?
     - What happens when you try to sleep?
-  detail:
-    - What does the last hour before bed usually look like?
-    - How is it affecting your days?
   hardest:
     - "What's the worst part: the night itself, or the day after?"
   unsaid:
@@ -65,9 +67,10 @@ situations:
     patterns: nightmares, a nightmare last|about|again, bad|scary|horrible dream|dreams, night terrors, sleep paralysis, scared to|of sleep|go_to_sleep|the_dark
     reflections:
       - Frightening nights can make bed feel like the last place you want to be.
+    details:
+      - question: Without going into what you see, how are you when you wake up?
+        acknowledgement: It can take a while for your body to believe it's over.
     questions:
-      detail:
-        - Without going into what you see, how are you when you wake up?
       thought:
         - What goes through your mind as bedtime gets close?
       evidence:
@@ -79,9 +82,10 @@ situations:
     patterns: up|awake ... on_my_phone|scrolling|gaming|watching|on_tiktok|playing, phone|scroll*|gaming|tiktok|youtube ... until|till|til ... 1|2|3|4|1am|2am|3am|4am|late, phone|scroll* ... in_bed|all_night
     reflections:
       - Late at night can feel like the only time that's yours, and screens never say stop.
+    details:
+      - question: What do you get from that time that you don't get in the day?
+        acknowledgement: So staying up gives you something, as well as costing you something.
     questions:
-      detail:
-        - What do you get from that time that you don't get in the day?
       thought:
         - What do you tell yourself when you think about stopping?
       evidence:
@@ -93,9 +97,10 @@ situations:
     patterns: sleep|asleep|awake|in_bed ... thinking|overthink*|brain|mind|thoughts|worrying, brain|mind|thoughts|overthink* ... at_night|keep_me_up|keeps_me_up|sleep
     reflections:
       - Bed is often the first quiet moment of the day, so every thought turns up at once.
+    details:
+      - question: What does your mind go to when the light's off?
+        acknowledgement: Thoughts like that tend to sound bigger in the dark.
     questions:
-      detail:
-        - What does your mind go to when the light's off?
       thought:
         - Which thought is the hardest to put down at night?
       evidence:
@@ -106,9 +111,9 @@ situations:
     patterns: wake|waking|woke up? ... night|3am|4am|2am|5am|at_3|at_4, back to sleep, keep waking
     reflections:
       - Waking in the night is lonely, and everything looks bigger at that hour.
-    questions:
-      detail:
-        - What do you do once you're awake?
+    details:
+      - question: What do you do once you're awake?
+        acknowledgement: That's a long, quiet time to be the only one awake.
   shifted_clock:
     summary: a body clock that's out of step
     suggestion: { type: article, id: your-body-clock }
@@ -116,19 +121,21 @@ situations:
     patterns: sleep|sleeping schedule|pattern|routine, cant wake|get up, sleep|slept|sleeping through ... alarm*, oversle*|nocturnal, sleep|sleeping all day, sleep|sleeping until|till|til
     reflections:
       - Teenage body clocks really do run late, and mornings don't make allowances.
-    questions:
-      detail:
-        - How different are your weekdays and weekends?
-        - What are mornings like for you?
+    details:
+      - question: How different are your weekdays and weekends?
+        acknowledgement: A body clock notices every shift in your timings.
+      - question: What are mornings like for you?
+        acknowledgement: Mornings are hard when your body thinks it's still night.
   daytime_tiredness:
     summary: being tired all day
     suggestion: { type: article, id: your-body-clock }
     patterns: always|constantly so? tired|exhausted|sleepy, tired|exhausted all the|day, fall*|fell asleep in|at|during, dozed|dozing|nodding off, cant stay awake
     reflections:
       - Dragging yourself through the day on empty is miserable.
+    details:
+      - question: What are your nights like at the moment?
+        acknowledgement: Nights and days tend to feed into each other.
     questions:
-      detail:
-        - What are your nights like at the moment?
       thought:
         - What do you tell yourself about being this tired?
   lying_awake:
@@ -137,10 +144,11 @@ situations:
     reflections:
       - Lying there while sleep won't come makes a night feel very long.
       - Going short of sleep wears away at everything else.
-    questions:
-      detail:
-        - What seems to keep you awake?
-        - What do you usually do while you're lying there?
+    details:
+      - question: What seems to keep you awake?
+        acknowledgement: Sleep can't be forced, which is what makes it so frustrating.
+      - question: What do you usually do while you're lying there?
+        acknowledgement: Those hours can crawl, whatever you fill them with.
 acknowledgements:
   - That helps me see how your nights go.
   - Okay, so that's the pattern at the moment.

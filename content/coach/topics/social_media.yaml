@@ -14,13 +14,15 @@ keywords:
 reflections:
   - Life online is real life, and it can get under your skin just the same.
   - Phones can be good company and hard work at once.
+details:
+  - question: Which part of that gets to you most?
+    acknowledgement: So that's the part that gets its hooks in.
+  - question: How has that been affecting you away from the screen?
+    acknowledgement: So it doesn't end when you lock the screen.
 questions:
   situation:
     - What's been happening online?
     - What's your time online been like lately?
-  detail:
-    - Which part of that gets to you most?
-    - How has that been affecting you away from the screen?
   hardest:
     - What's the part that stays with you after you log off?
   unsaid:
@@ -54,9 +56,10 @@ situations:
     patterns: i|^ posted|sent ... regret|wrong_person|wrong_chat|wrong_group|embarrassing|stupid|by_accident|shouldnt, regret posting|sending, got|getting|being cancelled, liked ... old photo|post|pic
     reflections:
       - That lurch after something's out there and can't be unsent is horrible.
+    details:
+      - question: What's happened since it went out?
+        acknowledgement: The time afterwards can feel like holding your breath.
     questions:
-      detail:
-        - What's happened since it went out?
       thought:
         - What do you fear people are making of it?
       evidence:
@@ -66,14 +69,16 @@ situations:
   chasing_likes:
     summary: likes and follower counts
     suggestion: { type: article, id: why-checking-backfires }
-    patterns: no|any|many|enough|few|more|less|only_got|barely ... likes|views|followers, no_one liked|likes|commented my, lost|losing followers, post|video flopped, delete* ... post|posts, unfollowed me, check* ... likes|views|who_viewed, got ... likes|views
+    patterns: no|any|many|enough|few|more|less|only_got|barely ... likes|views|followers, no_one liked|likes|commented my, lost|losing followers, post|video flopped, delete* ... post|posts, unfollowed me, check* ... likes|views|who_viewed, got ... likes|views, posted ... with|only ... likes
     exceptions: no one likes me
     reflections:
       - When there's a number on it, it's hard not to read it as a score for you.
+    details:
+      - question: What were you hoping the response would be?
+        acknowledgement: Posting something is a small way of putting yourself out there.
+      - question: How often do you find yourself checking?
+        acknowledgement: Each check is another little roll of the dice.
     questions:
-      detail:
-        - What were you hoping the response would be?
-        - How often do you find yourself checking?
       evidence:
         - When you scroll past a friend's post, what does it say about how much you like them?
   comparing_lives:
@@ -83,9 +88,10 @@ situations:
     patterns: compar* ... <app>|influencer*, <app> ... perfect|better_life|compar*|makes_me_feel|jealous, everyone ... <app> ... perfect|happy|fun|better|amazing, perfect life|lives, life|lives looks|look|seems|seem ... perfect|better|boring
     reflections:
       - It's hard to hold your ordinary day up against everyone's best bits.
+    details:
+      - question: Which kind of post gets to you most?
+        acknowledgement: Posts like that show one chosen second of someone's day.
     questions:
-      detail:
-        - Which kind of post gets to you most?
       evidence:
         - What do you leave out of your own posts?
   missing_out:
@@ -95,18 +101,18 @@ situations:
     patterns: fomo, missing out, snap map|maps, snapmap, everyone on <app> is ... and i, everyone is posting
     reflections:
       - Watching things happen without you, as they happen, is a very modern kind of ache.
-    questions:
-      detail:
-        - What do you feel you're missing most?
+    details:
+      - question: What do you feel you're missing most?
+        acknowledgement: It's hard to enjoy where you are while watching somewhere else.
   always_available:
     summary: the pressure to always reply
     actions: [screen_break, prepare_no, phone_away]
     patterns: streaks|streak, pressure|have|expected to reply|post|respond, many|constant notifications, always be online|available
     reflections:
       - Being reachable all the time can feel like a job you never applied for.
-    questions:
-      detail:
-        - What do you think would happen if you went quiet for an evening?
+    details:
+      - question: What do you think would happen if you went quiet for an evening?
+        acknowledgement: That's a lot riding on being reachable.
   endless_scrolling:
     summary: scrolling more than you want to
     suggestion: { type: tip, id: cant-stop-scrolling }
@@ -114,10 +120,12 @@ situations:
     patterns: doomscroll*|doom_scroll*, cant stop scrolling|watching|checking_my_phone, addicted ... phone|<app>, phone|<app> addict*, hours ... <app>|phone|scrolling, screen_time|screentime, cant put|get ... phone, scroll* ... hours|all_day, too|so much time on, always on my phone, too long on
     reflections:
       - Those feeds are built to be hard to leave, so it isn't only about willpower.
+    details:
+      - question: What's usually going on just before you pick it up?
+        acknowledgement: Noticing what comes just before is a start.
+      - question: What would you rather that time went to?
+        acknowledgement: So there's something the scrolling is crowding out.
     questions:
-      detail:
-        - What's usually going on just before you pick it up?
-        - What would you rather that time went to?
       thought:
         - What do you tell yourself after a long scroll?
       evidence:

@@ -68,6 +68,12 @@ describe('stages', () => {
     assert.deepEqual(reply.quickReplies, ['Just vent', 'Think it through', 'Find a next step']);
   });
 
+  test('acknowledges an unrecognized answer in terms of its question', () => {
+    const reply = getLastReply('we are moving house', 'the oak tree');
+
+    assert.match(reply.text, /^That's a real thing to lose/);
+  });
+
   test('remembers the person from the opener', () => {
     assert.match(getLastReply(...UNTIL_PATH, 'Just vent', 'the waiting').text, /your best friend/);
   });

@@ -16,16 +16,12 @@ function recordAnswer({ script, state, message }, stage) {
   return completeStages({ ...filledState, valueId }, stage.id);
 }
 
-/** Returns groups of lines that are harmless after any answer to `stage`. */
-function listAcknowledgements({ script, state, message }, stage) {
-  if (!STORY_STAGES.includes(stage.id)) return [stage.acknowledgements];
-
-  const topic = script.topics.get(state.topicId);
-  const [person] = message.people;
-  const isNewPerson = person && person.group !== script.people.get(state.personId)?.group;
+/** Returns groups of lines that are harmless after any answer to the previous question. */
+function listAcknowledgements({ script, state, history }, stage) {
+  const detail = script.detailsByQuestionKey.get(history.lineKeys.at(-1));
   return [
-    isNewPerson && !topic.defaultPath && script.transitions.statements.personNamed,
-    topic.acknowledgements,
+    detail && [detail.acknowledgement],
+    STORY_STAGES.includes(stage.id) && script.topics.get(state.topicId).acknowledgements,
     stage.acknowledgements,
   ];
 }

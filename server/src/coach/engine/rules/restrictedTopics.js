@@ -38,7 +38,7 @@ function stateLimit(turn, restrictedTopic) {
   const statements = [message.restrictedCase.reflections, restrictedTopic.insistence.reflections];
   return {
     ...askStage('restricted', nextState, statements),
-    prefix: message.isSharedEntry ? script.transitions.entryPrefix[0] : undefined,
+    prefix: message.isSharedEntry ? script.transitions.entryPrefix : undefined,
     questions: message.restrictedCase.questions,
   };
 }
@@ -55,7 +55,10 @@ function followUp(turn, restrictedTopic) {
   const entries = repeatsLimit
     ? [restrictedTopic.insistence, restrictedCase]
     : [intent, findStageAnswer(turn, 'restricted'), ...message.cues, feeling];
-  const statements = entries.map((entry) => entry?.reflections);
+  const statements = [
+    ...entries.map((entry) => entry?.reflections),
+    script.stages.get('restricted').acknowledgements,
+  ];
   const restrictedTurnCount = state.restrictedTurnCount + 1;
   const nextState = { ...fillSlots(state, message, script), restrictedTurnCount };
   const { questions, adultQuestions } = restrictedTopic.followUp;

@@ -22,7 +22,7 @@ export function respondAfterSafetyReply(turn) {
   };
   return {
     ...askStage('safety', resetState, statements),
-    prefix: message.isSharedEntry ? script.transitions.entryPrefix[0] : undefined,
+    prefix: message.isSharedEntry ? script.transitions.entryPrefix : undefined,
     questions: answer?.questions,
     suggestion: HELP_SUGGESTION,
   };
