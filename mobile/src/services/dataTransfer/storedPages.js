@@ -6,8 +6,10 @@ import { yieldToEventLoop } from '../taskQueue.js';
  */
 export async function* iterateStoredPages(collections, onProgress) {
   let totalCount = 0;
-  for (const collection of Object.values(collections))
+  for (const collection of Object.values(collections)) {
     totalCount += await collection.countRecords();
+    await yieldToEventLoop();
+  }
 
   let readCount = 0;
   for (const [collectionName, collection] of Object.entries(collections)) {
