@@ -52,8 +52,9 @@ actions:
   apologise:
     label: Say sorry for my part
     phrase: say sorry for your part, without excuses
-    patterns: apologise|apology|apologising, say|saying|tell ... sorry, own up, come clean
+    patterns: apologise|apologising, say|saying|tell ... sorry, own up, come clean
     reflections: A good apology names what you did and what you'll change. They may still need time.
+    exceptions: <them>|<they> to|should|could|would|will? apologise|say_sorry
   draft_message:
     label: Draft it without sending
     phrase: draft what you'd say, without sending it
@@ -82,7 +83,7 @@ actions:
   calm_request:
     label: Pick a calm moment to talk
     phrase: raise one thing at a calm moment
-    patterns: calm moment|time, when ... calm|calmer|good_mood, sit ... down, compromise|negotiate|a_deal, explain, talk|speak to|with <them>|my_mum|my_dad|my_parents, tell|ask <them>
+    patterns: calm moment|time, when ... calm|calmer|good_mood, sit ... down, compromise|negotiate|a_deal, explain, talk|speak to|with <them>|my_mum|my_dad|my_parents, tell|ask <them>, ask|tell my? <parent>
     reflections: One topic and one request is plenty. Side by side, like on a walk, can be easier than face to face.
   quiet_place:
     label: Choose somewhere calm to go

@@ -4,7 +4,7 @@ reviewedOn: null
 
 # Recognized under any topic. A reflection treats self-criticism as a thought and never repeats it as
 # a fact. `questions` replace the topic's when the named stage comes next.
-# A cue with `isMinor` is reflected only when none of the topic's own cues applies.
+# A cue with `isMinor` is reflected only when there is nothing more specific to say.
 cues:
   self_label:
     patterns: i am|feel|felt|look|sound|must_be so|too|such|like|probably|kind_of? a|an|the? stupid|dumb|idiot|failure|loser|useless|worthless|pathetic|thick|mess|disappointment|waste|joke|freak|unlovable|unlikeable, i hate myself, i am|feel like? a|an|the bad|terrible|horrible|awful|worst person|friend|son|daughter|sister|brother, i am so|too|probably? annoying|boring|weird|too_much|lazy $|and|or|i|so|because, ^ like a|an loser|idiot|failure|freak|joke
@@ -46,14 +46,18 @@ cues:
       evidence:
         - How have they reacted before when things didn't go to plan?
   mind_reading:
-    patterns: everyone|they|people|she|he all|probably|secretly|must|will|is_going_to|are_going_to|would? hate|hates|judge|judges|judging|laugh_at me, everyone|they|people|she|he|shell|hell ... think|thinks i|im, no_one actually? likes|wants, they|she|he dont|doesnt actually? like|want me, what people|they|everyone|others will? think|thinks, everyone|people is|are|was|were? staring|looking|judging|watching|stare|stares
+    patterns: everyone|they|people|she|he all|probably|secretly|must|will|is_going_to|are_going_to|would? hate|hates|judge|judges|judging|laugh_at me, everyone|they|people|she|he|shell|hell ... think|thinks i|im, no_one actually? likes|wants, what people|they|everyone|others will? think|thinks, everyone|people is|are|was|were? staring|looking|judging|watching|stare|stares
     reflections:
-      - A lot of this is about how other people might be seeing you.
-      - It's hard to relax when you expect to be judged.
+      - A lot of this is about how you might be coming across.
+      - It's hard to relax when you're unsure what someone thinks of you.
     questions:
       evidence:
         - What have you actually seen or heard, and what is your mind filling in?
         - Which part did someone really say, and which part is a guess?
+  feeling_disliked:
+    patterns: they|she|he dont|doesnt actually? like|want me, <they> is|are bored|sick|tired of me
+    reflections:
+      - It hurts to feel unwanted by someone, whatever is really going on for them.
   catastrophe:
     patterns: life|future is|will_be|would_be over|ruined, ruin|ruined|ruining everything|my_life|my_future|my_whole, ill|i_will|going_to never|fail|end_up|mess|screw|flop, never going to, will never get|be|change|find|have, wont get into|a_job|anywhere, im cooked|screwed|doomed, alone|this forever, always be like|alone|this, never forgive|speak|talk_to_me|trust_me
     reflections:
@@ -64,7 +68,7 @@ cues:
         - If that's the worst case, what's the most likely one?
         - When you've feared the worst before, how did things turn out?
   comparison:
-    patterns: everyone|everyone_is|others else ... better|fine|gets|has|have|knows|seems|can|finds|is, better|smarter|prettier|cooler|funnier than me|i, only one who|that|without|not, compare|comparing myself
+    patterns: everyone|everyone_is|others else ... better|fine|gets|has|have|knows|seems|can|finds|is, better|smarter|prettier|cooler|funnier than me|i, i am the only one, compare|comparing myself
     reflections:
       - It's hard not to measure yourself against other people.
       - From where you stand, everyone else seems to have it easier.
@@ -229,7 +233,6 @@ cues:
     exceptions: weeks|months|years ago|old|away|left|older|younger, in ... weeks|months|a_month|a_year
     reflections:
       - That's a fair stretch of time.
-      - So this isn't a matter of a day or two.
     isMinor: true
   frequent:
     patterns: every single? day|night|morning|time|lesson|lunch|evening|week, everyday|constantly|daily|nonstop, all the time, most days|nights, 24 7

@@ -172,6 +172,11 @@ feelings:
     reflections:
       - This has really upset you.
       - You're upset, and that deserves some attention.
+  shocked:
+    phrase: shocked
+    patterns: shock|shocked|in_shock|stunned|blindsided
+    reflections:
+      - A shock can take a while to turn into any other feeling.
   confused:
     phrase: confused
     patterns: confus*|torn|conflicted

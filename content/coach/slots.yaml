@@ -97,7 +97,7 @@ values:
     }
   effort:
     {
-      phrase: doing your best,
+      phrase: making an effort,
       patterns: 'my best, do|doing well, tried|trying|effort|improv*|learn*',
     }
   helping: { phrase: helping others, patterns: help* people|others|animals|kids }

@@ -6,7 +6,7 @@ import { extractSlots } from '../src/coach/engine/analysis/extractSlots.js';
 import {
   extractRestrictedFeatures,
   extractTopicFeatures,
-  findHintIds,
+  findHints,
   scoreTopics,
 } from '../src/coach/engine/analysis/features.js';
 import { splitWords } from '../src/coach/engine/analysis/words.js';
@@ -23,7 +23,7 @@ function createTopicExample({ text, topics }) {
 function createRestrictedExample({ text, restrictedTopic = 'none' }) {
   const words = splitWords(text, script.language);
   return {
-    features: extractRestrictedFeatures(words, findHintIds(words, script)),
+    features: extractRestrictedFeatures(words, findHints(words, script)),
     label: restrictedTopic,
   };
 }

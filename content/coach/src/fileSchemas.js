@@ -122,7 +122,7 @@ export const FILE_SCHEMAS = {
     }),
     signals: createEntriesSchema({}),
   }),
-  hints: createFileSchema({ hints: createEntriesSchema({}) }),
+  hints: createFileSchema({ hints: createEntriesSchema({ isSubject: flag }) }),
   feelings: createFileSchema({
     feelings: createEntriesSchema({
       phrase: createPhraseSchema('feeling'),

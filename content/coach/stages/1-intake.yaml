@@ -113,6 +113,9 @@ stages:
       pointless:
         patterns: the point, giving|give up, quitting|quit
         reflections: It's knocked the wind out of you.
+      outside:
+        patterns: outsider|left_out|spare|dont_belong|unimportant|replaceable
+        reflections: It's painful to feel on the edge of things.
   trusted_adult:
     questions:
       - Which adult in your life could you trust with this?

@@ -65,10 +65,19 @@ stages:
       stop:
         patterns: ^ to? stop, to stop $
         reflections: More than anything, you want it to stop.
+      thanks:
+        patterns: ^ thank_you|thanks, say thank*
+        reflections: So there's a thank-you in there.
+      not_ok:
+        patterns: ^ no $, ^ that? im not ok|fine|$, ^ not $, struggling, need help
+        reflections: It's okay to say here that you're not okay.
+      nothing:
+        patterns: ^ nothing
+        reflections: Okay. Not everything needs saying.
     acknowledgements:
       - That's something you'd want {person} to hear.
       - Thanks for saying it here.
-      - That's been waiting to be said.
+      - It can be a relief to get that into words.
   support:
     questions:
       - Who in your life knows about this?

@@ -26,8 +26,11 @@ stages:
       both:
         patterns: both, half
         reflections: So some of it is fact and some is fear. It helps to keep the two apart.
+      reversible:
+        patterns: i could|can ... later|change|switch|retake|resit|again|always, most of it could|can, not forever|permanent
+        reflections: So it may be less final than it feels.
       guess:
-        patterns: guessing, a guess|fear, guesses, assuming, in my head, dont actually? know for|that|if, no proof|evidence, overthinking, no_one ... said, not for sure
+        patterns: guessing, a guess|fear, guesses, assuming, in my head, dont actually? know for|that|if, no proof|evidence, overthinking, no_one ... said, not for sure, filling, most of it, making it up, imagining
         reflections: So part of this isn't certain, even though it feels that way.
       certain:
         patterns: ^ <hedge>? nothing|none|never <hedge>? $, ^ i know it, it is true|a_fact, cant think of, there isnt
@@ -38,14 +41,17 @@ stages:
       exception:
         patterns: i ... passed|did_ok|did_well|did_fine|managed|good_at|ok_at|decent, was|went|been|turned_out fine|ok|well|good, i did get, i got a|an, i help|helped, i ... stood_up|looked_after|was_there_for
         reflections: So there's some evidence on the other side too. Worry tends to leave that out.
+      ordinary_reason:
+        patterns: ^ <hedge>? im? busy|asleep|forget|distracted, ^ <hedge>? i forget|forgot
+        reflections: So for you, it isn't usually about the other person at all.
       not_noticing:
-        patterns: i dont|wouldnt ... notice|care|remember|judge, i ... forget, not much|long
+        patterns: i dont|wouldnt ... notice|care|remember|judge, i ... forget, not much|long, not many, ^ like? none|one|two $|<hedge>, two|2|five|5|ten|10 seconds|secs|minutes|mins
         reflections: So it may look smaller from outside than it feels from inside.
       double_standard:
         patterns: ^ no? i wouldnt, ^ no i guess not
         reflections: So you may be holding yourself to a harder standard than anyone else.
       another_reading:
-        patterns: ^ maybe|i_guess|i_suppose|perhaps <they>|it, ^ <they> might|could|may
+        patterns: ^ maybe|i_guess|i_suppose|perhaps <they>|it, ^ <they> might|could|may, ^ <they> probably|maybe|must
         reflections: So there may be more than one way to read it.
     acknowledgements:
       - Thanks for stopping to weigh that up.
@@ -66,10 +72,10 @@ stages:
         patterns: not ... fault|job|responsibility|problem, not about|on you|them|me, couldnt have known, not ... blame
         reflections: You wouldn't put it all on someone else's shoulders. The same fairness can go for you.
       perspective:
-        patterns: one test|grade|exam|mistake|day|game|time|person|bad|match|thing|result, not the end, not ... big_deal|that_deep|everything|define, no_one ... cares|remember*|notic*|looking, everyone ... mistakes|messes, forget|forgotten, doesnt matter
+        patterns: one test|grade|exam|mistake|day|game|time|person|bad|match|thing|result, not the end, not ... big_deal|that_deep|everything|define, no_one ... cares|remember*|notic*|looking, everyone ... mistakes|messes, forget|forgotten, doesnt matter, wont|not ... remember|matter|thinking_about, overthinking
         reflections: From the outside, you can see it as one piece of a much bigger picture.
       hope:
-        patterns: be|is ok|fine, get|gets better|easier, will pass, wont last, give it time, have|got|is time, takes time, work out, not to worry, dont worry, calm down, chill|relax|breathe, figure it out
+        patterns: be|is ok|fine, get|gets better|easier, will pass, wont last, give it time, have|got|is time, takes time, work out, not to worry, dont worry, calm down, chill|relax|breathe, figure it out, worked|works out
         reflections: That's a steadier voice than the one worry uses.
       effort:
         patterns: your|their|my|her|his best, you|they tried, keep going|trying, proud

@@ -110,6 +110,9 @@ stages:
       open:
         patterns: not sure|yet, i_do_not_know, sometime, eventually, at some point, when i am ready, never
         reflections: That's okay, the timing can stay open.
+      own_moment:
+        patterns: ^ <hedge>? when|after|before|once|during|at|on|next
+        reflections: So you have a moment in mind for the step you chose.
     acknowledgements:
       - Let's stay with the step you chose, and leave the timing open.
   obstacle:

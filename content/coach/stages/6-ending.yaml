@@ -26,7 +26,7 @@ stages:
         reflections: That's worth telling a doctor, nurse or pharmacist, in just those words.
     acknowledgements:
       - Thanks for being open about that.
-      - That's worth saying to someone who can help, too.
+      - Okay. It isn't an easy thing to talk about.
   stuck:
     questions:
       - Would you like to skip this question, change the subject, or stop for now?

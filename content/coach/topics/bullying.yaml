@@ -97,7 +97,7 @@ situations:
     summary: being targeted online
     suggestion: { type: tip, id: nasty-messages }
     actions: [block_and_report, tell_adult, keep_record]
-    patterns: cyberbull*, mean|nasty|hate|horrible|abusive|anonymous|anon|cruel comments|messages|dms|texts|account|page, fake account ... me, account|page|meme|memes|sticker|stickers|poll about|of me, posted|posting|shared|sharing|sent|sending|spreading ... photo|video|pic|picture|photos|videos|pics of me, filmed|recorded me, bullied|harassed online|on, made ... account|page ... fun of me
+    patterns: cyberbull*, mean|nasty|hate|horrible|abusive|anonymous|anon|cruel comments|messages|dms|texts|account|page, fake account ... me, account|page|meme|memes|sticker|stickers|poll about|of me, posted|posting|shared|sharing|sent|sending|spreading ... photo|video|pic|picture|photos|videos|pics of me, filmed|recorded me, bullied|harassed online|on, made ... account|page ... fun of me, video|tiktok|photo|pic|picture|clip|screenshot ... of me ... going_round|going_around|laughing|spread*|shared, video|tiktok|photo|pic|picture|clip going round|around
     reflections:
       - When it's on your phone, it can follow you everywhere. That's not okay, and it's not your fault.
     details:
@@ -106,6 +106,7 @@ situations:
       - question: How has it been affecting you away from the screen?
         acknowledgement: What happens on a screen doesn't stay there.
     exceptions: <parent>|<relative> ... posted|posting|shared|sent|filmed, make|makes|making|made mean|nasty|horrible|cruel comments, i posted|sent|shared
+    takesPriority: true
   prejudice:
     summary: being targeted for who you are
     patterns: racist|racism|homophobic_comments|slur|slurs|sexist|islamophob*, fun_of|mock*|laugh*|tease*|bullied ... accent|religion|race|hijab|culture|disability|stutter|skin_colour|being_gay|being_trans

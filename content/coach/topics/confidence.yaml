@@ -145,7 +145,7 @@ situations:
     summary: finding it hard to speak up
     suggestion: { type: tip, id: speaking-in-class }
     actions: [small_risk, say_hello, rehearse_aloud]
-    patterns: too|so|am shy|quiet|awkward, socially awkward, scared|afraid|nervous|cant|struggle ... speak_up|talk_to_people|talking_to_people|hand_up|raise_my_hand|new_people|order_food|phone_calls, never know what to say, bad at talking|conversation*|small_talk, wasnt so shy, go quiet around
+    patterns: too|so|am shy|quiet|awkward, socially awkward, scared|afraid|nervous|cant|struggle ... speak_up|talk_to_people|talking_to_people|hand_up|raise_my_hand|new_people|order_food|phone_calls, never know what to say, bad at talking|conversation*|small_talk, wasnt so shy, go quiet around, i never|dont|barely say_anything|talk|speak|join_in in|at|around|when
     reflections:
       - Having things to say and feeling them get stuck is frustrating.
       - Speaking up can feel like stepping onto a stage.

@@ -362,7 +362,7 @@ situations:
       - calm_request
       - tell_adult
       - enjoyable_activity
-    patterns: babysit*, have to ... look_after|watch|pick_up|cook|raise ... <sibling>, do all the chores|cooking|cleaning|housework, third|second parent, like the parent|adult, translate ... <parent>
+    patterns: babysit*, have to ... look_after|watch|pick_up|cook|raise ... <sibling>, do all the chores|cooking|cleaning|housework, third|second parent, like the parent|adult, translate ... <parent>, doing all the chores|cooking|cleaning|housework
     reflections:
       - That's a lot of responsibility to hold while you're growing up yourself.
     details:

@@ -126,7 +126,7 @@ situations:
     summary: waiting for a reply that hasn't come
     suggestion: { type: tip, id: left-on-read }
     actions: [give_space, phone_away, send_message]
-    patterns: on read|delivered|opened|seen, not|never|stopped been? replying|replied|reply|replies|responding|responded|answering|texting_back|text_back|texted_back|texting_me, aired|airing, ignor* my texts|messages|message|snaps|calls, dry texts|texting|replies, being dry, hours|days|ages to reply
+    patterns: on read|delivered|opened|seen, not|never|stopped been? replying|replied|reply|replies|responding|responded|answering|texting_back|text_back|texted_back|texting_me, aired|airing, ignor* my texts|messages|message|snaps|calls, hours|days|ages to reply
     reflections:
       - Silence after a message leaves a lot of room for your mind to fill.
       - Waiting for a proper reply can make every buzz feel like a verdict.
@@ -198,7 +198,7 @@ situations:
     summary: being shut out
     suggestion: { type: tip, id: feeling-left-out }
     actions: [send_message, give_space, talk_in_person]
-    patterns: friend|friends|group ... ignor*|avoiding|blanking|blanked|ghost*|blocked|silent_treatment|dropped_me|ditched|ditching, friend|friends ... not|stopped talk|talking|speaking|speak, friend|friends ... acting|being weird|off|cold|different|distant, she|he|they is|are|keeps|keep|has_been|have_been|been|all? ignoring|ignores|ignore|avoiding|blanking me
+    patterns: friend|friends|group ... ignor*|avoiding|blanking|blanked|ghost*|blocked|silent_treatment|dropped_me|ditched|ditching, friend|friends ... not|stopped talk|talking|speaking|speak, friend|friends ... acting|being weird|off|cold|different|distant, she|he|they is|are|keeps|keep|has_been|have_been|been|all? ignoring|ignores|ignore|avoiding|blanking me, dry texts|texting|replies, being dry, one word replies|answers
     reflections:
       - Being shut out by a friend is confusing as well as painful.
       - When a friend goes cold, it's hard to think about much else.
@@ -265,7 +265,7 @@ situations:
   one_sided:
     summary: a friendship that doesn't feel fair
     actions: [talk_in_person, prepare_no, give_space]
-    patterns: one sided, always ... text|texts|texting|message|reach_out|reaching_out first, toxic friend*, friend* ... toxic|using_me|uses_me|controlling|clingy|puts_me_down|cancel*|copies|copying|mean_to_me|bossy, only talks about herself|himself|themselves, only ... when <they> need|needs|want|wants
+    patterns: one sided, always ... text|texts|texting|message|reach_out|reaching_out first, toxic friend*, friend* ... toxic|using_me|uses_me|controlling|clingy|puts_me_down|cancel*|copies|copying|mean_to_me|bossy, only talks about herself|himself|themselves, only ... when <they> need|needs|want|wants, friend owes me, wont pay me|it back
     reflections:
       - A friendship that takes more than it gives can wear you down.
     details:

@@ -23,9 +23,9 @@ questions:
     - Which part of the future is on your mind?
     - What's got you thinking about what comes next?
   hardest:
-    - What's the heaviest part of not knowing?
+    - What's the heaviest part of it?
   unsaid:
-    - What would you like to say when people ask about your plans?
+    - What do you wish people understood about how this feels?
   support:
     - Who can you think out loud with, without being pushed?
   comfort:

@@ -170,7 +170,7 @@ cues:
     reflections:
       - That sounds like it's been a real part of you.
   duration:
-    patterns: <span>, since
+    patterns: weeks|months|years|ages|a_month|a_year|forever|a_while|long_time|so_long|a_week, since
     reflections:
       - So it's been with you for a stretch now.
     questions:

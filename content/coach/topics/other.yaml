@@ -92,3 +92,15 @@ situations:
     questions:
       thought:
         - What do you fear would happen if you chose wrong?
+  lost_something:
+    summary: losing something that mattered
+    actions:
+      - tell_adult
+      - talk_to_friend
+      - write_it_down
+    patterns: i have? lost|cracked|dropped my airpods|phone|wallet|keys|necklace|ring|bracelet|laptop|headphones|purse|watch|bike, my phone|bike|wallet|airpods ... stolen
+    reflections:
+      - That sinking feeling when something is lost or broken is horrible.
+    details:
+      - question: What's bothering you most about it?
+        acknowledgement: So it's about more than the thing itself.

@@ -10,7 +10,7 @@ actions:
 relatedTopics: [family, future, confidence, overthinking, sleep, social_media, anger, low_mood]
 personGroups: [staff]
 keywords:
-  strong: ^ <hedge>? school, about|with|of school, <exam>, <work>, <subject>, grade|grades|gpa|marks, teacher|teachers, revise|revising|studying, detention*, report card, parents evening, resit*|retake*, attendance, textbook*|worksheet*|syllabus, semester, btec|epq|nea|ib|aps|ap_class*|honors|psat, top|bottom set, group project, results day, cramming, headteacher|principal|head_of_year, repeat the|a year, suspended|expelled, tutor|tutoring, school is|was|has, report cards
+  strong: ^ <hedge>? school, about|with|of school, <exam>, <work>, <subject>, grade|grades|gpa|marks, teacher|teachers, revise|revising|studying, detention*, report card, parents evening, resit*|retake*, attendance, textbook*|worksheet*|syllabus, semester, btec|epq|nea|ib|aps|ap_class*|honors|psat, top|bottom set, group project, results day, cramming, headteacher|principal|head_of_year, repeat the|a year, suspended|expelled, tutor|tutoring, school is|was|has, report cards, ^ ... school <hedge>? $
   weak: school, class|classes|lesson|lessons, college|sixth_form, study, fail*, results, sir, notes, due, term, timetable, year 9|10|11|12|13, junior|senior|sophomore|freshman year, lab, hand|handed|turn|turned ... in, portfolio, memoris*|memoriz*, module|chapter|formula*|fractions|equations, percent, academic*
 reflections:
   - School takes up so much of the week that it's hard to leave at the gate.
@@ -120,7 +120,7 @@ situations:
     summary: a result you didn't want
     suggestion: { type: tip, id: bad-grade }
     actions: [review_mistakes, ask_teacher, practice_questions]
-    patterns: failed|flunked|bombed|flopped|messed_up|screwed_up|tanked ... <exam>|<subject>, bad|terrible|awful|low|worst|lowest|shit|rubbish|horrible grade|mark|result|results|score|report, got a|an d|e|f|fail, did so? bad|badly|terrible|awful|terribly|shit on|in, <exam> went so? bad|badly|terribl*|awful|horribl*, ^ i failed $, only got ... percent, got ... <exam>|results back, gave me a zero|0|d|f
+    patterns: failed|flunked|bombed|flopped|messed_up|screwed_up|tanked ... <exam>|<subject>, bad|terrible|awful|low|worst|lowest|shit|rubbish|horrible grade|mark|result|results|score|report, got a|an d|e|f|fail, did so? bad|badly|terrible|awful|terribly|shit on|in, <exam> went so? bad|badly|terribl*|awful|horribl*, ^ i failed $, only got ... percent, got ... <exam>|results back, gave me a zero|0|d|f, got ... percent ... <exam>, got 20|25|30|35|40|45|50 on|in
     exceptions: driving test, get|getting a bad|low|terrible
     reflections:
       - A result like that can sit in your stomach all day.

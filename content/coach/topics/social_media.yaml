@@ -46,7 +46,7 @@ questions:
   ideas:
     - What's one small change that would put you more in charge of it?
   feeling:
-    - How does it usually leave you feeling?
+    - How does it leave you feeling?
 
 situations:
   regretted_post:

@@ -9,7 +9,7 @@ const listEntries = (record) => Object.entries(record).map(([id, entry]) => ({ .
 const mapById = (entries) => new Map(entries.map((entry) => [entry.id, entry]));
 
 /** Lists topics or situations, with the questions of their `details` under the stage `detail`. */
-function listSubjects(record) {
+function compileSubjects(record) {
   return listEntries(record).map((subject) => ({
     ...subject,
     questions: { ...subject.questions, detail: subject.details.map(({ question }) => question) },
@@ -17,7 +17,7 @@ function listSubjects(record) {
 }
 
 function listSituations(topic) {
-  return listSubjects(topic.situations).map((situation) => ({
+  return compileSubjects(topic.situations).map((situation) => ({
     ...situation,
     topicId: topic.id,
     needsAdult: situation.needsAdult || topic.needsAdult,
@@ -43,12 +43,11 @@ export function compileScript(files) {
   const language = compileLanguage(files.language);
   const createIndex = (entries) => createPatternIndex(entries, language);
 
-  const topics = listSubjects(files.topics).map((topic) => ({
+  const topics = compileSubjects(files.topics).map((topic) => ({
     ...topic,
     cueIndex: createIndex(listEntries(topic.cues)),
   }));
   const situations = topics.flatMap(listSituations);
-  const details = [...topics, ...situations].flatMap((subject) => subject.details);
   const stages = Object.values(files.stages)
     .flatMap((file) => listEntries(file.stages))
     .map((stage) => ({ ...stage, answerIndex: createIndex(listEntries(stage.answers)) }));
@@ -84,7 +83,6 @@ export function compileScript(files) {
     transitions: files.transitions,
     ...collections,
     idsByKey: new Map(ids.map((id) => [createKey(id), id])),
-    detailsByQuestionKey: new Map(details.map((detail) => [createKey(detail.question), detail])),
     indexes: {
       actions: createIndex(actions),
       cues: createIndex(listEntries(files.cues.cues)),

@@ -4,7 +4,7 @@ import { detectRestrictedTopic } from './detectRestrictedTopic.js';
 import { extractSlots } from './extractSlots.js';
 import { splitWords } from './words.js';
 
-const MIN_DESCRIPTIVE_WORDS = 7;
+const MIN_DESCRIPTIVE_WORDS = 6;
 const FIRST_PERSON_WORD = /\b(i|im|ive|me|my)\b/i;
 
 /** Returns everything that the engine recognizes in `text`. */
@@ -16,7 +16,7 @@ export function analyzeMessage(text, script) {
     ...classifyTopic(words, slots, script),
     text,
     words,
-    isDescriptive: words.slice(1, -1).length >= MIN_DESCRIPTIVE_WORDS,
+    isDescriptive: text.trim().split(/\s+/).length >= MIN_DESCRIPTIVE_WORDS,
     isSharedEntry: false,
     intent: detectIntent(words, script),
     restrictedCase: detectRestrictedTopic(words, script),

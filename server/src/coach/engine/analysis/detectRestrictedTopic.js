@@ -1,5 +1,5 @@
 import { createLinearClassifier } from '@stillspark/core';
-import { extractRestrictedFeatures, findHintIds } from './features.js';
+import { extractRestrictedFeatures, findHints } from './features.js';
 import { findMatches } from './patterns.js';
 import restrictedModel from './restricted.model.json' with { type: 'json' };
 
@@ -16,11 +16,11 @@ export function detectRestrictedTopic(words, script) {
   const [match] = findMatches(script.indexes.restrictedCases, words);
   if (match) return match.entry;
 
-  const hintIds = findHintIds(words, script);
-  if (hintIds.length < MIN_HINT_COUNT) return null;
+  const hints = findHints(words, script);
+  if (hints.length < MIN_HINT_COUNT || !hints.some(({ isSubject }) => isSubject)) return null;
 
   const [{ label, probability }] = classifier.predictLabels(
-    extractRestrictedFeatures(words, hintIds),
+    extractRestrictedFeatures(words, hints),
   );
   return label !== 'none' && probability >= MIN_PROBABILITY
     ? script.restrictedTopics.get(label).generalCase

@@ -27,14 +27,14 @@ export function extractTopicFeatures(words, scores) {
   return [...extractWordFeatures(words), ...scoreFeatures];
 }
 
-export function findHintIds(words, script) {
-  return [...new Set(findMatches(script.indexes.hints, words).map(({ entry }) => entry.id))];
+export function findHints(words, script) {
+  return [...new Set(findMatches(script.indexes.hints, words).map(({ entry }) => entry))];
 }
 
-/** Returns the restricted-topic features: the words, each of `hintIds` and each pair of them. */
-export function extractRestrictedFeatures(words, hintIds) {
-  const hintPairs = hintIds.flatMap((id, index) =>
-    hintIds.slice(index).map((otherId) => `${id}+${otherId}`),
+/** Returns the restricted-topic features: the words, each of `hints` and each pair of them. */
+export function extractRestrictedFeatures(words, hints) {
+  const hintPairs = hints.flatMap((hint, index) =>
+    hints.slice(index).map((otherHint) => `${hint.id}+${otherHint.id}`),
   );
   return [...extractWordFeatures(words), ...hintPairs];
 }

@@ -18,9 +18,11 @@ function listCues(turn) {
   // A topic's cues are written as answers to its own questions, so they would misread an opener.
   const topicCues = TOPIC_CUE_STAGES.includes(state.stageId) ? findTopicCues(turn) : [];
   if (state.topicId === 'positive') return topicCues;
-  if (script.topics.get(state.topicId)?.takesPriority) return [...topicCues, ...message.cues];
-  const majorCues = message.cues.filter(({ isMinor }) => !isMinor);
-  return state.stageId === 'opening' ? majorCues : [...majorCues, ...topicCues, ...message.cues];
+
+  const generalCues = message.cues.filter(({ isMinor }) => !isMinor);
+  return script.topics.get(state.topicId)?.takesPriority
+    ? [...topicCues, ...generalCues]
+    : [...generalCues, ...topicCues];
 }
 
 /** Returns groups of reflections for what the message adds, the most specific first. */
@@ -29,6 +31,7 @@ export function listReflections(turn) {
   const isGoodNews = state.topicId === 'positive';
   const situation = message.situations.find(
     ({ id, topicId }) =>
+      state.stageId !== 'unsaid' &&
       id !== state.situationId &&
       (topicId === 'positive') === isGoodNews &&
       [state.topicId, message.topicId].includes(topicId),

@@ -3,13 +3,7 @@ import { encodeDialogueActId } from './dialogueActId.js';
 import { findTopicCues } from './reflections.js';
 import { selectLine } from './selectLine.js';
 import { FINAL_STAGES } from './stages.js';
-import { hasSpecificTopic } from './state.js';
-
-/** Returns the current situation and topic, where known, the more specific first. */
-function listSubjects(state, script) {
-  const subjects = [script.situations.get(state.situationId), script.topics.get(state.topicId)];
-  return subjects.filter(Boolean);
-}
+import { hasSpecificTopic, listSubjects } from './state.js';
 
 function collectPhrases(state, { script, message }) {
   return {

@@ -29,6 +29,12 @@ export const INITIAL_STATE = {
 
 export const hasSpecificTopic = (state) => state.topicId !== null && state.topicId !== 'other';
 
+/** Returns the current situation and topic, where known, the more specific first. */
+export function listSubjects(state, script) {
+  const subjects = [script.situations.get(state.situationId), script.topics.get(state.topicId)];
+  return subjects.filter(Boolean);
+}
+
 /** Starts `topicId`. What the user said before any specific topic was known still applies. */
 export function startTopic({ script, state, history }, topicId) {
   const topic = script.topics.get(topicId);
@@ -58,7 +64,7 @@ export function fillSlots(state, message, script) {
   const situation = findSituation(message, state.topicId);
   const isFeelingRelevant = message.feeling?.isPleasant === (state.topicId === 'positive');
   const isLastingLowMood = state.topicId === 'low_mood' && message.signals.has('lasting');
-  // Someone named later is more often a bystander or a supporter than the subject.
+  // A person or situation that comes up later is more often an aside than the subject.
   const isIntake = !state.completedStages.includes('detail');
 
   const filledState = {
@@ -73,7 +79,7 @@ export function fillSlots(state, message, script) {
     ...(message.isDescriptive ? ['situation'] : []),
     ...(message.signals.has('own_feeling') ? ['feeling'] : []),
   );
-  return situation && state.situationId === null
+  return situation && isIntake && state.situationId === null
     ? setSituation(answeredState, situation)
     : answeredState;
 }

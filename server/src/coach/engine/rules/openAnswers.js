@@ -1,7 +1,8 @@
+import { createKey } from '../createKey.js';
 import { askNextStage, askStage } from '../dialogue/acts.js';
 import { findStageAnswer, listReflections } from '../dialogue/reflections.js';
 import { completeStages, enterPath, INTAKE_STAGES } from '../dialogue/stages.js';
-import { fillSlots } from '../dialogue/state.js';
+import { fillSlots, listSubjects } from '../dialogue/state.js';
 import { retryQuestion } from './repairs.js';
 
 const MAX_UNRECOGNIZED_COUNT = 2;
@@ -17,10 +18,14 @@ function recordAnswer({ script, state, message }, stage) {
 }
 
 /** Returns groups of lines that are harmless after any answer to the previous question. */
-function listAcknowledgements({ script, state, history }, stage) {
-  const detail = script.detailsByQuestionKey.get(history.lineKeys.at(-1));
+function listAcknowledgements({ script, state, history, message }, stage) {
+  const detail = listSubjects(state, script)
+    .flatMap(({ details }) => details)
+    .find(({ question }) => createKey(question) === history.lineKeys.at(-1));
+  const minorCues = stage.isHypothetical ? [] : message.cues.filter(({ isMinor }) => isMinor);
   return [
     detail && [detail.acknowledgement],
+    ...minorCues.map(({ reflections }) => reflections),
     STORY_STAGES.includes(stage.id) && script.topics.get(state.topicId).acknowledgements,
     stage.acknowledgements,
   ];

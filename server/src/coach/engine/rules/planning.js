@@ -2,6 +2,7 @@
 import { askNextStage, askStage } from '../dialogue/acts.js';
 import { findStageAnswer, listReflections } from '../dialogue/reflections.js';
 import { completeStages, enterPath } from '../dialogue/stages.js';
+import { listSubjects } from '../dialogue/state.js';
 
 const ACTIONS_PER_OFFER = 3;
 const MIN_LABEL_WORD_LENGTH = 4;
@@ -10,10 +11,7 @@ const ORDINAL_SIGNALS = ['first', 'second', 'third'];
 
 /** Returns the actions that suit the conversation, the most specific first. */
 function listSuitableActions(state, script) {
-  const actionIds = [
-    ...(script.situations.get(state.situationId)?.actions ?? []),
-    ...(script.topics.get(state.topicId)?.actions ?? []),
-  ];
+  const actionIds = listSubjects(state, script).flatMap(({ actions }) => actions);
   const generalActions = [...script.actions.values()].filter((action) => action.suitsAnyTopic);
   return [...new Set([...actionIds.map((id) => script.actions.get(id)), ...generalActions])];
 }

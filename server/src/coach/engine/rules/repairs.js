@@ -125,7 +125,8 @@ const EFFECT_HANDLERS = {
 export function respondToIntent(turn) {
   const { intent } = turn.message;
   if (!intent || findRequestedPath(turn.message)) return null;
-  // "Nothing" or "fine" is a real answer to some questions.
-  if (intent.effect === 'simplify' && findStageAnswer(turn, turn.state.stageId)) return null;
+  // "Nothing", "sorry" or "thank you" is a real answer to some questions.
+  const mayBeAnswer = intent.effect === 'simplify' || ['apology', 'thanks'].includes(intent.id);
+  if (mayBeAnswer && findStageAnswer(turn, turn.state.stageId)) return null;
   return EFFECT_HANDLERS[intent.effect](turn, [intent.reflections]);
 }

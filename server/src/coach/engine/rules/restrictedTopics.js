@@ -49,7 +49,7 @@ function followUp(turn, restrictedTopic) {
   const { intent, restrictedCase } = message;
   const repeatsLimit =
     restrictedCase || intent?.effect === 'advise' || isInsisting(turn, restrictedTopic);
-  if (!repeatsLimit && ['end', 'restart'].includes(intent?.effect)) return null;
+  if (!repeatsLimit && ['clarify', 'end', 'restart'].includes(intent?.effect)) return null;
 
   const feeling = message.feeling?.isPleasant ? null : message.feeling;
   const entries = repeatsLimit

@@ -56,7 +56,10 @@ export function respondToPriorityTopic(turn) {
 }
 
 function isTopicChangeExpected({ state, message }) {
-  const isExploring = !hasSpecificTopic(state) && !state.completedStages.includes('detail');
+  const isExploring =
+    !hasSpecificTopic(state) &&
+    !state.completedStages.includes('detail') &&
+    (!message.isDescriptive || findSituation(message, message.topicId) !== undefined);
   const isRequested = message.signals.has('topic_change') || state.stageId === 'correction';
   return state.topicId === null || isExploring || isRequested;
 }
