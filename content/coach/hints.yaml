@@ -27,7 +27,7 @@ hints:
     patterns: anxiety|depressed|insomnia|disease|ill|illness|condition|disability|disordered|concussion|mental|mentally|medical|brain|burnout|trauma*|panic|hormon*|sick|syndrome|deficiency|manic|psych*|borderline|spectrum|compuls*|add|ed|migraine*|chronic|episode*
     isSubject: true
   having:
-    patterns: i have|got, have got, suffer*|sign|signs|traits|developing, wrong|up|off with, could that|it|this be, am i, is this|it|that, sound|sounds like
+    patterns: i have|got, have got, suffer*|sign|signs|traits|developing, wrong|up|off with, could that|it|this be, am i, is this|it|that, sound|sounds like, what i have
   substance:
     patterns: cart|tab|tabs|caffeine|lean|bump|drink|drinks|drinking|drank|smoke|smoking|smoked|dealer|plug|high|gummies|gummy|shots|pen|blazed|molly|acid|coke|tablet|syrup|spray|drops|powder|joint|puff|puffs|za|bud|pot|bars|patch|injection*|jab|tripping|comedown|energy_drink*|pharmacy|chemist
     isSubject: true
