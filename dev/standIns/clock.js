@@ -1,18 +1,19 @@
+import { createLocalTimeReader } from '@stillspark/mobile/src/device/localTime.js';
+
 import { createEmitter } from './emitter.js';
 
 /** A clock that runs at real speed from a time and a zone that can be set. */
 export function createAdjustableClock(initialTimezone) {
   const ticks = createEmitter();
   let offsetMs = 0;
-  let dateFormat;
-  let hourFormat;
+  let currentTimezone;
+  let readLocalTime;
 
   const getNow = () => new Date(Date.now() + offsetMs);
 
   function setTimezone(timeZone) {
-    // Canadian English writes dates as YYYY-MM-DD.
-    dateFormat = new Intl.DateTimeFormat('en-CA', { timeZone });
-    hourFormat = new Intl.DateTimeFormat('en-GB', { timeZone, hour: 'numeric', hourCycle: 'h23' });
+    readLocalTime = createLocalTimeReader(timeZone);
+    currentTimezone = timeZone;
     ticks.emitEvent();
   }
 
@@ -24,9 +25,9 @@ export function createAdjustableClock(initialTimezone) {
   setTimezone(initialTimezone);
   return {
     getNow,
-    getLocalDate: () => dateFormat.format(getNow()),
-    getLocalHour: () => Number(hourFormat.format(getNow())),
-    getTimezone: () => dateFormat.resolvedOptions().timeZone,
+    getLocalDate: () => readLocalTime(getNow()).localDate,
+    getLocalHour: () => readLocalTime(getNow()).localHour,
+    getTimezone: () => currentTimezone,
     subscribeToTicks: ticks.addListener,
     emitTick: ticks.emitEvent,
     getOffsetMs: () => offsetMs,

@@ -1,5 +1,10 @@
-import { MINUTE_MS, toLocalDate } from '@stillspark/core';
+import { MINUTE_MS } from '@stillspark/core';
 import { getCalendars } from 'expo-localization';
+
+import { createLocalTimeReader } from './localTime.js';
+
+// In Hermes, Date keeps the time zone that the app started in. A new Intl format asks the system.
+const getLocalTime = () => createLocalTimeReader()(new Date());
 
 /** Calls `listener` at the start of each minute, which includes local midnight in every zone. */
 function subscribeToTicks(listener) {
@@ -19,8 +24,8 @@ function subscribeToTicks(listener) {
 
 export const clock = {
   getNow: () => new Date(),
-  getLocalDate: () => toLocalDate(new Date()),
-  getLocalHour: () => new Date().getHours(),
+  getLocalDate: () => getLocalTime().localDate,
+  getLocalHour: () => getLocalTime().localHour,
   getTimezone: () => getCalendars()[0].timeZone,
   subscribeToTicks,
 };

@@ -2,6 +2,7 @@ import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
 import { i18n } from '../locales/index.js';
+import { clock } from './clock.js';
 
 const CHANNEL_ID = 'reminders';
 const DAYS_PER_WEEK = 7;
@@ -88,7 +89,7 @@ export function createReminderService(notifications = Notifications) {
    */
   async function schedule(routine) {
     const requests = buildRequests(routine);
-    const fingerprint = JSON.stringify([requests, new Date().getTimezoneOffset()]);
+    const fingerprint = JSON.stringify([requests, clock.getTimezone()]);
     const pendingIdentifiers = await listIdentifiers();
     const isPending = requests.every(({ identifier }) => pendingIdentifiers.includes(identifier));
     if (isPending && fingerprintsById.get(routine.id) === fingerprint) return;
