@@ -8,7 +8,9 @@ export const appWindow = {
    */
   async setIsSecure(isSecure) {
     if (Platform.OS !== 'android') return;
-    await (isSecure ? preventScreenCaptureAsync() : allowScreenCaptureAsync());
+    // The library skips a repeated call, although a recreated activity's window has lost the flag.
+    await allowScreenCaptureAsync();
+    if (isSecure) await preventScreenCaptureAsync();
   },
   /** Runs the default action of Android's back button. */
   moveToBackground: () => BackHandler.exitApp(),
