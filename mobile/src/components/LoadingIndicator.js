@@ -9,6 +9,7 @@ const LoadingIndicator = () => {
 
   return (
     <ActivityIndicator
+      accessible
       aria-label={t('common.loading')}
       color={colors.primary}
       style={{ padding: spacing.section }}

@@ -1,5 +1,6 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { useFocusedFieldScroll } from '../hooks/useFocusedFieldScroll.js';
 import { useThemedStyles } from '../theme/useTheme.js';
 import Gradient from './Gradient.js';
 import ScreenFrame from './ScreenFrame.js';
@@ -18,6 +19,7 @@ const Screen = ({
   children,
 }) => {
   const styles = useThemedStyles(createStyles);
+  const focusedFieldProps = useFocusedFieldScroll();
 
   return (
     <ScreenFrame header={header} footer={footer} gradient={gradient}>
@@ -28,6 +30,7 @@ const Screen = ({
         bounces={!headerPanel}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.scrollContent}
+        {...focusedFieldProps}
       >
         {headerPanel && (
           <View style={styles.headerPanel}>

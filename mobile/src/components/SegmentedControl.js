@@ -5,8 +5,11 @@ import AppText from './AppText.js';
 import Icon from './Icon.js';
 import Touchable from './Touchable.js';
 
-/** Each option is `{ value, label, accessibilityLabel?, icon? }`. An icon replaces the visible label. */
-const SegmentedControl = ({ label, options, value, onChange }) => {
+/**
+ * Each option is `{ value, label, accessibilityLabel?, icon? }`. An icon replaces the visible label.
+ * Pass `isInRow` inside a Row, where Yoga would let growing segments take the whole width.
+ */
+const SegmentedControl = ({ label, options, value, isInRow = false, onChange }) => {
   const styles = useThemedStyles(createStyles);
 
   return (
@@ -20,7 +23,11 @@ const SegmentedControl = ({ label, options, value, onChange }) => {
             role="radio"
             label={option.accessibilityLabel ?? option.label}
             aria-checked={isSelected}
-            style={[styles.segment, isSelected && styles.selectedSegment]}
+            style={[
+              styles.segment,
+              !isInRow && styles.growingSegment,
+              isSelected && styles.selectedSegment,
+            ]}
             onPress={() => onChange(option.value)}
           >
             {option.icon ? (
@@ -46,13 +53,13 @@ const createStyles = ({ colors, isDark, radii, spacing }) =>
       backgroundColor: colors.surfaceMuted,
     },
     segment: {
-      flexGrow: 1,
       alignItems: 'center',
       paddingHorizontal: spacing.medium,
       borderWidth: spacing.tiny,
       borderColor: colors.surfaceMuted,
       borderRadius: radii.card,
     },
+    growingSegment: { flexGrow: 1 },
     selectedSegment: { backgroundColor: isDark ? colors.background : colors.surface },
   });
 

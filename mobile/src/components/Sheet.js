@@ -2,9 +2,8 @@ import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useSelector } from 'react-redux';
 
-import { selectIsAppCovered } from '../store/appLock/appLockSlice.js';
+import { useIsHiddenByLock } from '../hooks/useIsHiddenByLock.js';
 import { useThemedStyles } from '../theme/useTheme.js';
 import AppText from './AppText.js';
 import IconButton from './IconButton.js';
@@ -16,12 +15,12 @@ const Sheet = ({ title, onClose, isFullHeight = false, children }) => {
   const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();
   // A Modal is a native window of its own, which would otherwise stay above the lock screen.
-  const isAppCovered = useSelector(selectIsAppCovered);
+  const isHiddenByLock = useIsHiddenByLock();
 
   return (
     <Modal
       transparent
-      visible={!isAppCovered}
+      visible={!isHiddenByLock}
       animationType="fade"
       aria-label={title}
       statusBarTranslucent
@@ -32,6 +31,8 @@ const Sheet = ({ title, onClose, isFullHeight = false, children }) => {
         <View style={[styles.backdrop, !isFullHeight && styles.flexible]} onTouchEnd={onClose} />
         <View
           style={[styles.panel, isFullHeight && styles.flexible, { paddingBottom: insets.bottom }]}
+          collapsable={false}
+          onAccessibilityEscape={onClose}
         >
           <Row justify="space-between" style={styles.titleRow}>
             <AppText role="heading" variant="heading" maxFontSizeMultiplier={1.5}>

@@ -1,5 +1,6 @@
 import Clock from 'lucide-react-native/icons/clock';
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import { useDevice } from '../hooks/useDevice.js';
 import { useTheme } from '../theme/useTheme.js';
@@ -12,14 +13,15 @@ const TimeField = ({ label, value, onChange }) => {
   const { isDark } = useTheme();
   const [isOpen, setIsOpen] = useState(false);
 
+  function togglePicker() {
+    // The keyboard would cover the wheel on iOS.
+    Keyboard.dismiss();
+    setIsOpen(!isOpen);
+  }
+
   return (
     <Stack gap="small">
-      <SelectField
-        label={label}
-        valueText={value}
-        icon={Clock}
-        onPress={() => setIsOpen(!isOpen)}
-      />
+      <SelectField label={label} valueText={value} icon={Clock} onPress={togglePicker} />
       {isOpen && (
         <TimePicker
           label={label}

@@ -15,6 +15,9 @@ import { getStageRoutes, INITIAL_ROUTE_NAMES } from './routes/index.js';
 
 const NativeStack = createNativeStackNavigator();
 
+// From iOS 26 a swipe anywhere goes back, which would take over a slider's drag or skip the pages.
+const canSwipeBack = ({ isPractice, hasPages }) => !isPractice && !hasPages;
+
 /** Opens the screen that a link or a reminder asked for, once a stage has that screen. */
 function useRequestedRoute({ navigationRef, stage, isReady }) {
   const dispatch = useDispatch();
@@ -63,7 +66,7 @@ const StageNavigator = ({ stage }) => {
             key={route.name}
             name={route.name}
             component={route.component}
-            options={{ animation: getAnimation(route) }}
+            options={{ animation: getAnimation(route), gestureEnabled: canSwipeBack(route) }}
           />
         ))}
       </NativeStack.Navigator>

@@ -21,7 +21,7 @@ const SIGNED_IN_STAGES = ['consentPending', 'onboarding', 'active'];
 
 export const accountRoutes = [
   { name: 'Welcome', component: WelcomeScreen, stages: ['signedOut'] },
-  { name: 'AgeGate', component: AgeGateScreen, stages: ['signedOut'] },
+  { name: 'AgeGate', component: AgeGateScreen, stages: ['signedOut'], hasPages: true },
   { name: 'SignUp', component: SignUpScreen, stages: ['signedOut'] },
   { name: 'SignIn', component: SignInScreen, stages: ['signedOut'] },
   { name: 'ForgotPassword', component: ForgotPasswordScreen, stages: ['signedOut'] },

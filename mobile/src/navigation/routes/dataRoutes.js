@@ -11,7 +11,12 @@ import RestoreScreen from '../../screens/data/RestoreScreen.js';
 export const dataRoutes = [
   { name: 'Lock', component: LockScreen, stages: ['locked'] },
   { name: 'ResetPin', component: ResetPinScreen, stages: ['locked'] },
-  { name: 'ChoosePin', component: ChoosePinScreen, stages: ['consentPending', 'active'] },
+  {
+    name: 'ChoosePin',
+    component: ChoosePinScreen,
+    stages: ['consentPending', 'active'],
+    hasPages: true,
+  },
   { name: 'EnableBiometrics', component: EnableBiometricsScreen, stages: ['active'] },
   { name: 'RemoveLock', component: RemoveLockScreen, stages: ['active'] },
   {

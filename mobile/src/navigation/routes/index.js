@@ -18,8 +18,8 @@ export const INITIAL_ROUTE_NAMES = {
   active: 'Tabs',
 };
 
-// A route is `{ name, component, stages, isPractice }`. Without `stages` it exists in every stage.
-// A practice slides in from the bottom.
+// A route is `{ name, component, stages, isPractice, hasPages }`. Without `stages` it exists in every
+// stage. A practice slides in from the bottom. `hasPages` marks a screen whose Back opens its previous page.
 const ROUTES = [
   { name: 'LaunchFailed', component: LaunchFailedScreen, stages: ['launchFailed'] },
   { name: 'Tabs', component: MainTabs, stages: ['active'] },

@@ -70,7 +70,6 @@ const Composer = ({ draftId, onSend }) => {
           keyboardAppearance={isDark ? 'dark' : 'light'}
           autoComplete="off"
           multiline
-          rows={text === '' ? 1 : undefined}
           style={styles.input}
           value={text}
           onChangeText={changeText}

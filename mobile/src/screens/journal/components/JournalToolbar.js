@@ -46,6 +46,7 @@ const JournalToolbar = ({ criteria, view, onChangeCriteria, onChangeView }) => {
           { value: 'calendar', label: t('journal.view.calendar'), icon: CalendarDays },
         ]}
         value={view}
+        isInRow
         onChange={onChangeView}
       />
       {isFilterSheetOpen && (

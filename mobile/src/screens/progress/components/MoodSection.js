@@ -43,6 +43,7 @@ const MoodSection = () => {
             label={t('progress.mood.range')}
             options={rangeOptions}
             value={rangeDays}
+            isInRow
             onChange={setRangeDays}
           />
         </SectionHeading>
