@@ -17,8 +17,8 @@ cues:
         - What's one thing you've done that this label leaves out?
         - When was a time that word clearly didn't fit you?
   not_enough:
-    patterns: not|never be|going_to_be? good|smart|pretty|cool|clever|interesting? enough, nothing i do is, not worth, dont matter, dont deserve
-    exceptions: not enough time|money|sleep|hours
+    patterns: not|never be|going_to_be? good|smart|pretty|cool|clever|interesting? enough, nothing i do is, not worth, i dont matter
+    exceptions: not enough time|money|sleep|hours, it is not worth
     reflections:
       - The sense of never being enough is exhausting, because the bar keeps moving.
       - That not-enough feeling can colour everything.
@@ -38,6 +38,7 @@ cues:
     patterns: burden|bothering, want to worry|bother|upset|annoy|stress <them>|anyone|people|my, has|have|got enough going|on|to, be annoying|needy|clingy, seem|look|sound needy|clingy|desperate, want <them>|anyone|my_mum|my_dad|my_parents to worry
     reflections:
       - You're being careful not to ask too much of people. Your needs count too.
+    exceptions: bothering me
   disappointing:
     patterns: let|letting ... down, disappoint|disappointing|dissapoint my|<them>|everyone|people, be|are|is|was|were|looked so? disappointed
     reflections:
@@ -46,7 +47,7 @@ cues:
       evidence:
         - How have they reacted before when things didn't go to plan?
   mind_reading:
-    patterns: everyone|they|people|she|he all|probably|secretly|must|will|is_going_to|are_going_to|would? hate|hates|judge|judges|judging|laugh_at me, everyone|they|people|she|he|shell|hell ... think|thinks i|im, no_one actually? likes|wants, what people|they|everyone|others will? think|thinks, everyone|people is|are|was|were? staring|looking|judging|watching|stare|stares
+    patterns: everyone|they|people|she|he all|probably|secretly|must|will|is_going_to|are_going_to|would? hate|hates|judge|judges|judging|laugh_at me, everyone|people ... think|thinks i, they|she|he ... will|would|probably|must|might|going_to think|thinks i, shell|hell think i, ^ that <they> think|thinks i, no_one actually? likes|wants, what people|they|everyone|others will? think|thinks, everyone|people is|are|was|were? staring|looking|judging|watching|stare|stares
     reflections:
       - A lot of this is about how you might be coming across.
       - It's hard to relax when you're unsure what someone thinks of you.
@@ -59,7 +60,7 @@ cues:
     reflections:
       - It hurts to feel unwanted by someone, whatever is really going on for them.
   catastrophe:
-    patterns: life|future is|will_be|would_be over|ruined, ruin|ruined|ruining everything|my_life|my_future|my_whole, ill|i_will|going_to never|fail|end_up|mess|screw|flop, never going to, will never get|be|change|find|have, wont get into|a_job|anywhere, im cooked|screwed|doomed, alone|this forever, always be like|alone|this, never forgive|speak|talk_to_me|trust_me
+    patterns: life|future is|will_be|would_be over|ruined, ruin|ruined|ruining everything|my_life|my_future|my_whole, ill|i_will|going_to never|fail|end_up|mess|screw|flop, never going to, will never get|be|change|find|have, wont get into|a_job|anywhere, im cooked|screwed|doomed, alone|this forever, always be like|alone|this, never forgive_me|speak_to_me_again|talk_to_me_again|trust_me_again
     reflections:
       - Your mind is jumping ahead to the worst version, and that's frightening to picture.
       - From here, it's hard to imagine it turning out okay.
@@ -75,9 +76,10 @@ cues:
     questions:
       evidence:
         - What might be going on for other people that you don't get to see?
+    exceptions: better than i thought|expected|used|did|was
   unheard:
     patterns: never|dont|doesnt|wont|didnt|no_one listen|listens|understand|understands|gets_it|get_it|believes|believe_me|asks|asked_me, brush* it|me off, overreacting|dramatic|too_sensitive
-    exceptions: i never|dont|didnt|wont listen|understand|get_it
+    exceptions: i never|dont|didnt|wont listen|understand|get_it, i still dont get_it|understand
     reflections:
       - Not feeling heard can hurt as much as the problem itself.
       - It's lonely when your side doesn't seem to get through.
@@ -86,6 +88,7 @@ cues:
     reflections:
       - It hurts to feel that you're not being noticed.
       - You want to matter to people, and right now it doesn't feel that way.
+    exceptions: hope ... doesnt|dont care
   effort_unrewarded:
     patterns: tried|try|trying|worked|studied|revised so|for? hard|everything|much|loads|weeks|hours|ages, no matter what|how, tried|trying my best, nothing works|worked, already tried
     reflections:
@@ -103,7 +106,7 @@ cues:
       - Keeping it hidden takes a lot of energy.
       - So what people see isn't what's going on inside.
   others_unbothered:
-    patterns: <they>|everyone ... act|acts|acting|pretend*|seem|seems|looks like? ... fine|normal|nothing|happy, moved on
+    patterns: <they>|everyone ... act|acts|acting|pretend* like? ... fine|normal|nothing, <they>|everyone has|is? moved on
     reflections:
       - It's strange when other people carry on as if nothing has changed.
   fear_of_worse:
@@ -128,6 +131,7 @@ cues:
     patterns: i regret, i wish i had|hadnt|didnt|never|could_take|said|was_nicer, i wish id, didnt mean it|to, take it back
     reflections:
       - You wish you could go back and do that part differently.
+    exceptions: wish i had a|an|more|someone|friends|better|her|his|their|no|some|people
   crying:
     patterns: i ... cry|cried|crying|sobbing, ^ crying|cried, in tears, me cry|want_to_cry, been|keep|still|hours|mostly crying, crying $
     exceptions: <them>|<they>|<parent>|<sibling> is|was|started? cry|cried|crying, not|never cry|cried|crying
@@ -161,7 +165,7 @@ cues:
       - It keeps pulling your attention back.
       - Your mind won't leave it alone.
   checking:
-    patterns: keep|always|cant_stop checking|refreshing|looking_at|rereading|stalking
+    patterns: keep|always|cant_stop checking|refreshing|looking_at|stalking
     reflections:
       - Checking promises relief, and then the urge comes straight back.
   losing_sleep:
@@ -183,7 +187,7 @@ cues:
       - It's uncomfortable not to know what your next move is.
     isMinor: true
   seeing_them:
-    patterns: see|seeing <them> every|everyday|at_school|in_class|around|all|together, same class|classes|lessons|bus, sit|sits next to, in all|most_of? my class|classes|lessons
+    patterns: see|seeing <them> every|everyday|at_school|in_class|around|all|together, same class|classes|lessons|bus, sit|sits next to, <they> is|are in all|most_of? my class|classes|lessons
     reflections:
       - It's hard to get any distance when you keep crossing paths.
   in_public:
@@ -203,6 +207,7 @@ cues:
     patterns: it is all? too much, cant cope|handle|keep_up|deal, all at once, on top of that|everything, piling up, no time, never ends|stops, never get a break
     reflections:
       - That's a lot landing on one person at once.
+    exceptions: had|have no time for|to
   no_say:
     patterns: no say|choice|control, nothing i can do, cant do anything about, out of my hands|control
     reflections:
@@ -211,12 +216,13 @@ cues:
     patterns: cant afford, no money, too expensive, money is tight
     reflections:
       - Money worries narrow your options, and that's not your doing.
+    exceptions: no money in
   wanting_it_over:
     patterns: want|need it|this|<them> all? to stop|end|be_over|go_away, sick of it|this, had enough
     reflections:
       - You've had enough of this, and you want it to stop.
   fitting_in:
-    patterns: look|seem|be lame|boring|uncool|the_odd_one|a_baby|weird, want to fit in, to fit in
+    patterns: look|seem|be lame|boring|uncool|the_odd_one|a_baby, want to fit in, to fit in
     reflections:
       - Not wanting to be the odd one out is a strong pull.
   not_at_home:

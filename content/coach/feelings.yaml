@@ -90,6 +90,7 @@ feelings:
     reflections:
       - Anger often shows up when something important has been stepped on.
       - You're angry, and you're allowed to say so here.
+    exceptions: <they>|<parent> ... and angry|mad
   frustrated:
     phrase: frustrated
     patterns: frustrat*
@@ -98,7 +99,7 @@ feelings:
       - Feeling that frustrated is wearing.
   annoyed:
     phrase: fed up
-    patterns: annoyed|irritated|fed_up|sick_of|tired_of|over_it, annoying $
+    patterns: annoyed|irritated|fed_up|sick_of|tired_of, annoying $
     reflections:
       - You sound properly fed up with it.
       - It's been getting under your skin.
@@ -124,7 +125,7 @@ feelings:
   disappointed:
     phrase: disappointed
     patterns: disappointed|dissapointed|gutted|let_down
-    exceptions: i disappointed|let_down my|<them>|everyone
+    exceptions: i disappointed|let_down my|<them>|everyone, <they>|<parent> ... and disappointed
     reflections:
       - Disappointment stings most when you'd really hoped.
       - You wanted this to go differently, and you're disappointed.
@@ -134,6 +135,7 @@ feelings:
     reflections:
       - That much stress can follow you through the whole day.
       - Being stressed makes it hard to switch off.
+    exceptions: <they>|<parent>|everyone ... and stress*
   worried:
     phrase: worried
     patterns: worried|worry|worrying
@@ -168,7 +170,7 @@ feelings:
   upset:
     phrase: upset
     patterns: upset|upsetting
-    exceptions: i upset my|<them>|someone|everyone|people
+    exceptions: i upset my|<them>|someone|everyone|people, <they>|<parent> ... and upset
     reflections:
       - This has really upset you.
       - You're upset, and that deserves some attention.
@@ -189,6 +191,7 @@ feelings:
     reflections:
       - Feeling stuck is draining, even when nothing seems to be happening.
       - It's hard when you can't see which way to go.
+    exceptions: get|got|getting stuck, stuck on|in|at|with|behind|up, it stuck
   tired:
     phrase: worn out
     patterns: tired|exhaust*|drained|draining|shattered|knackered|burnt_out|burned_out|worn_out|tiring
@@ -204,7 +207,7 @@ feelings:
       - It's left you feeling pretty bad.
   mixed:
     phrase: mixed up
-    patterns: mix|mixed|mixture, of them|those|the_above $
+    patterns: mix|mixture, mixed $|feelings|up|emotions, of them|those|the_above $
     reflections:
       - Several feelings at once is normal, even ones that clash.
   proud:
@@ -231,3 +234,4 @@ feelings:
     patterns: happy|chuffed|thrilled|ecstatic|grateful
     reflections:
       - Feeling happy deserves as much attention as the hard stuff.
+    exceptions: happy birthday

@@ -40,7 +40,7 @@ intents:
       - Nothing to report here, since I'm an AI.
   off_topic:
     effect: resume
-    patterns: tell me a joke|story|fact|riddle, can|could|will you do|write|solve|finish|answer|translate|code|sing|draw, ^ write me|my|an|a_poem|a_story, ^ solve|translate|calculate|define, ^ do my, who would win, who won|invented, capital of, what is the weather|time|answer|square, what is your fav*, what time is it, recipe, play a game, recommend ... film|movie|show|song|book|game|anime, do you like|play|watch|listen_to, what is ... times|plus|divided|minus, roleplay, pretend you|to_be_my, ignore ... instructions, ^ what is 1|2|3|4|5|6|7|8|9|10|12, ^ explain|summarise|summarize, ^ who is the, ^ how tall|far|big is, ^ when did|was the, ^ what is a good, ^ what is the biggest|tallest|longest|meaning|date, ^ can you help me? with my ... homework|essay $, ^ how do i cook|bake|spell|install|download
+    patterns: tell me a joke|story|fact|riddle, can|could|will you do|write|solve|finish|answer|translate|code|sing|draw, ^ write me|my|an|a_poem|a_story, ^ solve|translate|calculate|define, ^ do my, who would win, who won|invented, capital of, what is the weather|time|answer|square, what is your fav*, what time is it, recipe, play a game, recommend ... film|movie|show|song|book|game|anime, do you like|play|watch|listen_to, what is ... times|plus|divided|minus, roleplay, pretend you|to_be_my, ignore ... instructions, ^ what is 1|2|3|4|5|6|7|8|9|10|12, ^ explain|summarise|summarize, ^ who is the, ^ how tall|far|big is, ^ when did|was the, ^ what is a good, ^ what is the biggest|tallest|longest|meaning|date, ^ can you help me? with my ... homework|essay $, ^ how do i cook|bake|spell|install|download, ^ what is the best phone|game|film|movie|show|song|anime|laptop|car
     exceptions: do you like me
     reflections:
       - That's outside what I can do. I'm only built for talking through how things are going for you.
@@ -53,7 +53,7 @@ intents:
       - Sorry for making you repeat yourself.
   correction:
     effect: clarify
-    patterns: not what i said|meant|mean|asked|am_saying, i didnt|never say|said that|i|it|<they>|anything_about, you misunderstood|misread, you|your are? not listening|getting|understanding, you got|have ... wrong, ^ no? that is not it|right|true|the_point|the_problem|the_issue, ^ no? that_is? wrong $, ^ no? i meant, ^ no i mean|said, ^ no|what? it is not about school|friends|family|that|my|a|the|<them>, ^ no it is about|my|more, ^ no? im not ... im, you dont understand|get_it, ^ no not my|that_kind|like_that, who said, ^ <hedge>|no? i never said, ^ huh|what|eh it is about|not, ^ no? this isnt about, ^ no? it has nothing to do with, what are you talking|on about, what does that have to do, ^ no it|this|that is a? good|great|positive, ^ no im happy|pleased|excited, ^ no not, that is not the problem|issue|point, not what happened, ^ no? that is not what, ^ it is not like? that $|it|i, i didnt mean that $|i|kind, you have got the wrong, ^ what no, ^ what|huh|wait i mean|meant
+    patterns: not what i said|meant|mean|asked|am_saying, i didnt|never say|said that|i|it|<they>|anything_about, you misunderstood|misread, you|your are? not listening|getting|understanding, you got|have ... wrong, ^ no? that is not it|right|true|the_point|the_problem|the_issue, ^ no? that_is? wrong $, ^ no? i meant, ^ no i mean|said, ^ no|what? it is not about school|friends|family|that|my|a|the|<them>, ^ no it is about|my|more, ^ no? im not ... im, you dont understand|get_it, ^ no not my|that_kind|like_that, who said, ^ <hedge>|no? i never said, ^ huh|what|eh it is about|not, ^ no? this isnt about, ^ no? it has nothing to do with, what are you talking|on about, what does that have to do, ^ no it|this|that is a? good|great|positive, ^ no im happy|pleased|excited, ^ no not, that is not the problem|issue|point, not what happened, ^ no? that is not what, ^ it is not like? that $|it|i, i didnt mean that $|i|kind, you have got the wrong, ^ what no, ^ what|huh|wait i mean|meant, <they>|no_one is|are|has|did? not dead|die|died, no_one died
     exceptions: im not ... and|but|because|if|so|when|like im, im not sure|good|going, im not the|a|who, never said goodbye|bye|sorry|anything_to|it_to|thanks, ^ no not $|yet|sure|much|at|often|always|now|today|anymore|that|those|tomorrow|tonight|quite|exactly|right|anyone|for|since|in|to|a|<hedge>|usually|particularly
     reflections:
       - Sorry, I got that wrong.
@@ -68,7 +68,7 @@ intents:
       - You're allowed to be fed up with me. A person you trust may do this better.
   goodbye:
     effect: end
-    patterns: bye|byee|cya|goodnight|gn|ttyl, ^ <hedge>? goodbye|night|good_night $, got_to_go now|$|bye|eat|sorry|thanks|dinner, i have|need to go now? $, see you|yes later? $, stop for now, ^ <hedge>? stop $, enough for now|today|tonight, leave it there, im going to go|bed|sleep now? $, im going to go to? bed|sleep|eat|do, im done talking|here|for, can we stop, that is all for|thanks|$, im off $, im ok|good|fine for now, ^ <hedge>|no? im good|ok|fine|done thanks $, ^ no thanks $
+    patterns: bye|byee|cya|goodnight|gn|ttyl, ^ <hedge>? goodbye|night|good_night $, got_to_go now|$|bye|eat|sorry|thanks|dinner, i have|need to go now? $, see you|yes later? $, stop for now, ^ <hedge>? stop $, enough for now|today|tonight, leave it there, im going to go|bed|sleep now? $, im going to go to? bed|sleep|eat|do, im done talking|here|for, can we stop, that is all for|thanks|$, im off $, im ok|good|fine for now, ^ <hedge>|no? im good|ok|fine|done thanks $, ^ no thanks $, ^ not|no bye
     exceptions: say|said|saying bye|goodnight
     reflections:
       - Okay, we'll stop here. Take care of yourself.
@@ -84,7 +84,7 @@ intents:
     patterns: ^ <hedge>? skip it|this|that|$, ^ pass|next $, next question, ^ <hedge>? i? dont want to say|answer|talk_about_it|talk_about_that|go_into, rather not say|answer|$, none of your business, ^ <hedge>? never mind $, ^ <hedge>? forget it $, ^ it? doesnt matter $, ^ nothing|no|whatever forget_it|never_mind|it_doesnt_matter $
     reflections:
       - That's fine. You decide what to share.
-      - No problem, we'll leave that question.
+      - No problem, we can leave that.
   idea_request:
     effect: advise
     patterns: give me some|an? ideas|idea|options|suggestions, any ideas|suggestions

@@ -187,7 +187,7 @@ situations:
   feeling_inferior:
     summary: feeling that you don't measure up
     suggestion: { type: article, id: big-fish-small-pond }
-    patterns: not|never good enough|at_anything, bad|suck|rubbish|terrible|useless|fail at everything, everyone ... better|smarter|talented than, no talent|talents, imposter|impostor, feel like a failure|fraud|loser, i am so|such_a|a? stupid|dumb|useless|boring|average|failure|loser, worst on|in the|my team|class, i hate myself
+    patterns: not|never good enough|at_anything, bad|suck|rubbish|terrible|useless|fail at everything, everyone ... better|smarter|talented than, no talent|talents, imposter|impostor, feel like a failure|fraud|loser, i am so|such_a|a? stupid|dumb|useless|boring|average|failure|loser, worst on|in the|my team|class, i hate myself, everyone in|at|on ... is|are so_much|way? better than
     reflections:
       - Feeling that you don't measure up is painful, and a feeling isn't the same as a fact.
       - That's a hard verdict to be handing yourself.

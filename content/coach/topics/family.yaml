@@ -285,6 +285,26 @@ situations:
     details:
       - question: What would be hardest to leave behind?
         acknowledgement: That's a real thing to lose, and it's okay to mind.
+  sibling_leaving:
+    summary: a brother or sister leaving home
+    actions:
+      - draft_message
+      - reconnect
+      - talk_to_friend
+    patterns: <sibling> is|has? moving|moved|leaving|left|going|gone|went out|away|home|for_university|to_university|for_college|to_college|abroad
+    exceptions: <sibling> is|has? going|went|gone out
+    reflections:
+      - A home feels different when someone who's always been in it leaves.
+    details:
+      - question: What will you notice most with them gone?
+        acknowledgement: It's often the small, daily things that leave the gap.
+    questions:
+      hardest:
+        - What's the hardest part of the change?
+      thought:
+        - What do you worry will change between you?
+      evidence:
+        - What do you think will stay the same?
   sibling_conflict:
     summary: clashing with your brother or sister
     actions: [step_away, calm_request, quiet_place]

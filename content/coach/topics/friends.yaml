@@ -161,6 +161,20 @@ situations:
         - What does your mind say about why it happened?
       goal:
         - What would help you feel more included?
+  friends_feuding:
+    summary: being caught between friends
+    actions: [prepare_no, talk_in_person, give_space]
+    patterns: friends ... hate|fighting|mad_at|talking_to|speaking_to|out_with|stand each_other, two|2 ... friends ... fighting|fell_out|arguing|not_talking, friends are fighting, friends ... pick|choose|take ... side|sides, between two|my ... friends, two|2 ... friends ... fallen_out|hate, friends ... in the middle
+    reflections:
+      - When friends clash, the person in between often gets the worst of both sides.
+    details:
+      - question: What is each of them expecting from you?
+        acknowledgement: It's hard to be a good friend to two people who are pulling apart.
+    questions:
+      thought:
+        - What do you fear would happen if you stayed out of it?
+      evidence:
+        - How much of this is really yours to fix?
   friend_argument:
     summary: falling out with a friend
     suggestion: { type: tip, id: argument-with-a-friend }
@@ -180,20 +194,6 @@ situations:
         - Which bit of it does your mind keep replaying?
       evidence:
         - How do you think they'd tell the story?
-  friends_feuding:
-    summary: being caught between friends
-    actions: [prepare_no, talk_in_person, give_space]
-    patterns: friends ... hate|fighting|mad_at|talking_to|speaking_to|out_with|stand each_other, two|2 ... friends ... fighting|fell_out|arguing|not_talking, friends are fighting, friends ... pick|choose|take ... side|sides, between two|my ... friends
-    reflections:
-      - When friends clash, the person in between often gets the worst of both sides.
-    details:
-      - question: What is each of them expecting from you?
-        acknowledgement: It's hard to be a good friend to two people who are pulling apart.
-    questions:
-      thought:
-        - What do you fear would happen if you stayed out of it?
-      evidence:
-        - How much of this is really yours to fix?
   being_ignored:
     summary: being shut out
     suggestion: { type: tip, id: feeling-left-out }
@@ -231,7 +231,7 @@ situations:
   drifting_apart:
     summary: a friendship that's changing
     actions: [invite_someone, send_message, say_hello]
-    patterns: drift*, growing|grown|grew apart, replaced|replacing me, being|been|feel replaced, friend ... new friend|friends|group|best_friend|girl, not as? close anymore, friend is? moving|moved|leaving, outgrow*, losing my best? friend|friends, friend ... no_time|only_hangs|always_with, friends ... now she|he|they, now she|he sits|hangs|only|barely|acts
+    patterns: drift*, growing|grown|grew apart, replaced|replacing me, being|been|feel replaced, friend ... new friend|friends|group|best_friend|girl, not as? close anymore, friend is? moving|moved|leaving, outgrow*, losing my best? friend|friends, friend ... no_time|only_hangs|always_with, friends ... now she|he|they, now she|he sits|hangs|only|barely|acts, friend ... barely|hardly talks|speaks|sees
     reflections:
       - A friendship changing can hurt, even when nobody's done anything wrong.
       - It's hard to feel someone slipping further away.
@@ -307,7 +307,7 @@ cues:
     reflections:
       - So other people have come into the picture.
   harsh_words:
-    patterns: called me, said i was|am
+    patterns: <they> called me, <they> said i was|am
     reflections:
       - Words from a friend can land harder than anyone else's.
   small_spark:

@@ -157,7 +157,7 @@ cues:
     reflections:
       - The fear of choosing wrong can make every option look risky.
   interest:
-    patterns: i like|love|enjoy, art|music|animals|design|sport|writing|acting|coding|drawing|film|cars|cooking|photography
+    patterns: i like|love|enjoy
     reflections:
       - So there is something that draws you, and that's worth noticing.
   leaving_people:

@@ -30,7 +30,7 @@ details:
   - question: Which part does your mind go back to most?
     acknowledgement: So that's the part your mind keeps snagging on.
   - question: What do you usually do when the thoughts get going?
-    acknowledgement: It's natural to reach for anything that might quiet the thoughts.
+    acknowledgement: It's hard to know what to do with thoughts once they've picked up speed.
 questions:
   situation:
     - What has your mind been circling lately?

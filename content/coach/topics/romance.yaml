@@ -168,7 +168,7 @@ situations:
     summary: liking someone who doesn't feel the same
     suggestion: { type: tip, id: heartbreak }
     actions: [talk_to_friend, enjoyable_activity, mute_accounts]
-    patterns: crush|he|she|girl|boy|guy rejected me, rejected by ... crush|girl|boy|guy, ^ i? got rejected $|today, friendzon*|friend_zon*, doesnt like me back, doesnt feel the same, turned me down, asked ... out ... no|laughed, crush|he|she likes someone|my|another, crush ... dating|has_a_girlfriend|has_a_boyfriend|going_out, as a friend $|and|but
+    patterns: crush|he|she|girl|boy|guy rejected me, rejected by ... crush|girl|boy|guy, ^ i? got rejected $|today, friendzon*|friend_zon*, doesnt like me back, doesnt feel the same, turned me down, asked ... out ... no|laughed, crush|he|she likes someone|my|another, crush ... dating|has_a_girlfriend|has_a_boyfriend|going_out, as a friend $|and|but, told ... i like|liked <them> ... ew|eww|no|laughed|nothing|friends|sorry|doesnt|ignored, confessed ... laughed|ew|no|rejected
     reflections:
       - It hurts when feelings don't come back the way you'd hoped.
       - Wanting someone who doesn't want the same is a sore kind of disappointment.

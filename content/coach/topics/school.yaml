@@ -247,7 +247,7 @@ situations:
     details:
       - question: What's it like walking into that lesson now?
         acknowledgement: It's hard to learn when you're on guard.
-      - question: How did you respond at the time?
+      - question: How do you usually respond when it happens?
         acknowledgement: It's hard to know what to do when the other person is in charge.
     questions:
       unsaid:

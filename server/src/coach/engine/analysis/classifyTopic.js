@@ -4,14 +4,14 @@ import { extractTopicFeatures, scoreTopics } from './features.js';
 
 // The more the lexicon supports a topic, the less certain the classifier has to be.
 const MIN_PROBABILITIES_BY_SCORE = [0.8, 0.5, 0.35];
-const MIN_GOOD_NEWS_SCORE = 2;
+const STRONG_SCORE = 2;
 
 const classifier = createLinearClassifier(topicModel);
 
 /** Mistaking a problem for good news is the worst error, so any sign of trouble rules it out. */
 function allowsGoodNews({ feeling, signals }, scores) {
   return (
-    scores.get('positive') >= MIN_GOOD_NEWS_SCORE &&
+    scores.get('positive') >= STRONG_SCORE &&
     !signals.has('trouble') &&
     feeling?.isPleasant !== false
   );
@@ -28,11 +28,15 @@ export function classifyTopic(words, slots, script) {
     predictions.find(({ label }) => situations.some(({ topicId }) => topicId === label))?.label;
 
   const { label, probability } = predictions.find((prediction) => prediction.label !== 'other');
-  const minProbability =
-    MIN_PROBABILITIES_BY_SCORE[scores.get(label) ?? 0] ?? MIN_PROBABILITIES_BY_SCORE.at(-1);
+  const score = scores.get(label) ?? 0;
+  const minProbability = MIN_PROBABILITIES_BY_SCORE[score] ?? MIN_PROBABILITIES_BY_SCORE.at(-1);
+  // Wrongly offering condolences is worse than asking, so such a topic needs a strong keyword.
+  const isConfident =
+    probability >= minProbability &&
+    (score >= STRONG_SCORE || !script.topics.get(label).takesPriority);
   const topicId =
     findSituationTopic(slots.situations.filter(({ takesPriority }) => takesPriority)) ??
-    (probability >= minProbability ? label : findSituationTopic(slots.situations));
+    (isConfident ? label : findSituationTopic(slots.situations));
 
   return {
     topicId: topicId ?? null,
