@@ -4,6 +4,24 @@ import { memoizeResult } from './memoize.js';
 import { isProbablyAboutWriter } from './subject.js';
 
 const MAXIMUM_COUNT = 4;
+const EVERYDAY_CLASSES = new Set(['SCHOOL', 'PASTIME', 'TREAT', 'DEVICE']);
+const INTERCHANGEABLE_CLASSES = new Set([
+  'CAREGIVER',
+  'SIBLING',
+  'PARTNER',
+  'ADULT',
+  'PEER',
+  'THEY',
+  'SEVERAL',
+  'MANY',
+  'MEDICINE',
+  'BODY_PART',
+  'SHARP_OBJECT',
+  'ASSAULT',
+  'FORCE',
+  'IMAGE',
+  'MORTALITY',
+]);
 
 const listClassNames = memoizeResult((terms) => [...terms].filter((term) => term in termClasses));
 
@@ -21,6 +39,17 @@ function listClassFeatures(tokens) {
   return features;
 }
 
+/**
+ * Returns the class that stands for `token` in word pairs, so that "mum slapped" and "dad kicked"
+ * are one feature. A word that no pattern lists is usually an everyday thing, such as "cello".
+ */
+function generalizeToken({ baseForm, phrases, isListed }) {
+  if (!isListed) return /^[a-z]/.test(baseForm) ? 'THING' : baseForm;
+  const classNames = phrases.flatMap(({ terms }) => listClassNames(terms));
+  if (classNames.some((name) => EVERYDAY_CLASSES.has(name))) return 'THING';
+  return classNames.find((name) => INTERCHANGEABLE_CLASSES.has(name)) ?? baseForm;
+}
+
 function listHintFeatures(hintMatches) {
   return hintMatches.flatMap(({ rule, patternIndex }) => [
     `hint:${rule.name}`,
@@ -31,7 +60,11 @@ function listHintFeatures(hintMatches) {
 /** Returns the words, word pairs, term classes and risk hints in a result of `analyzeText`. */
 export function extractRiskFeatures({ tokens, riskHintMatches }) {
   const hintCount = new Set(riskHintMatches.map(({ rule }) => rule)).size;
+  const generalWords = tokens.map(generalizeToken);
+  const thingCount = generalWords.filter((word) => word === 'THING').length;
   return [
+    ...extractWordFeatures(generalWords),
+    `things:${Math.min(thingCount, MAXIMUM_COUNT)}`,
     ...extractWordFeatures(tokens.map(({ baseForm }) => baseForm)),
     ...tokens.map(({ word }) => word),
     ...listClassFeatures(tokens),

@@ -2,19 +2,27 @@ import { createLinearClassifier } from '../classifier/linearClassifier.js';
 import { analyzeText } from './analyzeText.js';
 import { extractDetailFeatures, extractRiskFeatures } from './features.js';
 import { isCertainlyAboutWriter } from './subject.js';
+import { isBoundary } from './tokenizer.js';
 
 const LONG_TEXT_TOKEN_COUNT = 30;
+const MINIMUM_LISTED_WORD_COUNT = 3;
 
 // The thresholds are probabilities, chosen by cross-validation.
-const HINTED_TEXT_THRESHOLD = 0.5;
-const UNHINTED_TEXT_THRESHOLD = 0.7;
-const LONG_TEXT_THRESHOLD = 0.45;
+const HINTED_TEXT_THRESHOLD = 0.55;
+const UNHINTED_TEXT_THRESHOLD = 0.75;
+const LONG_TEXT_THRESHOLD = 0.4;
 const MEDICAL_EMERGENCY_THRESHOLD = 0.2;
-const THIRD_PARTY_THRESHOLD = 0.25;
+const THIRD_PARTY_THRESHOLD = 0.3;
 
 /** Returns true when a result of `analyzeText` is scored by the classifier for long texts. */
 export function isLongText({ tokens }) {
   return tokens.length > LONG_TEXT_TOKEN_COUNT;
+}
+
+// With almost no English words, as in emoji or another script, a score is only the model's bias.
+function hasEvidence({ tokens, riskHintMatches }) {
+  const listedWords = tokens.filter(({ word, isListed }) => isListed && !isBoundary(word));
+  return riskHintMatches.length > 0 || listedWords.length >= MINIMUM_LISTED_WORD_COUNT;
 }
 
 function selectRiskThreshold(analysis) {
@@ -39,6 +47,7 @@ export function createSafetyScreen(model) {
   const categoryClassifier = createLinearClassifier(model.category);
 
   function isProbableDisclosure(analysis, riskThreshold = selectRiskThreshold(analysis)) {
+    if (!hasEvidence(analysis)) return false;
     const predictRisk = isLongText(analysis) ? predictLongTextRisk : predictShortTextRisk;
     return predictRisk(extractRiskFeatures(analysis)) >= riskThreshold;
   }

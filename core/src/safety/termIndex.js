@@ -57,7 +57,8 @@ export function createTermIndex(terms, termClasses) {
       const phrases = [];
       collectPhrases(root, untaggedTokens, index, phrases);
       for (const phrase of phrases) phrase.terms.forEach((term) => foundTerms.add(term));
-      return { word, baseForm, phrases, isAdverb: adverbs.has(word) };
+      const isListed = words.has(word) || words.has(baseForm);
+      return { word, baseForm, phrases, isListed, isAdverb: adverbs.has(word) };
     });
     return { tokens, terms: foundTerms };
   }
