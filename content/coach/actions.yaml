@@ -7,7 +7,7 @@ actions:
   ask_teacher:
     label: Ask a teacher one question
     phrase: ask a teacher about one thing you need
-    patterns: ask|email|talk|speak|tell|see|go|message ... teacher|teachers|tutor|sir|miss, ask for help|an_extension|feedback|more_time, extension|retake|resit
+    patterns: ask|email|talk|speak|tell|see|go|message ... teacher|teachers|tutor|sir|miss, ask for help|an_extension|feedback|more_time, extension|retake|resit, move seats
     reflections: One specific question is easier to ask than "I don't get any of it". A message works too.
   ten_minute_start:
     label: Do just ten minutes
@@ -22,7 +22,7 @@ actions:
   practice_questions:
     label: Test myself on one topic
     phrase: test yourself on one topic for ten minutes
-    patterns: past|practice paper*|question*|test*, flashcard*|flash_cards|quizlet, test|quiz myself
+    patterns: past|practice paper*|question*|test*, flashcard*|flash_cards|quizlet, test|quiz myself, record myself, mind map*, go over my notes, blurting
     reflections: Getting some wrong is useful, because it shows exactly where to look.
   review_mistakes:
     label: See where the marks went
@@ -63,7 +63,7 @@ actions:
   invite_someone:
     label: Invite one person to something
     phrase: invite one person to do something small
-    patterns: invite|inviting, ask ... hang|come|meet|lunch, make plans, hang out with
+    patterns: invite|inviting, ask ... hang|come|meet|lunch, make plans, hang out with, suggest|organise|organize|plan a|something, suggest ... day
     reflections: A specific, small invitation is easiest to say yes to.
   give_space:
     label: Give it a day or two
@@ -83,7 +83,7 @@ actions:
   calm_request:
     label: Pick a calm moment to talk
     phrase: raise one thing at a calm moment
-    patterns: calm moment|time, when ... calm|calmer|good_mood, sit ... down, compromise|negotiate|a_deal, explain, talk|speak to|with <them>|my_mum|my_dad|my_parents, tell|ask <them>, ask|tell my? <parent>
+    patterns: calm moment|time, when ... calm|calmer|good_mood, sit ... down, compromise|negotiate|a_deal, explain, talk|speak to|with <them>|my_mum|my_dad|my_parents, tell|ask <them>, ask|tell my? <parent>, a sign, a rule, ask <them> to
     reflections: One topic and one request is plenty. Side by side, like on a walk, can be easier than face to face.
   quiet_place:
     label: Choose somewhere calm to go
@@ -143,7 +143,7 @@ actions:
   screen_break:
     label: Take a half-hour screen break
     phrase: take a half-hour break from your screen
-    patterns: screen break|time|limit, time|app limit*, delete ... app|<app>, break from, log off|out, turn off notifications, delete|uninstall it, set a limit|timer
+    patterns: screen break|time|limit, time|app limit*, delete ... app|<app>, break from, log off|out, turn off notifications, delete|uninstall it, set a limit|timer, app timer*, timer|limit|limits, greyscale|grayscale
     reflections: It's easier if you decide first what you'll do with the half hour.
   worry_time:
     label: Set a ten-minute worry time
@@ -224,7 +224,7 @@ actions:
     label: Tell an adult I trust
     phrase: tell an adult you trust what's going on
     suitsAnyTopic: true
-    patterns: adult, tell|telling|talk|talking|speak|ask|show to? my|a|the? school? <parent>|<relative>|<staff>, report it|them
+    patterns: adult, tell|telling|talk|talking|speak|ask|show to? my|a|the? school? <parent>|<relative>|<staff>, report it|them, ask|tell miss|sir
     reflections: You could open with "Something's been bothering me and I'd like some help." Writing it down works too.
   talk_to_friend:
     label: Talk to someone I'm close to

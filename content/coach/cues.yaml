@@ -177,7 +177,7 @@ cues:
     reflections:
       - It's hard to get anything done when your attention keeps slipping.
   not_knowing_why:
-    patterns: dont know|understand|get why|what_i_did|what_happened|what_changed, no explanation|warning|reason, out of nowhere|the_blue, wont tell me why|what, no idea why|what
+    patterns: dont know|understand|get why|what_i_did|what_happened|what_changed, no explanation|warning|reason, out of nowhere|the_blue, wont tell me why|what, no idea why
     reflections:
       - Not knowing why leaves your mind with nothing to hold on to.
       - It's harder when there's no clear reason.

@@ -7,7 +7,7 @@ reviewedOn: null
 # only for a message with two hints, one of them marked `isSubject`.
 hints:
   food:
-    patterns: <food>|brekkie|supper|hungry|hunger|full|yogurt|apple|soup|shakes|smoothie*|fruit|veg*|cracker*|cereal|pizza|cake|cookie*|candy|chips|rice|gum|craving*|fizzy|soda|takeaway*|treats|seconds|protein|cucumber|celery|lettuce
+    patterns: <food>|brekkie|supper|hungry|hunger|full|yogurt|apple|soup|shakes|smoothie*|fruit|veg*|cracker*|cereal|pizza|cake|cookie*|candy|chips|rice|gum|craving*|fizzy|soda|takeaway*|treats|seconds|protein|cucumber|celery|lettuce, fasts|starv*|diet*|snackin|munch*|carb|fats|dairy|toast|sandwich*|ice_cream
     isSubject: true
   weight:
     patterns: weigh*|kg|kgs|kilo|kilos|pounds|lbs|lb|stone|fat|scale|scales|size|inches|<thin>|slim*|waist|stomach|belly|tummy|thigh*|abs|flab*|chub*|2kg|3kg|5kg|10kg|bikini_body|summer_body

@@ -53,8 +53,8 @@ intents:
       - Sorry for making you repeat yourself.
   correction:
     effect: clarify
-    patterns: not what i said|meant|mean|asked|am_saying, i didnt|never say|said that|i|it|<they>|anything_about, you misunderstood|misread, you|your are? not listening|getting|understanding, you got|have ... wrong, ^ no? that is not it|right|true|the_point|the_problem|the_issue, ^ no? that_is? wrong $, ^ no? i meant, ^ no i mean|said, ^ no|what? it is not about school|friends|family|that|my|a|the|<them>, ^ no it is about|my|more, ^ no? im not ... im, you dont understand|get_it, ^ no not my|that_kind|like_that, who said, ^ <hedge>|no? i never said, ^ huh|what|eh it is about|not, ^ no? this isnt about, ^ no? it has nothing to do with, what are you talking|on about, what does that have to do, ^ no it|this|that is a? good|great|positive, ^ no im happy|pleased|excited, ^ no not, that is not the problem|issue|point, not what happened, ^ no? that is not what, ^ it is not like? that $|it|i, i didnt mean that $|i|kind, you have got the wrong, ^ what no, ^ what|huh|wait i mean|meant, <they>|no_one is|are|has|did? not dead|die|died, no_one died
-    exceptions: im not ... and|but|because|if|so|when|like im, im not sure|good|going, im not the|a|who, never said goodbye|bye|sorry|anything_to|it_to|thanks, ^ no not $|yet|sure|much|at|often|always|now|today|anymore|that|those|tomorrow|tonight|quite|exactly|right|anyone|for|since|in|to|a|<hedge>|usually|particularly
+    patterns: not what i said|meant|mean|asked|am_saying, i didnt|never say|said that|i|it|<they>|anything_about, you misunderstood|misread, you|your are? not listening|getting|understanding, you got|have ... wrong, ^ no? that is not it|right|true|the_point|the_problem|the_issue, ^ no? that_is? wrong $, ^ no? i meant, ^ no i mean|said, ^ no|what? it is not about school|friends|family|that|my|a|the|<them>, ^ no it is about|my|more, ^ no? im not sad|angry|mad|upset|worried|scared|stressed|anxious|nervous|jealous|lonely|embarrassed|annoyed|tired|hurt ... im, you dont understand|get_it, ^ no not my|that_kind|like_that, who said, ^ <hedge>|no? i never said, ^ huh|what|eh it is about|not, ^ no? this isnt about, ^ no? it has nothing to do with, what are you talking|on about, what does that have to do, ^ no it|this|that is a? good|great|positive, ^ no im happy|pleased|excited, ^ no not, that is not the problem|issue|point, not what happened, ^ no? that is not what, ^ it is not like? that $|it|i, i didnt mean that $|i|kind, you have got the wrong, ^ what no, ^ what|huh|wait i mean|meant, <they>|no_one is|are|has|did? not dead|die|died, no_one died
+    exceptions: im not ... and|but|because|if|so|when|like im, never said goodbye|bye|sorry|anything_to|it_to|thanks, ^ no not $|yet|sure|much|at|often|always|now|today|anymore|that|those|tomorrow|tonight|quite|exactly|right|anyone|for|since|in|to|a|<hedge>|usually|particularly
     reflections:
       - Sorry, I got that wrong.
       - Thanks for correcting me.
@@ -68,11 +68,16 @@ intents:
       - You're allowed to be fed up with me. A person you trust may do this better.
   goodbye:
     effect: end
-    patterns: bye|byee|cya|goodnight|gn|ttyl, ^ <hedge>? goodbye|night|good_night $, got_to_go now|$|bye|eat|sorry|thanks|dinner, i have|need to go now? $, see you|yes later? $, stop for now, ^ <hedge>? stop $, enough for now|today|tonight, leave it there, im going to go|bed|sleep now? $, im going to go to? bed|sleep|eat|do, im done talking|here|for, can we stop, that is all for|thanks|$, im off $, im ok|good|fine for now, ^ <hedge>|no? im good|ok|fine|done thanks $, ^ no thanks $, ^ not|no bye
+    patterns: bye|byee|cya|ttyl, goodnight|gn $, ^ <hedge>? goodbye|night|good_night $, got_to_go now|$|bye|eat|sorry|thanks|dinner, i have|need to go now? $, see you|yes later? $, stop for now, enough for now|today|tonight, leave it there, im going to go|bed|sleep now? $, im going to go to? bed|sleep|eat|do, im done talking|here|for, can we stop, that is all for|thanks|$, im off $, im ok|good|fine for now, ^ <hedge>|no? im good|ok|fine|done thanks $, ^ no thanks $, ^ not|no bye
     exceptions: say|said|saying bye|goodnight
     reflections:
       - Okay, we'll stop here. Take care of yourself.
       - Bye for now. Thanks for talking.
+  stop:
+    effect: end
+    patterns: ^ <hedge>? stop $
+    reflections:
+      - Okay, we'll stop.
   topic_change:
     effect: restart
     patterns: talk about something|anything else|different, ^ <hedge>? something else $, change the? subject|topic, different|new|another topic|subject $, there is something else, ^ one more thing $

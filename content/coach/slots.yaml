@@ -35,8 +35,14 @@ people:
   uncle: { phrase: your uncle, group: family, patterns: uncle }
   cousin: { phrase: your cousin, group: family, patterns: cousin }
   best_friend: { phrase: your best friend, group: friend, patterns: best friend }
-  friend: { phrase: your friend, group: friend, patterns: friend }
-  friends: { phrase: your friends, group: friend, patterns: friends, exceptions: friends mum|dad }
+  friend: { phrase: your friend, group: friend, patterns: friend, exceptions: friend group }
+  friends:
+    {
+      phrase: your friends,
+      group: friend,
+      patterns: 'friends, friend group',
+      exceptions: friends mum|dad,
+    }
   ex: { phrase: your ex, group: partner, patterns: ex }
   boyfriend: { phrase: your boyfriend, group: partner, patterns: my boyfriend }
   girlfriend: { phrase: your girlfriend, group: partner, patterns: my girlfriend }

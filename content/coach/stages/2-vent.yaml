@@ -65,8 +65,9 @@ stages:
       stop:
         patterns: ^ to? stop, to stop $
         reflections: More than anything, you want it to stop.
+        exceptions: stop for now
       thanks:
-        patterns: ^ thank_you|thanks, say thank*
+        patterns: ^ thank_you|thanks $|for_everything|for_being, say thank*
         reflections: So there's a thank-you in there.
       not_ok:
         patterns: ^ no $, ^ that? im not ok|fine|$, ^ not $, struggling, need help
@@ -105,7 +106,7 @@ stages:
         patterns: <pet>
         reflections: Animals can be good company, and they never interrupt.
       named:
-        patterns: <parent>|<sibling>|<relative>|<friend>|<partner>|<staff>|family, ^ yes
+        patterns: <parent>|<sibling>|<relative>|<friend>|<partner>|<staff>|family, ^ yes, neighbour|neighbor|classmate|teammate
         reflections:
           - So there's {namedPerson}. Even one person can make it less lonely.
           - So there's someone. Even one person can make it less lonely.

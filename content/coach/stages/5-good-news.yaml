@@ -19,10 +19,10 @@ stages:
         patterns: practic*|practis*|revis*|studied|study*|trained|training|worked|prepared, kept trying|going, didnt give up, past papers
         reflections: So there was real effort behind it, and that part is yours.
       courage:
-        patterns: brave|chance|courage|scared|nervous, went for it, pushed|made|forced myself, said hi|yes, spoke
+        patterns: brave|chance|courage|scared|nervous, went for it, pushed|made|forced myself, said hi|yes, spoke, asked <them>
         reflections: So you went ahead without knowing how it would turn out.
       help:
-        patterns: asked|help|helped
+        patterns: asked for, help|helped
         reflections: Letting other people in is a skill too.
     acknowledgements:
       - Thanks for telling me how it came about.

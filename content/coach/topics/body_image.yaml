@@ -102,7 +102,7 @@ situations:
         acknowledgement: People rarely inspect anyone else's photo the way they inspect their own.
   growing_differently:
     summary: your body changing at its own pace
-    patterns: too|so|am|being short|tall|flat_chested, shortest|tallest|smallest, my height, puberty, late bloomer, look ... younger|like_a_kid|12, voice hasnt, flat chest*
+    patterns: too|so|am|being short|tall|flat_chested, shortest|tallest|smallest, my height, puberty, late bloomer, look ... younger|like_a_kid|12, voice hasnt, flat chest*, tall ... im still tiny|short|small
     reflections:
       - Bodies grow on their own timetables, and it's hard to feel like the odd one out.
     details:

@@ -179,7 +179,7 @@ situations:
     details:
       - question: Which piece is pressing on you most?
         acknowledgement: So that's the one shouting loudest.
-      - question: What's on the pile right now?
+      - question: How much is on the pile altogether?
         acknowledgement: It's a lot to hold in your head at once.
     questions:
       hardest:

@@ -125,8 +125,9 @@ const EFFECT_HANDLERS = {
 export function respondToIntent(turn) {
   const { intent } = turn.message;
   if (!intent || findRequestedPath(turn.message)) return null;
-  // "Nothing", "sorry" or "thank you" is a real answer to some questions.
-  const mayBeAnswer = intent.effect === 'simplify' || ['apology', 'thanks'].includes(intent.id);
+  // "Nothing", "sorry", "stop" or "thank you" is a real answer to some questions.
+  const mayBeAnswer =
+    intent.effect === 'simplify' || ['apology', 'stop', 'thanks'].includes(intent.id);
   if (mayBeAnswer && findStageAnswer(turn, turn.state.stageId)) return null;
   return EFFECT_HANDLERS[intent.effect](turn, [intent.reflections]);
 }

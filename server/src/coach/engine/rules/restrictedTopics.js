@@ -27,7 +27,8 @@ function stateLimit(turn, restrictedTopic) {
   const { script, state, message } = turn;
   // Good news is never the frame for a restricted topic: its questions would praise it.
   const keepsTopic = state.topicId !== null && state.topicId !== 'positive';
-  const newTopicId = [null, 'positive'].includes(message.topicId) ? 'other' : message.topicId;
+  const newTopicId =
+    message.situations.find(({ topicId }) => topicId !== 'positive')?.topicId ?? 'other';
   const topicState = keepsTopic ? state : startTopic({ ...turn, state: INITIAL_STATE }, newTopicId);
   const nextState = {
     ...completeStages(fillSlots(topicState, message, script), 'situation', 'detail', 'feeling'),
