@@ -43,7 +43,8 @@ const Notice = ({
 const createStyles = ({ radii, spacing }) =>
   StyleSheet.create({
     notice: { rowGap: 0, paddingHorizontal: spacing.large, borderRadius: radii.row },
-    message: { flexGrow: 1, flexShrink: 1, flexBasis: 200, paddingVertical: spacing.medium },
+    // With flexShrink as well, Yoga would ignore the basis and never wrap the action.
+    message: { flexGrow: 1, flexBasis: 200, paddingVertical: spacing.medium },
   });
 
 export default Notice;
