@@ -17,6 +17,14 @@ const apiUrl = isBrowser
   ? process.env.EXPO_PUBLIC_PREVIEW_API_URL
   : process.env.EXPO_PUBLIC_PHONE_API_URL;
 
+// A multiline field grows with its text, as it does on a phone.
+if (isBrowser) {
+  document.head.insertAdjacentHTML(
+    'beforeend',
+    '<style>textarea { field-sizing: content }</style>',
+  );
+}
+
 const clock = createAdjustableClock(phoneDevice.clock.getTimezone());
 phoneDevice.clock.subscribeToTicks(clock.emitTick);
 
