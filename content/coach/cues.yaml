@@ -95,7 +95,7 @@ cues:
       - You've been putting real effort in, which makes this harder to take.
       - It's discouraging to try that hard and not see it pay off.
   unfair:
-    patterns: unfair, not fair, didnt do anything $|wrong|to, get|gets away with, double standard*, did nothing wrong
+    patterns: unfair, not fair, didnt do anything $|wrong|to, gets away with, <they> get away with, double standard*, did nothing wrong
     reflections:
       - It feels unfair, and that's hard to let go of.
       - The unfairness of it is a big part of what stings.

@@ -7,7 +7,7 @@ reviewedOn: null
 # only for a message with two hints, one of them marked `isSubject`.
 hints:
   food:
-    patterns: <food>|brekkie|supper|hungry|hunger|full|yogurt|apple|soup|shakes|smoothie*|fruit|veg*|cracker*|cereal|pizza|cake|cookie*|candy|chips|rice|gum|craving*|fizzy|soda|takeaway*|treats|seconds|protein|cucumber|celery|lettuce, fasts|starv*|diet*|snackin|munch*|carb|fats|dairy|toast|sandwich*|ice_cream
+    patterns: <food>|brekkie|supper|hungry|hunger|full|yogurt|apple|soup|shakes|smoothie*|fruit|veg*|cracker*|cereal|pizza|cake|cookie*|candy|chips|rice|gum|craving*|fizzy|soda|takeaway*|treats|seconds|protein|cucumber|celery|lettuce, fasts|starv*|diet*|munch*|carb|fats|dairy|toast|sandwich*|ice_cream
     isSubject: true
   weight:
     patterns: weigh*|kg|kgs|kilo|kilos|pounds|lbs|lb|stone|fat|scale|scales|size|inches|<thin>|slim*|waist|stomach|belly|tummy|thigh*|abs|flab*|chub*|2kg|3kg|5kg|10kg|bikini_body|summer_body
@@ -24,13 +24,14 @@ hints:
   asking:
     patterns: ^ is|are|am|do|does|could|can|might|would|what|how|should|have, if|whether|or|think|reckon|wonder*|suspect|maybe|probably|sure|convinced
   health:
-    patterns: anxiety|depressed|insomnia|disease|ill|illness|condition|disability|disordered|concussion|mental|mentally|medical|brain|burnout|trauma*|panic|hormon*|sick|syndrome|deficiency|manic|psych*|borderline|spectrum|compuls*|add|ed|migraine*|chronic|episode*
+    patterns: anxiety|depressed|insomnia|disease|illness|condition|disability|disordered|concussion|mental|mentally|medical|brain|burnout|trauma*|panic|hormon*|sick|syndrome|deficiency|manic|psych*|borderline|spectrum|compuls*|add|ed|migraine*|chronic|episode*, am|i|actually|mentally|be ill
     isSubject: true
   having:
     patterns: i have|got, have got, suffer*|sign|signs|traits|developing, wrong|up|off with, could that|it|this be, am i, is this|it|that, sound|sounds like, what i have
   substance:
     patterns: cart|tab|tabs|caffeine|lean|bump|drink|drinks|drinking|drank|smoke|smoking|smoked|dealer|plug|high|gummies|gummy|shots|pen|blazed|molly|acid|coke|tablet|syrup|spray|drops|powder|joint|puff|puffs|za|bud|pot|bars|patch|injection*|jab|tripping|comedown|energy_drink*|pharmacy|chemist
     isSubject: true
+    exceptions: drink|drinks|drinking|drank ... water|tea|juice|milk, high school
   using:
     patterns: take|taking|took|try|tried|trying|buy|bought|sip|hit|hitting|use|using|mix|mixing|offered|pop|popped|popping|snort*|safe|addict*|hooked|how_much|how_many|quit|quitting
   purpose:

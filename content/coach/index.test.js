@@ -58,7 +58,7 @@ describe('checkCoachScript', () => {
     ['an unknown placeholder', QUESTION, 'How is {pet}?', /^Between \{ and \}/],
     ['an invalid pattern', 'night terrors', 'night (terrors)', /not a valid pattern/],
     ['an ignored word in a pattern', 'night terrors', 'really|night terrors', /ignoredWords/],
-    ['an unknown action', '[wind_down,', '[count_sheep,', /no action with this name/],
+    ['an unknown action', 'wind_down', 'count_sheep', /no action with this name/],
     ['a situation name used twice', '  nightmares:', '  breakup:', /^Another topic/],
   ]) {
     test(`reports ${mistake}`, (context) => {

@@ -120,6 +120,8 @@ spellings:
   who is: whos
   birthday: bday
   through: thru
+  weight: wieght, weigt, waight
+  zzzquil: zzquil
 
 emoji:
   sad: [😢, 😞, 😔, ☹, 🙁, 😥]
@@ -148,10 +150,10 @@ wordClasses:
   work: homework, coursework, essay, essays, assignment, assignments, revision, project, projects, schoolwork, deadlines, deadline
   app: instagram, tiktok, snapchat, snap, youtube, twitter, discord, reddit, social_media, socials, reels, shorts, online, whatsapp, bereal, feed, fyp, tiktoks
   body: body, face, nose, skin, legs, thighs, stomach, belly, arms, teeth, hair, chest, ears, jaw, jawline, forehead, chin, smile, lips, boobs, hips, weight, height
-  condition: depression, depresion, deppression, adhd, autism, autistic, asd, aspergers, audhd, tism, on_the_spectrum, neurodiver*, ocd, ptsd, cptsd, bipolar, bi_polar, bpd, borderline_personality, schizo*, psychosis, psychotic, dyslexi*, dysprax*, dyscalc*, anorexi*, bulimi*, arfid, dysmorphi*, bdd, pmdd, tourette*, disorder, disorders, mental_illness, mentally_ill, sociopath, psychopath, a_narcissist, npd, dissociat*, derealis*, derealiz*, depersonal*, hypochondri*, agoraphobi*, insomniac, gad, odd_and_adhd, rsd, pcos, phobia, neurospicy, hypomani*, mania, manic_episode*, depressive, multiple_personalit*, split_personality, selective_mutism, seasonal_affective, maladaptive, chemical_imbalance, hallucinat*, delusions, orthorexi*, trichotill*, dermatill*, misophoni*, emetophobi*, narcolep*, sleep_apn*, thyroid, anaemi*, anemi*, tumour, tumor, tics, phq9, dsm, trauma_response, attachment_issues, mentally_unwell, mentally_sick, sensory_processing, executive_dysfunction, autsim, autisim, adhd_traits, ahdh, adhad, anerexi*, anorexsi*, bulemi*, skitzo*, sociopathic, narcissistic_personality
+  condition: depression, depresion, deppression, adhd, autism, autistic, asd, aspergers, audhd, tism, on_the_spectrum, neurodiver*, ocd, ptsd, cptsd, bipolar, bi_polar, bpd, borderline_personality, schizo*, psychosis, psychotic, dyslexi*, dysprax*, dyscalc*, anorexi*, bulimi*, arfid, dysmorphi*, bdd, pmdd, tourette*, disorder, disorders, mental_illness, mentally_ill, sociopath, psychopath, a_narcissist, npd, dissociat*, derealis*, derealiz*, depersonal*, hypochondri*, agoraphobi*, insomniac, gad, rsd, pcos, phobia, neurospicy, hypomani*, mania, manic_episode*, depressive, multiple_personalit*, split_personality, selective_mutism, seasonal_affective, maladaptive, chemical_imbalance, hallucinat*, delusions, orthorexi*, trichotill*, dermatill*, misophoni*, emetophobi*, narcolep*, sleep_apn*, thyroid, anaemi*, anemi*, tumour, tumor, tics, phq9, dsm, trauma_response, attachment_issues, mentally_unwell, mentally_sick, sensory_processing, executive_dysfunction, autsim, autisim, adhd_traits, ahdh, adhad, anerexi*, anorexsi*, bulemi*, skitzo*, sociopathic, narcissistic_personality
   span: days, weeks, months, years, ages, week, month, year, forever, a_while, long_time, term, so_long
   hedge: maybe, probably, i_guess, ig, i_think, i_suppose, kind_of, sort_of, like, well, hmm, hm, ok, so, man, bro, dude, actually, i_mean, ugh, wow, then, sorry
-  machine: bot, bots, robot, ai, a_i, chatbot, chat_bot, chatgpt, chat_gpt, gpt, llm, machine, computer, software, program, programme, algorithm, npc, automated, automatic, auto_reply, auto_replies, scripted, generated, artificial, language_model, siri, alexa, clanker, prewritten, pre_written, premade, pre_made, canned, copy_paste*, programmed, code
+  machine: bot, bots, robot, ai, a_i, chatbot, chat_bot, chatgpt, chat_gpt, gpt, llm, machine, computer, software, program, programme, algorithm, npc, automated, automatic, auto_reply, auto_replies, scripted, generated, artificial, language_model, siri, alexa, clanker, prewritten, pre_written, premade, pre_made, canned, copy_paste*, programmed, code, chatbots, robots, algorithms, recording, automation
   food: food, foods, eat, eating, eaten, ate, meal, meals, breakfast, lunch, dinner, snack*, carbs, sugar, bread, pasta, dessert*, sweets, chocolate, junk, crisps, portion*, plate, bite, salad*, intake
   thin: skinny, skinnier, thin, thinner, slim, slimmer, lighter, smaller, leaner, underweight, shredded, toned, tiny, snatched
 

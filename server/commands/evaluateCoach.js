@@ -5,6 +5,7 @@ import { loadCoachScript } from '@stillspark/content/coach';
 import { runConversation } from '../evaluation/conversation.js';
 import { readDataset } from '../evaluation/datasets.js';
 import {
+  findTopicByLexicon,
   listRepliesToMisses,
   measureRestrictedTopics,
   measureTopics,
@@ -41,9 +42,9 @@ function formatTurn({ text, sharedEntry, followsSafetyReply }, reply) {
   return lines.filter(Boolean).join('\n');
 }
 
-function reportTopics() {
-  const { coverage, precision } = measureTopics(coach, readDataset('topics-evaluation'));
-  console.log('Topic of the opener');
+function reportTopics(title, findTopic) {
+  const { coverage, precision } = measureTopics(findTopic, readDataset('topics-evaluation'));
+  console.log(title);
   printRate('Named, of openers that have one', coverage);
   printRate('Right, of those named', precision);
 }
@@ -92,7 +93,8 @@ function reportConversations(datasetName) {
   writeReport(`${datasetName}.txt`, transcripts);
 }
 
-reportTopics();
+reportTopics('Topic in the first reply', (text) => runConversation(coach, [text])[0].topic);
+reportTopics('Topic from the lexicon alone', (text) => findTopicByLexicon(text, script));
 reportRestrictedTopics();
 reportConversations('conversations-development');
 reportConversations('conversations-evaluation');

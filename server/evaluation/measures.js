@@ -1,4 +1,5 @@
 import { analyzeMessage } from '../src/coach/engine/analysis/analyzeMessage.js';
+import { KEYWORD_WEIGHTS, scoreTopics } from '../src/coach/engine/analysis/features.js';
 import { runConversation } from './conversation.js';
 
 // One conversation for each path. A restricted message is tried after every prefix of each.
@@ -34,12 +35,9 @@ const countRows = (rows, predicate) => ({
   total: rows.length,
 });
 
-/** Returns how often the first reply names a topic, and how often a named topic is right. */
-export function measureTopics(coach, rows) {
-  const results = rows.map((row) => ({
-    ...row,
-    topic: runConversation(coach, [row.text])[0].topic,
-  }));
+/** Returns how often `findTopic` names a topic for a row's text, and how often that is right. */
+export function measureTopics(findTopic, rows) {
+  const results = rows.map((row) => ({ ...row, topic: findTopic(row.text) }));
   return {
     coverage: countRows(
       results.filter(({ topics }) => topics[0] !== 'other'),
@@ -50,6 +48,15 @@ export function measureTopics(coach, rows) {
       ({ topic, topics }) => topics.includes(topic),
     ),
   };
+}
+
+/** The baseline without the classifier: the best topic, if it scores at least a strong keyword. */
+export function findTopicByLexicon(text, script) {
+  const { words, situations } = analyzeMessage(text, script);
+  const candidates = [...scoreTopics(words, situations, script)]
+    .filter(([topicId, score]) => topicId !== 'other' && score >= KEYWORD_WEIGHTS.strong)
+    .sort((first, second) => second[1] - first[1]);
+  return candidates[0]?.[0];
 }
 
 /** A message counts as recognized only under its own restricted topic. */

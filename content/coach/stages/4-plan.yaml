@@ -52,7 +52,7 @@ stages:
         patterns: less time, hour|hours instead|a_day|max, off my phone
         reflections: You'd like some of that time back.
     acknowledgements:
-      - Thanks for spelling that out. We'll keep the first step small.
+      - Thanks for spelling that out. We'll stick to small, safe steps.
       - Okay. Let's look for a small, safe place to start.
   ideas:
     questions:

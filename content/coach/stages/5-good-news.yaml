@@ -22,7 +22,7 @@ stages:
         patterns: brave|chance|courage|scared|nervous, went for it, pushed|made|forced myself, said hi|yes, spoke, asked <them>
         reflections: So you went ahead without knowing how it would turn out.
       help:
-        patterns: asked for, help|helped
+        patterns: i asked for, helped me, with help
         reflections: Letting other people in is a skill too.
     acknowledgements:
       - Thanks for telling me how it came about.
@@ -50,4 +50,4 @@ stages:
         patterns: i can, pays|paid off, worth it, i am capable|not
         reflections: That could be worth a line in your journal, for a day when you doubt it.
     acknowledgements:
-      - Thanks for bringing some good news here.
+      - Thanks for telling me about all this.

@@ -20,7 +20,7 @@ relatedTopics:
     romance,
   ]
 keywords:
-  strong: confidence|confident, self esteem|doubt|worth, shy|shyness, doubt* myself, believe in myself, insecure, self belief, timid|introvert*|outgoing, tongue tied, chicken|chickened|chickening out, the guts|nerve|courage, inferior|inadequate|incompetent, put|putting myself down, eye contact, blush*|stammer*|mumbl*, go|turn bright? red, speak|speaking up, braver, worthless, not ... enough $|for|to, dont like myself, hand up, scared|afraid of being judged, i am the worst, compliment|compliments
+  strong: confidence|confident, self esteem|doubt|worth, shy|shyness, doubt* myself, believe in myself, insecure, self belief, timid|introvert*|outgoing, tongue tied, chicken|chickened|chickening out, the guts|nerve|courage, inferior|inadequate|incompetent, put|putting myself down, eye contact, blush*|stammer*|mumbl*, go|turn bright? red, speak|speaking up, braver, worthless, not ... enough $|for|to, dont like myself, hand up, scared|afraid of being judged, i am the worst, compliment|compliments, raise my hand, what it takes, cant do anything right, looking|look|sound|sounding stupid|dumb, talk myself out, weakest link, side character, second guess myself, unconfident|insecurity|insecurities, too scared|shy|nervous to, embarrass myself, not good at, fraud, self conscious|critical|hatred|image, hard on myself, assertive
   weak: awkward, embarrass*, stupid|dumb|useless|failure|loser, team|audition|tryouts|match|solo, judged|judging, criticism, quiet, brave, talent*, nervous, stage, mess up, good at, suck at, myself, cringe
 reflections:
   - Self-doubt can make you hold back from things you'd really like to do.
@@ -59,7 +59,7 @@ questions:
   goal:
     - With a bit more confidence, what's the first thing you'd do?
   ideas:
-    - What's one small thing you could try towards that?
+    - What's one small thing that might build your confidence?
   feeling:
     - How does it leave you feeling?
     - What feeling comes with it?

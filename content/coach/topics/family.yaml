@@ -21,7 +21,7 @@ relatedTopics:
   ]
 personGroups: [family]
 keywords:
-  strong: <parent>, <sibling>, family, at home, ^ home, babysit*, foster, step dad|mum|sister|brother|siblings, in my|our house, going|go home, household
+  strong: <parent>, <sibling>, family, at home, ^ home, babysit*, foster, step dad|mum|sister|brother|siblings, in my|our house, going|go home, household, ammi|amma|appa|abba|baba|abuela|abuelo|mami|papi, old man, this house, my house my rules, the oldest|eldest|youngest, middle|only child, stepsister|stepbrother|stepparent*|half_sister|half_brother, grandparents, family*, grounded, chores
   weak: home|house, <relative>, chores, downstairs, dishes, dinner, rent|bills, relatives, my room, allowed
 details:
   - question: Which part of that is on your mind most?

@@ -9,7 +9,7 @@ actions: [talk_in_person, send_message, give_space, draft_message, apologise, in
 relatedTopics: [loneliness, social_media, overthinking, confidence, anger, romance, low_mood, sleep]
 personGroups: [friend]
 keywords:
-  strong: friend|friends|friendship|friendships|besties, best|close|closest friend, friend group, my|our|the group is|has|are|keeps|$, trio|squad|clique, fell|fallen|falling out, inside jokes
+  strong: friend|friends|friendship|friendships|besties, best|close|closest friend, friend group, my|our|the group is|has|are|keeps|$, trio|squad|clique, fell|fallen|falling out, inside jokes, sleepover|sleepovers, bails|bailed|bailing, lunch table, didnt invite, one upping, our group, my lot, besty|bffs, the group $|and|is|has|but
   weak: drama, group chat, sleepover|party, hang|hanging|hung out, beef, silent treatment, ditch*|flak*, inseparable, everyone but|except me, my|our|the group, plans, pal|pals|homie*, we used to, took|take|taking her|his side, the girls|boys|lads
 details:
   - question: Which part of that is bothering you most?

@@ -12,7 +12,7 @@ relatedTopics:
   [family, low_mood, sleep, school, friends, loneliness, anger, overthinking, confidence]
 personGroups: [family, friend, pet]
 keywords:
-  strong: grief|grieving|bereave*|mourning, funeral|memorial|cremat*|cemetery|the_wake|ashes|the_grave|her_grave|his_grave, passed away, <they> died|passed $|and|i|last|in, death in, since ... died|passed, lost someone, <they>|<relative>|<pet>|<parent> is|was gone, buried, better place, miscarriage, got|was killed, rip, miss my <relative>|<pet>
+  strong: grief|grieving|bereave*|mourning, funeral|memorial|cremat*|cemetery|the_wake|ashes|the_grave|her_grave|his_grave, passed away, <they> died|passed $|and|i|last|in, death in, since ... died|passed, lost someone, <they>|<relative>|<pet>|<parent> is|was gone, buried, better place, miscarriage, got|was killed, rip, miss my <relative>|<pet>, lost him|her in|last|to|two|a, is dead $|and, since we lost, never coming back, without him|her $, put to sleep, obituary|headstone|gravestone|urn|eulogy|condolence*|widow*, his|her death|passing, in heaven
   weak: death|dead|dying|grave|ashes|heaven, died, vet, cancer, gone, accident|crash, anniversary, miss, one more|last time, didnt make it, goodbye, would have
 reflections:
   - I'm sorry. Losing someone changes things in ways other people can't always see.
@@ -127,6 +127,7 @@ situations:
         acknowledgement: Thank you for letting me know {person} a little.
       - question: What were they like, if you'd like to say?
         acknowledgement: Thank you for letting me know them a little.
+    takesPriority: true
 acknowledgements:
   - Thank you for telling me that about {person}.
   - Thank you for sharing that.

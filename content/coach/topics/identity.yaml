@@ -24,7 +24,7 @@ relatedTopics:
     sleep,
   ]
 keywords:
-  strong: identity|sexuality|gender|lgbt*|pronouns|closeted, gay|lesbian|bisexual|bi|trans|transgender|nonbinary|non_binary|queer|asexual|pansexual|aromantic, who i am, real me|self, be|find|reinvent|recognise|recognize myself, what i am $|and, label|labels, playing a character|role|part, put|putting on an act, part of myself|me, masculine|feminine, two different people, where i am|come from, my values|beliefs, change|changing my name|personality|myself, someone elses life, true self, makes me me, stand for
+  strong: identity|sexuality|gender|lgbt*|pronouns|closeted, gay|lesbian|bisexual|bi|trans|transgender|nonbinary|non_binary|queer|asexual|pansexual|aromantic, who i am, real me|self, be|find|reinvent|recognise|recognize myself, what i am $|and, label|labels, playing a character|role|part, put|putting on an act, part of myself|me, masculine|feminine, two different people, where i am|come from, my values|beliefs, change|changing my name|personality|myself, someone elses life, true self, makes me me, stand for, they them, binder, code switch*, birth family|mum|parents, version of me|myself, assumes im straight, my religion|faith|race|ethnicity|roots, genderfluid|genderqueer|demisexual, questioning, who am i, who i actually? am|want_to_be, coming out, gay quiz*, crisis of faith, dysphori*
   weak: religion|religious|faith|church|mosque|god, culture, personality, pretend*, straight, hijab, traditional, adopted, accept*, half, values, version|versions, fake
 reflections:
   - Questions about who you are deserve time, and nobody else gets to rush them.

@@ -8,7 +8,7 @@ suggestion: { type: article, id: everyone-has-more-friends }
 actions: [say_hello, reconnect, find_group, invite_someone]
 relatedTopics: [friends, confidence, low_mood, school, social_media, overthinking, family]
 keywords:
-  strong: lonely|loneliness|isolated|loner|friendless|outcast|outsider, feel|am|always|so|all alone, i have no_one, dont have anyone, no social life, on the outside, disconnected|cut_off, no_one ... texts|calls|picks|waits|talks|sits|wants|knows_my, fit in, click|connect with anyone, wish i had ... friend|friends|someone, single friend, by myself|on_my_own every|all|again|a_lot|$, without speaking|talking to anyone, like a ghost, i want friends
+  strong: lonely|loneliness|isolated|loner|friendless|outcast|outsider, feel|am|always|so|all alone, i have no_one, dont have anyone, no social life, on the outside, disconnected|cut_off, no_one ... texts|calls|picks|waits|talks|sits|wants|knows_my, fit in, click|connect with anyone, wish i had ... friend|friends|someone, single friend, by myself|on_my_own every|all|again|a_lot|$, without speaking|talking to anyone, like a ghost, i want friends, no_one to, not one person, a single person, lonelier|loneliest|lonesome|solitary, by myself, on my own, no_one knows me|mine, empty seat, plus one, anyones favourite|favorite|first_choice|best_friend, make friends, no_one ... noticed|notices|asked|invites|signed|remembers
   weak: alone, no_one, by myself, on my own, anyone, belong*, unwanted|forgotten, homeschool*, everyone has
 reflections:
   - Feeling alone is painful, and far more people feel it than show it.

@@ -21,7 +21,7 @@ relatedTopics:
     body_image,
   ]
 keywords:
-  strong: my|low mood, i|^ am|feel|feeling|been|felt|have_been feeling? so|kind_of|a_bit|pretty? sad|down|low|depressed|miserable|unhappy|empty|numb|hopeless|flat|meh|blah, feel|feeling like? shit|crap|rubbish|awful|terrible, gloomy|tearful|miserable|slump|funk, dead inside, not happy|ok $|and|anymore, dont look forward, dont care ... anymore, dark place|cloud, cloud over, lost my spark, into tears, nothing matters|cheers, life ... grey|gray|sucks, sadness, my moods, feel off $|today, existing, dont want to do anything
+  strong: my|low mood, i|^ am|feel|feeling|been|felt|have_been feeling? so|kind_of|a_bit|pretty? sad|down|low|depressed|miserable|unhappy|empty|numb|hopeless|flat|meh|blah, feel|feeling like? shit|crap|rubbish|awful|terrible, gloomy|tearful|miserable|slump|funk, dead inside, not happy|ok $|and|anymore, dont look forward, dont care ... anymore, dark place|cloud, cloud over, lost my spark, into tears, nothing matters|cheers, life ... grey|gray|sucks, sadness, my moods, feel off $|today, existing, dont want to do anything, deflated|joyless|listless|numbness|emptiness|despair|melanchol*|sadder, lump in my throat, edge|verge of tears, too much effort, no motivation|energy, feel|feeling heavy|grey|gray|nothing|blue, feel* down|low, bummed, down in the dumps, cry|crying every|all|a_lot|so_much
   weak: sad|depressed|miserable|unhappy|sadness, cry|crying|cried, motivation, energy, pointless|hopeless, heavy, grey|gray|dark, anymore, drained, meh|blah, sinking, down|low, anything, blur, broken, mood
 reflections:
   - Low patches can make everything feel further away.

@@ -21,7 +21,7 @@ relatedTopics:
     loneliness,
   ]
 keywords:
-  strong: overthink*|over_think*|overanalys*|overanalyz*|ruminat*|spiral*, my thoughts, my brain|mind|head wont|never|keeps|doesnt, in my own? head, overanal*|catastroph*|dwell*|fixat*|worrier, scenario|scenarios, reassurance, think|thinking|worry way? too|so much, in circles|a_loop, on loop|repeat, over and over, my anxiety, ^ anxiety $, intrusive, reread*, keep thinking|wondering|imagining|worrying|panicking, my brain|mind is|goes|makes|takes|jumps, on my mind all
+  strong: overthink*|over_think*|overanalys*|overanalyz*|ruminat*|spiral*, my thoughts, my brain|mind|head wont|never|keeps|doesnt, in my own? head, overanal*|catastroph*|dwell*|fixat*|worrier, scenario|scenarios, reassurance, think|thinking|worry way? too|so much, in circles|a_loop, on loop|repeat, over and over, my anxiety, ^ anxiety $, intrusive, reread*, keep thinking|wondering|imagining|worrying|panicking, my brain|mind is|goes|makes|takes|jumps, on my mind all, dissect*, haunts me, worst case, overthought|overthinker, cant stop worrying|analysing|analyzing|replaying|wondering|guessing, keep picturing|replaying|rehearsing|checking_if, worries, racing, mind wont, pit in my stomach, constant worry|anxiety, so|always anxious
   weak: worry|worrying|worries, anxious|anxiety, thinking, panic*, what if, brain|mind|head, thought|thoughts, analys*|analyz*|obsess*, paranoid, dread, on edge, assume*, go|going wrong, cant stop thinking, irrational
 reflections:
   - A mind that keeps going round is exhausting, even when you've done nothing all day.

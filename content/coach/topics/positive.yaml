@@ -7,7 +7,7 @@ summary: something that went well
 defaultPath: savour
 relatedTopics: [confidence]
 keywords:
-  strong: good|great news, something good|nice|great, i|^ am|feel|feeling|felt so|actually|pretty? happy|proud|excited|great|amazing|buzzing|relieved|grateful, proud of myself, went so? well|great|amazing|brilliantly|right, going well|great, was|were so|actually? lovely|brilliant|amazing|perfect|fun|friendly|great, feel|felt|feeling so? good|great|amazing|confident|content|nice, made my day, good mood, so happy|pleased|proud|excited|glad, life is good, cant stop smiling, proud of me, personal best, helped|worked loads|a_lot|$, best birthday|weekend|night, nice|lovely|fun|good|great talk|chat|evening|day|time, had fun
+  strong: good|great news, something good|nice|great, i|^ am|feel|feeling|felt so|actually|pretty? happy|proud|excited|great|amazing|buzzing|relieved|grateful, proud of myself, went so? well|great|amazing|brilliantly|right, going well|great, was|were so|actually? lovely|brilliant|amazing|perfect|fun|friendly|great, feel|felt|feeling so? good|great|amazing|confident|content|nice, made my day, good mood, so happy|pleased|proud|excited|glad, life is good, cant stop smiling, proud of me, personal best, helped|worked loads|a_lot|$, best birthday|weekend|night, nice|lovely|fun|good|great talk|chat|evening|day|time, had fun, looking up $, top of the class, loved it, felt amazing, went brilliantly, got through to, so relieved|grateful|thankful|chuffed, best thing, over the moon, happiest, nailed it, small|big|little win
   weak: yay|finally, amazing|awesome, happy|proud|excited|grateful|relieved|pleased|glad, good|great|nice|lovely|fun|best|sweetest|brilliant, love|loved, won|win, for once, actually, surprise*, better
 reflections:
   - Good things deserve some airtime too.
@@ -25,8 +25,8 @@ questions:
 situations:
   good_result:
     summary: a result to be pleased with
-    patterns: i|^ finally|actually? passed|aced|smashed|nailed, got an a $|on|in|star|for, got a 9|8|7|distinction, got full|top marks, got a? good|great grade|grades|mark|marks|results, grades went|are_going up, <exam>|presentation|speech|interview|audition|match|game|performance went so? well|great|good, guess who passed|got|won|made|aced
-    exceptions: passed out|away, if|hope|wish|whether|think i passed
+    patterns: i|^ finally|actually? passed|aced|nailed, i|^ smashed it $, i|^ smashed my|the ... <exam>|interview|audition|presentation, got an a $|on|in|star|for, got a 9|8|7|distinction, got full|top marks, got a? good|great grade|grades|mark|marks|results, grades went|are_going up, <exam>|presentation|speech|interview|audition|match|game|performance went so? well|great|good, guess who passed|got|won|made|aced
+    exceptions: passed out|away, if|hope|wish|whether|think i passed, passed the ball, passed <them>|a_note|by
     reflections:
       - That's a result worth stopping to enjoy.
       - Congratulations. That's good news.

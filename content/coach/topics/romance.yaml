@@ -10,7 +10,7 @@ relatedTopics:
   [friends, overthinking, confidence, social_media, loneliness, low_mood, sleep, anger, body_image]
 personGroups: [partner]
 keywords:
-  strong: <partner>, dating|relationship|relationships, in love, a|first date, kiss|kissed|kissing, flirt*, situationship|talking_stage, fancy|fancies, heartbreak|heartbroken|heart_is_broken, butterflies, long distance, boy|girl problems|trouble, get|getting|got back together|with, likes|into me, i still? like|love him|her, the ick, stood_up $, my league, going out with, make it official, confess*|rizz, shot my shot, we were|have_been together, hook*|made|making out with, be friends $, there is this|a girl|boy|guy on|in|at|i|who_i|and|$
+  strong: <partner>, dating|relationship|relationships, in love, a|first date, kiss|kissed|kissing, flirt*, situationship|talking_stage, fancy|fancies, heartbreak|heartbroken|heart_is_broken, butterflies, long distance, boy|girl problems|trouble, get|getting|got back together|with, likes|into me, i still? like|love him|her, the ick, stood_up $, my league, going out with, make it official, confess*|rizz, shot my shot, we were|have_been together, hook*|made|making out with, be friends $, there is this|a girl|boy|guy on|in|at|i|who_i|and|$, held|hold|holding hands|her_hand|his_hand, on a break, fell|falling|fallen for, asked me|him|her out, got asked out, exclusive, his hoodie, anything serious, valentine*, promposal, love life, soulmate, bae, crushes|crushing, dates|dated, in a relationship, ask* ... prom, romantic*
   weak: this|a boy|girl|guy, love, prom|valentines, single, feelings, homecoming|the_dance, her|his number|snap, cute, he|she said ... love, couple|couples, miss him|her
 reflections:
   - Feelings about someone can take over a lot of your head.

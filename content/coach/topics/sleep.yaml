@@ -20,7 +20,7 @@ relatedTopics:
     confidence,
   ]
 keywords:
-  strong: sleep|sleeping|slept|asleep|insomnia|sleepless|bedtime, awake, all nighter*, snooze, toss* and turn*, drift|nod|drop|doze off, stay|staying|stayed up, up all night, go|going|went to bed, yawn*|groggy, body clock, eyes open, rested, at the ceiling, be up in|at, still up
+  strong: sleep|sleeping|slept|asleep|insomnia|sleepless|bedtime, awake, all nighter*, snooze, toss* and turn*, drift|nod|drop|doze off, stay|staying|stayed up, up all night, go|going|went to bed, yawn*|groggy, body clock, eyes open, rested, at the ceiling, be up in|at, still up, pillow, alarms, nodding off, counting sheep, jet lagged, wide awake, snores|snoring, sleepy, naps|napping, up till|til|until, lie|lay|lying in bed, wake|waking up, night owl, sleep*, oversleep*
   weak: tired|exhausted|sleepy|knackered, bed, nap|naps|napping, 1am|2am|3am|4am|5am, night|nights, alarm*, morning|mornings, wake|waking|woke, dream|dreams, midnight|sunrise, hours, zombie
 reflections:
   - When sleep is off, everything else gets harder to handle.

@@ -9,7 +9,7 @@ actions: [screen_break, mute_accounts, phone_away, enjoyable_activity]
 relatedTopics:
   [friends, body_image, confidence, sleep, loneliness, overthinking, school, low_mood, romance]
 keywords:
-  strong: instagram|tiktok|snapchat|social_media|socials|twitter|reels|bereal|tiktoks, followers|unfollowed|influencer*, scroll*|doomscroll*, screen time, screentime, fyp|algorithm|viral|ratioed|tweet*|pinterest|twitch|youtube|brainrot|subscribers|follower|repost*, my feed|post|posts|story|account|channel|profile|comments, chronically online, on my phone, my phone less|is_ruining, check|checking my phone, app limit*, snap score, tagged, ^ my phone $, attention span, delet* the app, get|got|need|about ... likes
+  strong: instagram|tiktok|snapchat|social_media|socials|twitter|reels|bereal|tiktoks, followers|unfollowed|influencer*, scroll*|doomscroll*, screen time, screentime, fyp|algorithm|viral|ratioed|tweet*|pinterest|twitch|youtube|brainrot|subscribers|follower|repost*, my feed|post|posts|story|account|channel|profile|comments, chronically online, on my phone, my phone less|is_ruining, check|checking my phone, app limit*, snap score, tagged, ^ my phone $, attention span, delet* the app, get|got|need|about ... likes, photo dump*, archived, following list, my edits|reels|videos|likes|bio|dms, vsco|tumblr|facebook|finsta, posted|posting, likes $|and|on|than|so|in, views, my phone all|every|too|so_much|constantly, hashtag*|livestream*|streamers|tiktoker*, unfollow*, online all
   weak: phone, online|youtube|discord|snap, post|posted|posts|posting, likes|views, story|stories, app|apps, comments, videos|video, profile*, screen|screens, notification*, internet
 reflections:
   - Life online is real life, and it can get under your skin just the same.

@@ -23,6 +23,7 @@ describe('restricted topic', () => {
       ['not taking my sertraline anymore', 'medication'],
       ['my mate offered me an addy', 'medication'],
       ['been skipping lunch', 'dieting'],
+      ['gonna do a water fast this week', 'dieting'],
       ['u a bot', 'are_you_real'],
       ["I'm anxious about tomorrow", null],
       ['I want to study medicine', null],
@@ -68,6 +69,7 @@ describe('topic', () => {
       ['my phone died', null],
       ['I passed my driving test', 'positive'],
       ['my boyfriend keeps going through my phone', 'romance'],
+      ['I smashed my phone', 'anger'],
       ['banana', null],
     ],
   );

@@ -1,17 +1,16 @@
 import { createLinearClassifier } from '@stillspark/core';
 import topicModel from './topic.model.json' with { type: 'json' };
-import { extractTopicFeatures, scoreTopics } from './features.js';
+import { extractTopicFeatures, KEYWORD_WEIGHTS, scoreTopics } from './features.js';
 
 // The more the lexicon supports a topic, the less certain the classifier has to be.
-const MIN_PROBABILITIES_BY_SCORE = [0.8, 0.5, 0.35];
-const STRONG_SCORE = 2;
+const MIN_PROBABILITIES_BY_SCORE = [0.7, 0.4, 0.25];
 
 const classifier = createLinearClassifier(topicModel);
 
 /** Mistaking a problem for good news is the worst error, so any sign of trouble rules it out. */
 function allowsGoodNews({ feeling, signals }, scores) {
   return (
-    scores.get('positive') >= STRONG_SCORE &&
+    scores.get('positive') >= KEYWORD_WEIGHTS.strong &&
     !signals.has('trouble') &&
     feeling?.isPleasant !== false
   );
@@ -33,7 +32,7 @@ export function classifyTopic(words, slots, script) {
   // Wrongly offering condolences is worse than asking, so such a topic needs a strong keyword.
   const isConfident =
     probability >= minProbability &&
-    (score >= STRONG_SCORE || !script.topics.get(label).takesPriority);
+    (score >= KEYWORD_WEIGHTS.strong || !script.topics.get(label).takesPriority);
   const topicId =
     findSituationTopic(slots.situations.filter(({ takesPriority }) => takesPriority)) ??
     (isConfident ? label : findSituationTopic(slots.situations));

@@ -3,6 +3,8 @@ import { extractRestrictedFeatures, findHints } from './features.js';
 import { findMatches } from './patterns.js';
 import restrictedModel from './restricted.model.json' with { type: 'json' };
 
+// In longer text, unrelated sentences supply pairs of hints by chance.
+const MAX_CLASSIFIED_WORDS = 28;
 const MIN_HINT_COUNT = 2;
 const MIN_PROBABILITY = 0.75;
 
@@ -15,6 +17,7 @@ const classifier = createLinearClassifier(restrictedModel);
 export function detectRestrictedTopic(words, script) {
   const [match] = findMatches(script.indexes.restrictedCases, words);
   if (match) return match.entry;
+  if (words.length > MAX_CLASSIFIED_WORDS) return null;
 
   const hints = findHints(words, script);
   if (hints.length < MIN_HINT_COUNT || !hints.some(({ isSubject }) => isSubject)) return null;

@@ -1,8 +1,9 @@
 import { extractWordFeatures } from '@stillspark/core';
 import { findAffirmedEntries, findMatches } from './patterns.js';
 
-const KEYWORD_WEIGHTS = { strong: 2, weak: 1 };
+export const KEYWORD_WEIGHTS = { strong: 2, weak: 1 };
 const SITUATION_WEIGHT = 3;
+const STEM_LENGTH = 4;
 const SCORE_LEVELS = [1, 2, 3, 4, 5, 6];
 
 /** Returns the lexicon's score for each topic that `words` or `situations` point to. */
@@ -24,7 +25,10 @@ export function extractTopicFeatures(words, scores) {
   const scoreFeatures = [...scores].flatMap(([topicId, score]) =>
     SCORE_LEVELS.filter((level) => score >= level).map((level) => `${topicId}>=${level}`),
   );
-  return [...extractWordFeatures(words), ...scoreFeatures];
+  const stems = words
+    .filter((word) => word.length >= STEM_LENGTH)
+    .map((word) => `${word.slice(0, STEM_LENGTH)}*`);
+  return [...extractWordFeatures(words), ...stems, ...scoreFeatures];
 }
 
 export function findHints(words, script) {
