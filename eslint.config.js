@@ -13,10 +13,12 @@ function forbidImports(files, patterns) {
         'error',
         {
           patterns: [{ group: patterns, message }],
-          paths: ['lucide-react-native', 'date-fns'].map((name) => ({
-            name,
-            message: 'Import single modules: Metro bundles everything behind the root import.',
-          })),
+          paths: [
+            {
+              name: 'lucide-react-native',
+              message: 'Import single icons: the root import bundles all of them.',
+            },
+          ],
         },
       ],
     },
@@ -51,7 +53,7 @@ export default defineConfig([
     },
   },
   {
-    files: ['{benchmarks,content,dev,server,tests}/**', '*/commands/**', '**/*.test.js'],
+    files: ['{benchmarks,content,dev,server,tests}/**', '*/commands/**', '*/*.cjs', '**/*.test.js'],
     languageOptions: { globals: globals.node },
   },
   { files: ['tests/mobile/**'], languageOptions: { globals: globals.jest } },

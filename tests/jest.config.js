@@ -16,7 +16,6 @@ const TRANSFORMED_PACKAGES = [
   'immer',
   'jest-expo',
   'lucide-react-native',
-  'markdown-to-jsx',
   'react-native',
   'react-redux',
   'standard-navigation',

@@ -28,6 +28,8 @@ const PLAIN_TEXT_MESSAGES_BY_TOKEN_TYPE = {
   strong_open: EMPHASIS_MESSAGE,
 };
 
+export const parseMarkdown = (body) => markdown.parse(body, {});
+
 function findTokenIssues(tokens, messagesByTokenType) {
   return tokens.flatMap((token) => {
     const message = messagesByTokenType[token.type];
@@ -61,8 +63,7 @@ export function findPlainTextMarkupIssues(text) {
 
 /** Returns the visible text of each paragraph, heading and list item. */
 export function listTextBlocks(body) {
-  return markdown
-    .parse(body, {})
+  return parseMarkdown(body)
     .filter((token) => token.type === 'inline')
     .map(({ children }) => children.map(({ tag, content }) => (tag === 'br' ? ' ' : content)))
     .map((parts) => parts.join(''));

@@ -1,6 +1,7 @@
 import { FALLBACK_COUNTRY_CODE, FOCUS_AREAS, JOURNAL_PROMPT_KINDS } from '../content.js';
 
 const hasTexts = (item, fields) => fields.every((field) => typeof item?.[field] === 'string');
+const hasBody = (item) => Array.isArray(item.bodyNodes);
 const hasTopic = (item) => FOCUS_AREAS.includes(item.topic);
 
 function isValidInteraction(interaction) {
@@ -19,7 +20,8 @@ const ITEM_CHECKS = {
     hasTexts(tip, ['id', 'situation']) &&
     hasTopic(tip) &&
     [tip.steps, tip.feelings].every(Array.isArray),
-  articles: (article) => hasTexts(article, ['id', 'title', 'body']) && hasTopic(article),
+  articles: (article) =>
+    hasTexts(article, ['id', 'title']) && hasBody(article) && hasTopic(article),
   journalPrompts: (prompt) => hasTexts(prompt, ['id', 'kind', 'text']),
   rewards: (reward) => hasTexts(reward, ['id', 'title', 'kind']),
   countries: (country) => hasTexts(country, ['code', 'name']) && Array.isArray(country.helplines),
@@ -31,7 +33,9 @@ function hasAllSteps(bundle, course) {
   return (
     steps.length === course.lengthDays &&
     (isTextWithheld ||
-      steps.every((step) => hasTexts(step, ['body', 'exercise', 'reflectionPrompt'])))
+      steps.every(
+        (step) => hasBody(step) && hasTexts(step, ['body', 'exercise', 'reflectionPrompt']),
+      ))
   );
 }
 

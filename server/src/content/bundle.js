@@ -1,9 +1,12 @@
 import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
 
+import { buildBodyNodes } from '@stillspark/content';
 import { buildDedupeKey } from '@stillspark/core';
 
 const compressWithGzip = promisify(gzip);
+
+const addBodyNodes = (item) => ({ ...item, bodyNodes: buildBodyNodes(item.body) });
 
 function removePremiumText({ courses, steps }) {
   const premiumCourseIds = new Set(courses.filter(({ premium }) => premium).map(({ id }) => id));
@@ -27,10 +30,19 @@ function collectDedupeKeys({ steps, articles }) {
 
 /** Derives, once for each version, both response bodies and the keys that can earn sparks. */
 export async function prepareBundle({ version, library }) {
-  const freeSteps = removePremiumText(library);
+  const bundle = {
+    version,
+    ...library,
+    steps: library.steps.map(addBodyNodes),
+    articles: library.articles.map(addBodyNodes),
+  };
   return {
-    premiumBody: await encodeBundle({ version, includesPremium: true, ...library }),
-    freeBody: await encodeBundle({ version, includesPremium: false, ...library, steps: freeSteps }),
+    premiumBody: await encodeBundle({ ...bundle, includesPremium: true }),
+    freeBody: await encodeBundle({
+      ...bundle,
+      includesPremium: false,
+      steps: removePremiumText(bundle),
+    }),
     dedupeKeys: collectDedupeKeys(library),
   };
 }

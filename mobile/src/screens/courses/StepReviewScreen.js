@@ -4,7 +4,7 @@ import AnswerList from '../../components/AnswerList.js';
 import AppText from '../../components/AppText.js';
 import Card from '../../components/Card.js';
 import Header from '../../components/Header.js';
-import MarkdownText from '../../components/MarkdownText.js';
+import RichText from '../../components/RichText.js';
 import ReviewCredit from '../../components/ReviewCredit.js';
 import Screen from '../../components/Screen.js';
 import SectionHeading from '../../components/SectionHeading.js';
@@ -40,7 +40,7 @@ const StepReviewScreen = ({ route }) => {
       {course.isAccessible && step.body && (
         <>
           <Card>
-            <MarkdownText markdown={step.body} />
+            <RichText nodes={step.bodyNodes} />
           </Card>
           <ExerciseCard practice={step} />
           <WhyItHelps text={step.whyItHelps} />

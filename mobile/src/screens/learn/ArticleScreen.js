@@ -7,7 +7,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import Button from '../../components/Button.js';
 import ErrorNotice from '../../components/ErrorNotice.js';
 import Header from '../../components/Header.js';
-import MarkdownText from '../../components/MarkdownText.js';
+import RichText from '../../components/RichText.js';
 import Notice from '../../components/Notice.js';
 import PageTitle from '../../components/PageTitle.js';
 import ReviewCredit from '../../components/ReviewCredit.js';
@@ -43,7 +43,7 @@ const ArticleScreen = ({ route }) => {
         <PageTitle title={article.title} />
         <Stack gap="large">
           <TagRow tags={tags} />
-          <MarkdownText markdown={article.body} />
+          <RichText nodes={article.bodyNodes} />
         </Stack>
       </TopicCard>
       <ReviewCredit item={article} />

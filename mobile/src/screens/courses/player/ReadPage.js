@@ -1,5 +1,5 @@
 import Card from '../../../components/Card.js';
-import MarkdownText from '../../../components/MarkdownText.js';
+import RichText from '../../../components/RichText.js';
 import ReviewCredit from '../../../components/ReviewCredit.js';
 import CaptionedTitle from '../components/CaptionedTitle.js';
 
@@ -7,7 +7,7 @@ const ReadPage = ({ courseTitle, step }) => (
   <>
     <Card>
       <CaptionedTitle caption={courseTitle} title={step.title} />
-      <MarkdownText markdown={step.body} />
+      <RichText nodes={step.bodyNodes} />
     </Card>
     <ReviewCredit item={step} />
   </>
