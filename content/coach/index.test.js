@@ -3,6 +3,7 @@ import { cpSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:f
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { describe, test } from 'node:test';
+import { classifySafetyRisk } from '@stillspark/core';
 import { loadLibrary } from '../index.js';
 import { checkCoachScript, listCoachScriptSections, loadCoachScript } from './index.js';
 
@@ -40,6 +41,14 @@ describe('the coach script', () => {
     );
 
     assert.deepEqual(unknownSuggestions, []);
+  });
+
+  test('offers no quick reply that the safety screen flags', () => {
+    const flaggedLines = listCoachScriptSections()
+      .flatMap(({ lines }) => lines)
+      .filter(({ id, text }) => /quickReplies|label$/.test(id) && classifySafetyRisk(text).flagged);
+
+    assert.deepEqual(flaggedLines, []);
   });
 
   test('lists at least 900 distinct sentences for review', () => {

@@ -120,7 +120,7 @@ stages:
     questions:
       - Which adult in your life could you trust with this?
       - Is there an adult, at home, at school or anywhere else, who you could tell?
-    quickReplies: [Someone in my family, A teacher, Someone already knows, There's no one]
+    quickReplies: [Someone in my family, A teacher, Someone already knows, No one comes to mind]
     simpler:
       questions: Think of a relative, teacher, coach or nurse. Who would be least hard to talk to?
     isHypothetical: true

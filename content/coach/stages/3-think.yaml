@@ -62,7 +62,7 @@ stages:
       - What would someone who's on your side say about this?
     simpler:
       questions: Picture a friend with the same problem. Would you tell them any of these?
-      quickReplies: [It's not your fault, It won't last forever, You're doing your best]
+      quickReplies: [It's not your fault, It will get easier, You're doing your best]
     isHypothetical: true
     answers:
       double_standard:
