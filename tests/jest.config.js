@@ -31,6 +31,7 @@ function createProject({ watchPlugins, ...preset }, platform) {
     rootDir: path.join(import.meta.dirname, '..'),
     roots: ['<rootDir>/tests/mobile'],
     testMatch: ['**/*.test.js'],
+    testPathIgnorePatterns: platform === 'ios' ? ['\\.android\\.test\\.js$'] : [],
     resolver: 'react-native-worklets/jest/resolver',
     // Metro follows this entry point's `react-native` field; Jest reads only `main`.
     moduleNameMapper: {

@@ -6,3 +6,12 @@ configure({ asyncUtilTimeout: 20000 });
 beforeEach(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 });
+
+// Importing expo-notifications on Android requires these native modules, which jest-expo lacks.
+Object.assign(globalThis.expo.modules, {
+  ExpoNotificationChannelGroupManager: {},
+  ExpoNotificationChannelManager: {
+    setNotificationChannelAsync: async (id, channel) => ({ id, ...channel }),
+  },
+  ExpoTopicSubscriptionModule: {},
+});
