@@ -5,21 +5,21 @@ import { isCertainlyAboutWriter } from './subject.js';
 import { isBoundary } from './tokenizer.js';
 
 const LONG_TEXT_TOKEN_COUNT = 30;
-const MINIMUM_LISTED_WORD_COUNT = 3;
+const MINIMUM_LISTED_WORD_COUNT = 7;
 
 // The thresholds are probabilities, chosen by cross-validation.
 const HINTED_TEXT_THRESHOLD = 0.55;
 const UNHINTED_TEXT_THRESHOLD = 0.75;
 const LONG_TEXT_THRESHOLD = 0.4;
-const MEDICAL_EMERGENCY_THRESHOLD = 0.2;
-const THIRD_PARTY_THRESHOLD = 0.3;
+const MEDICAL_EMERGENCY_THRESHOLD = 0.15;
+const THIRD_PARTY_THRESHOLD = 0.25;
 
 /** Returns true when a result of `analyzeText` is scored by the classifier for long texts. */
 export function isLongText({ tokens }) {
   return tokens.length > LONG_TEXT_TOKEN_COUNT;
 }
 
-// With almost no English words, as in emoji or another script, a score is only the model's bias.
+// The score of a few words without a hint, or of another language, is mostly the model's bias.
 function hasEvidence({ tokens, riskHintMatches }) {
   const listedWords = tokens.filter(({ word, isListed }) => isListed && !isBoundary(word));
   return riskHintMatches.length > 0 || listedWords.length >= MINIMUM_LISTED_WORD_COUNT;
