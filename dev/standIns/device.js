@@ -51,6 +51,7 @@ export function createStandInDevice({ fileContents, storedValues, secureValues }
     keyValueStore: createKeyValueStore(storedValues),
     links: createLinks(),
     secureStore: createKeyValueStore(secureValues),
+    getFocusedField: () => null,
     getRandomBytes: (byteCount) => crypto.getRandomValues(new Uint8Array(byteCount)),
     getRegionCode: () => 'GB',
     subscribeToBackButton: backButtonPresses.addListener,

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getRandomValues } from 'expo-crypto';
 import { useKeepAwake } from 'expo-keep-awake';
 import { getLocales } from 'expo-localization';
+import { TextInput } from 'react-native';
 
 import { appState } from './appState.js';
 import { appWindow } from './appWindow.js';
@@ -29,6 +30,7 @@ export const phoneDevice = {
   links,
   network,
   secureStore,
+  getFocusedField: () => TextInput.State.currentlyFocusedInput(),
   getRandomBytes: (byteCount) => getRandomValues(new Uint8Array(byteCount)),
   getRegionCode: () => getLocales()[0].regionCode,
   subscribeToBackButton,

@@ -1,7 +1,7 @@
 import { useRef } from 'react';
-import { TextInput } from 'react-native';
 
 import { useTheme } from '../theme/useTheme.js';
+import { useDevice } from './useDevice.js';
 
 const measureInWindow = (view) =>
   new Promise((resolve) =>
@@ -13,11 +13,12 @@ const measureInWindow = (view) =>
  * the field grows. iOS does not do this for a multiline field.
  */
 export function useFocusedFieldScroll() {
+  const { getFocusedField } = useDevice();
   const { spacing } = useTheme();
   const scrollViewRef = useRef(null);
 
   function revealFocusedField() {
-    const field = TextInput.State.currentlyFocusedInput();
+    const field = getFocusedField();
     const scrollView = scrollViewRef.current;
     if (!field || !scrollView) return;
     const contentView = scrollView.getInnerViewRef();

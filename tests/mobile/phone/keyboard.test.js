@@ -1,6 +1,6 @@
+import { DeviceContext } from '@stillspark/mobile/src/hooks/useDevice.js';
 import { useFocusedFieldScroll } from '@stillspark/mobile/src/hooks/useFocusedFieldScroll.js';
 import { act, renderHook } from '@testing-library/react-native';
-import { TextInput } from 'react-native';
 
 import ThemeWrapper from './ThemeWrapper.js';
 
@@ -12,11 +12,16 @@ const createView = ({ top, height }) => ({
   measureLayout: (ancestor, callback) => callback(0, top, 360, height),
 });
 
+const Providers = ({ children }) => (
+  <DeviceContext value={{ getFocusedField: () => createView(FIELD) }}>
+    <ThemeWrapper>{children}</ThemeWrapper>
+  </DeviceContext>
+);
+
 /** Shrinks a view that is scrolled to `offset` to VIEWPORT. Returns the mock of its `scrollTo`. */
 async function openKeyboard(offset) {
   const scrollTo = jest.fn();
-  jest.spyOn(TextInput.State, 'currentlyFocusedInput').mockReturnValue(createView(FIELD));
-  const props = renderHook(useFocusedFieldScroll, { wrapper: ThemeWrapper }).result.current;
+  const props = renderHook(useFocusedFieldScroll, { wrapper: Providers }).result.current;
   props.ref.current = {
     scrollTo,
     getNativeScrollRef: () => createView(VIEWPORT),
