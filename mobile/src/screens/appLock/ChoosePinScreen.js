@@ -3,13 +3,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
-import LockCheck from '../../components/LockCheck.js';
 import { useToast } from '../../components/ToastProvider.js';
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useErrorText } from '../../hooks/useErrorText.js';
 import { useHardwareBack } from '../../hooks/useHardwareBack.js';
 import { setPin } from '../../store/appLock/appLockThunks.js';
+import LockCheck from './components/LockCheck.js';
 import PinLayout from './components/PinLayout.js';
 import PinPad from './components/PinPad.js';
 

@@ -7,10 +7,10 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
 import Button from '../../components/Button.js';
-import LockCheck from '../../components/LockCheck.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { createBackup } from '../../store/dataTransferThunks.js';
 import { updateSettings } from '../../store/settingsSlice.js';
+import LockCheck from '../appLock/components/LockCheck.js';
 import TransferIntro from './components/TransferIntro.js';
 import TransferResult from './components/TransferResult.js';
 import TransferScreen from './components/TransferScreen.js';

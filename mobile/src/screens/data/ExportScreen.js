@@ -6,8 +6,8 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
 
 import Button from '../../components/Button.js';
-import LockCheck from '../../components/LockCheck.js';
 import { createExport } from '../../store/dataTransferThunks.js';
+import LockCheck from '../appLock/components/LockCheck.js';
 import TransferIntro from './components/TransferIntro.js';
 import TransferResult from './components/TransferResult.js';
 import TransferScreen from './components/TransferScreen.js';

@@ -9,6 +9,7 @@ import ConfirmSheet from '../../components/ConfirmSheet.js';
 import ErrorNotice from '../../components/ErrorNotice.js';
 import Header from '../../components/Header.js';
 import Notice from '../../components/Notice.js';
+import RestoredDraftNotice from '../../components/RestoredDraftNotice.js';
 import Screen from '../../components/Screen.js';
 import Stack from '../../components/Stack.js';
 import TextField from '../../components/TextField.js';
@@ -23,7 +24,6 @@ import {
   getRoutineDraftId,
   updateRoutine,
 } from '../../store/routines/routineThunks.js';
-import RestoredDraftNotice from '../journal/components/RestoredDraftNotice.js';
 import ActivityPicker from './components/ActivityPicker.js';
 import DayPicker from './components/DayPicker.js';
 

@@ -6,7 +6,6 @@ import Button from '../../components/Button.js';
 import Card from '../../components/Card.js';
 import ErrorNotice from '../../components/ErrorNotice.js';
 import Header from '../../components/Header.js';
-import LockCheck from '../../components/LockCheck.js';
 import Notice from '../../components/Notice.js';
 import RowGroup from '../../components/RowGroup.js';
 import Screen from '../../components/Screen.js';
@@ -14,6 +13,7 @@ import TextField from '../../components/TextField.js';
 import { useFormAction } from '../../hooks/useFormAction.js';
 import { confirmAccountDeletion, DELETION_KEYWORD } from '../../store/session/profileThunks.js';
 import { selectIsSubscribed } from '../../store/subscription/subscriptionSelectors.js';
+import LockCheck from '../appLock/components/LockCheck.js';
 import DataLossCard from './components/DataLossCard.js';
 import ManageSubscriptionRow from './components/ManageSubscriptionRow.js';
 

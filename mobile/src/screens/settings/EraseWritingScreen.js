@@ -4,11 +4,11 @@ import { useDispatch } from 'react-redux';
 import Button from '../../components/Button.js';
 import ErrorNotice from '../../components/ErrorNotice.js';
 import Header from '../../components/Header.js';
-import LockCheck from '../../components/LockCheck.js';
 import Notice from '../../components/Notice.js';
 import Screen from '../../components/Screen.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { signOut } from '../../store/session/sessionThunks.js';
+import LockCheck from '../appLock/components/LockCheck.js';
 import DataLossCard from './components/DataLossCard.js';
 
 const EraseWritingScreen = () => {

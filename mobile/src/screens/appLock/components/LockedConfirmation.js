@@ -6,11 +6,11 @@ import Card from '../../../components/Card.js';
 import ErrorNotice from '../../../components/ErrorNotice.js';
 import Header from '../../../components/Header.js';
 import IconBadge from '../../../components/IconBadge.js';
-import LockCheck from '../../../components/LockCheck.js';
 import PageTitle from '../../../components/PageTitle.js';
 import Screen from '../../../components/Screen.js';
 import { useToast } from '../../../components/ToastProvider.js';
 import { useAsyncAction } from '../../../hooks/useAsyncAction.js';
+import LockCheck from './LockCheck.js';
 
 /**
  * A screen that checks the lock and then asks before `onConfirm` runs. `textKey` has the texts

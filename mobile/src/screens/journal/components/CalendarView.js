@@ -8,7 +8,6 @@ import { useSelector } from 'react-redux';
 import AppText from '../../../components/AppText.js';
 import ErrorNotice from '../../../components/ErrorNotice.js';
 import IconButton from '../../../components/IconButton.js';
-import MoodDot from '../../../components/MoodDot.js';
 import Row from '../../../components/Row.js';
 import Stack from '../../../components/Stack.js';
 import { useRecordQuery } from '../../../hooks/useRecordQuery.js';
@@ -17,6 +16,7 @@ import { selectLocalDate } from '../../../store/clockSlice.js';
 import { readMoodHistory } from '../../../store/moods/moodHistoryThunks.js';
 import EntryRow from './EntryRow.js';
 import MonthGrid from './MonthGrid.js';
+import MoodDot from './MoodDot.js';
 
 /** A month coloured by mood, above the entries of that month or of the selected day. */
 const CalendarView = ({ onDelete }) => {

@@ -6,6 +6,7 @@ import Button from '../../../components/Button.js';
 import Card from '../../../components/Card.js';
 import ErrorNotice from '../../../components/ErrorNotice.js';
 import Header from '../../../components/Header.js';
+import RestoredDraftNotice from '../../../components/RestoredDraftNotice.js';
 import Screen from '../../../components/Screen.js';
 import SegmentedControl from '../../../components/SegmentedControl.js';
 import TextField from '../../../components/TextField.js';
@@ -15,7 +16,6 @@ import { useDraft } from '../../../hooks/useDraft.js';
 import { formatDate } from '../../../locales/formatDate.js';
 import { getEntryDraftId } from '../../../store/journal/journalThunks.js';
 import MoodPicker from './MoodPicker.js';
-import RestoredDraftNotice from './RestoredDraftNotice.js';
 import StickerPicker from './StickerPicker.js';
 import TagPicker from './TagPicker.js';
 

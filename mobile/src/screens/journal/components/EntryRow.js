@@ -5,13 +5,13 @@ import { StyleSheet } from 'react-native';
 
 import AppText from '../../../components/AppText.js';
 import Card from '../../../components/Card.js';
-import MoodDot from '../../../components/MoodDot.js';
 import RewardArtwork from '../../../components/RewardArtwork.js';
 import Row from '../../../components/Row.js';
 import Stack from '../../../components/Stack.js';
-import SwipeToDelete from '../../../components/SwipeToDelete.js';
 import { formatDate } from '../../../locales/formatDate.js';
 import { useThemedStyles } from '../../../theme/useTheme.js';
+import MoodDot from './MoodDot.js';
+import SwipeToDelete from './SwipeToDelete.js';
 import TagList from './TagList.js';
 
 const PREVIEW_LENGTH = 100;

@@ -9,13 +9,13 @@ import { useDispatch, useSelector } from 'react-redux';
 import ErrorNotice from '../../../components/ErrorNotice.js';
 import ListRow from '../../../components/ListRow.js';
 import RowGroup from '../../../components/RowGroup.js';
-import SwitchRow from '../../../components/SwitchRow.js';
 import { useAsyncAction } from '../../../hooks/useAsyncAction.js';
 import { selectLock } from '../../../store/appLock/appLockSlice.js';
 import {
   checkBiometricsAvailability,
   setIsBiometricsEnabled,
 } from '../../../store/appLock/appLockThunks.js';
+import SwitchRow from './SwitchRow.js';
 
 const AppLockRows = () => {
   const { t } = useTranslation();

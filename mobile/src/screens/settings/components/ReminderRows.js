@@ -7,7 +7,6 @@ import { useDispatch, useSelector } from 'react-redux';
 import ErrorNotice from '../../../components/ErrorNotice.js';
 import ListRow from '../../../components/ListRow.js';
 import RowGroup from '../../../components/RowGroup.js';
-import SwitchRow from '../../../components/SwitchRow.js';
 import { useAsyncAction } from '../../../hooks/useAsyncAction.js';
 import { setNightlyReminderEnabled } from '../../../store/routines/reminderThunks.js';
 import { selectReminderProblem } from '../../../store/routines/routinesSlice.js';
@@ -15,6 +14,7 @@ import { selectUser } from '../../../store/session/sessionSlice.js';
 import { selectSettings } from '../../../store/settingsSlice.js';
 import ReminderProblemRow from '../../routines/components/ReminderProblemRow.js';
 import ReminderTimeSheet from './ReminderTimeSheet.js';
+import SwitchRow from './SwitchRow.js';
 
 const ReminderRows = () => {
   const { t } = useTranslation();

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import ConfirmSheet from '../../../components/ConfirmSheet.js';
-import Notice from '../../../components/Notice.js';
+import ConfirmSheet from './ConfirmSheet.js';
+import Notice from './Notice.js';
 
 const RestoredDraftNotice = ({ onDiscard }) => {
   const { t } = useTranslation();

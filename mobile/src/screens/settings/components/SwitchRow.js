@@ -1,5 +1,5 @@
-import ListRow from './ListRow.js';
-import SwitchIndicator from './SwitchIndicator.js';
+import ListRow from '../../../components/ListRow.js';
+import SwitchIndicator from '../../../components/SwitchIndicator.js';
 
 /** A ListRow that is a switch as a whole. `onChange` receives the new value. */
 const SwitchRow = ({ value, onChange, ...rowProps }) => (

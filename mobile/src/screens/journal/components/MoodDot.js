@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { useTheme } from '../theme/useTheme.js';
+import { useTheme } from '../../../theme/useTheme.js';
 
 const MoodDot = ({ mood }) => {
   const { colors } = useTheme();

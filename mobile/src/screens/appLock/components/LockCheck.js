@@ -2,13 +2,13 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
-import PinLayout from '../screens/appLock/components/PinLayout.js';
-import PinVerification from '../screens/appLock/components/PinVerification.js';
-import { selectGraceExpiryCount, selectLock } from '../store/appLock/appLockSlice.js';
-import { loadLock } from '../store/appLock/appLockThunks.js';
-import ErrorNotice from './ErrorNotice.js';
-import Header from './Header.js';
-import Screen from './Screen.js';
+import ErrorNotice from '../../../components/ErrorNotice.js';
+import Header from '../../../components/Header.js';
+import Screen from '../../../components/Screen.js';
+import { selectGraceExpiryCount, selectLock } from '../../../store/appLock/appLockSlice.js';
+import { loadLock } from '../../../store/appLock/appLockThunks.js';
+import PinLayout from './PinLayout.js';
+import PinVerification from './PinVerification.js';
 
 /**
  * Shows a PIN or biometric check in place of the screen in `children`, when a lock is set.

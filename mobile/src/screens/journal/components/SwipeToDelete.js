@@ -3,8 +3,8 @@ import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
-import { useThemedStyles } from '../theme/useTheme.js';
-import Icon from './Icon.js';
+import Icon from '../../../components/Icon.js';
+import { useThemedStyles } from '../../../theme/useTheme.js';
 
 const ACTION_WIDTH = 96;
 
