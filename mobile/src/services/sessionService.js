@@ -19,6 +19,7 @@ const removeUser = (users, userId) => users.filter((user) => user.id !== userId)
 /** Records who is signed in on this phone, and hands out the services of each user. */
 export function createSessionService({ device, storage, sendPublicRequest }) {
   const enqueueTask = createTaskQueue();
+  const enqueueErasure = createTaskQueue();
   const servicesByUserId = new Map();
   let state = INITIAL_STATE;
   let unauthorizedHandler;
@@ -43,9 +44,10 @@ export function createSessionService({ device, storage, sendPublicRequest }) {
     return servicesByUserId.get(userId);
   }
 
-  async function loadSession() {
-    state = (await storage.readValue('session')) ?? INITIAL_STATE;
-  }
+  const loadSession = () =>
+    enqueueTask(async () => {
+      state = (await storage.readValue('session')) ?? INITIAL_STATE;
+    });
 
   async function startSession({ sessionToken, ...account }) {
     await getUserServices(account.user.id).client.saveSessionToken(sessionToken);
@@ -58,23 +60,22 @@ export function createSessionService({ device, storage, sendPublicRequest }) {
   const saveAccount = (account) =>
     updateState(() => (account.user.id === getCurrentUserId() ? { account } : {}));
 
+  /** The sign-out is stored by now, so it must not fail here. A token that remains is never used. */
+  const discardSessionToken = (userId) =>
+    getUserServices(userId).client.removeSessionToken().catch(ignoreAppError);
+
   /** Signs out after a 401. The user's data and queues stay for the next sign-in. */
   async function expireSession() {
     const { id, email } = state.account.user;
-    await updateState(() => ({
-      account: null,
-      expiredUsers: [{ id, email }, ...removeUser(state.expiredUsers, id)],
-    }));
-    await getUserServices(id).client.removeSessionToken();
-  }
-
-  /** Signs out without waiting for the network. Offline, the server's session ends by disuse. */
-  async function endSession() {
-    const { client } = getUserServices(getCurrentUserId());
-    const sessionToken = await client.readSessionToken();
-    await updateState(() => ({ account: null }));
-    await client.removeSessionToken();
-    sendPublicRequest('POST', '/auth/signout', { sessionToken }).catch(ignoreAppError);
+    await updateState(() => {
+      // An erasure that was stored meanwhile must not get its address back on the phone.
+      if (id !== getCurrentUserId()) return {};
+      return {
+        account: null,
+        expiredUsers: [{ id, email }, ...removeUser(state.expiredUsers, id)],
+      };
+    });
+    await discardSessionToken(id);
   }
 
   /** Records the request in one write, so that it survives an interruption. */
@@ -86,13 +87,25 @@ export function createSessionService({ device, storage, sendPublicRequest }) {
       pendingDeletionIds: state.pendingDeletionIds.concat(shouldDeleteAccount ? [userId] : []),
     }));
 
-  async function completeErasures() {
-    for (const userId of state.pendingErasureIds) {
-      await getUserServices(userId).eraseStorage();
-      servicesByUserId.delete(userId);
-      await updateState(() => ({ pendingErasureIds: removeId(state.pendingErasureIds, userId) }));
-    }
+  /** Signs out without waiting for the network. Offline, the server's session ends by disuse. */
+  async function endSession({ shouldErase }) {
+    const userId = getCurrentUserId();
+    const sessionToken = await getUserServices(userId).client.readSessionToken();
+    if (shouldErase) await requestErasure(userId, { shouldDeleteAccount: false });
+    else await updateState(() => ({ account: null }));
+    await discardSessionToken(userId);
+    sendPublicRequest('POST', '/auth/signout', { sessionToken }).catch(ignoreAppError);
   }
+
+  /** Runs one at a time, so that no erasure is still under way when its user signs in again. */
+  const completeErasures = () =>
+    enqueueErasure(async () => {
+      for (const userId of state.pendingErasureIds) {
+        await getUserServices(userId).eraseStorage();
+        servicesByUserId.delete(userId);
+        await updateState(() => ({ pendingErasureIds: removeId(state.pendingErasureIds, userId) }));
+      }
+    });
 
   async function completeDeletions() {
     for (const userId of state.pendingDeletionIds) {

@@ -16,11 +16,11 @@ export function createUserStorage(userId, { files, keyValueStore, secureStore })
     if (isErased) throw new AppError('session_closed');
     return write(name, text);
   };
-  const createGuardedStorage = (store) =>
-    createJsonStorage({ ...store, setItem: guardWrite(store.setItem) }, keyPrefix);
+  const guardStore = (store) => ({ ...store, setItem: guardWrite(store.setItem) });
 
-  const storage = createGuardedStorage(keyValueStore);
-  const secureStorage = createGuardedStorage(secureStore);
+  const storage = createJsonStorage(guardStore(keyValueStore), keyPrefix);
+  // A damaged secure value is an error: an app lock that read as absent would open the app.
+  const secureStorage = createJsonStorage(guardStore(secureStore), keyPrefix, JSON.parse);
 
   async function eraseStorage() {
     isErased = true;

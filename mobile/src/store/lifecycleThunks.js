@@ -6,7 +6,9 @@ import { defineUserThunk } from './defineUserThunk.js';
 import { cancelAllReminders, subscribeToReminderTaps } from './routines/reminderThunks.js';
 import { openLink } from './session/linkThunks.js';
 import {
+  launchStarted,
   launchStatusChanged,
+  selectIsLaunchRunning,
   selectLaunchStatus,
   signedOutStateLoaded,
 } from './session/sessionSlice.js';
@@ -18,6 +20,9 @@ import { synchronizeUser } from './syncThunks.js';
 export const launchApp =
   () =>
   async (dispatch, getState, { device, session }) => {
+    // The button, a reconnect and the return to the foreground can all retry at once.
+    if (selectIsLaunchRunning(getState())) return;
+    dispatch(launchStarted());
     dispatch(refreshClock());
     session.setUnauthorizedHandler(() => dispatch(expireSession()));
     try {

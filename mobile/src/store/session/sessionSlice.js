@@ -8,6 +8,8 @@ export const sessionSlice = createSlice({
   initialState: {
     // 'launching', 'failed' or 'ready'.
     launchStatus: 'launching',
+    // Also true during the retry of a failed launch, while its screen stays visible.
+    isLaunchRunning: false,
     account: null,
     expiredUsers: [],
     isDeletionPending: false,
@@ -16,7 +18,12 @@ export const sessionSlice = createSlice({
     requestedRoute: null,
   },
   reducers: {
-    launchStatusChanged: (session, action) => ({ ...session, launchStatus: action.payload }),
+    launchStarted: (session) => ({ ...session, isLaunchRunning: true }),
+    launchStatusChanged: (session, action) => ({
+      ...session,
+      launchStatus: action.payload,
+      isLaunchRunning: false,
+    }),
     accountReceived: (session, action) => ({
       ...session,
       account: action.payload,
@@ -33,6 +40,7 @@ export const sessionSlice = createSlice({
   },
   selectors: {
     selectLaunchStatus: (session) => session.launchStatus,
+    selectIsLaunchRunning: (session) => session.isLaunchRunning,
     selectUser: (session) => session.account?.user ?? null,
     selectEntitlement: (session) => session.account?.entitlement ?? null,
     selectExpiredUsers: (session) => session.expiredUsers,
@@ -43,6 +51,7 @@ export const sessionSlice = createSlice({
 });
 
 export const {
+  launchStarted,
   launchStatusChanged,
   accountReceived,
   userClosed,
@@ -52,6 +61,7 @@ export const {
 
 export const {
   selectLaunchStatus,
+  selectIsLaunchRunning,
   selectUser,
   selectEntitlement,
   selectExpiredUsers,

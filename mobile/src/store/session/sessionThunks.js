@@ -6,7 +6,12 @@ import { cancelAllReminders } from '../routines/reminderThunks.js';
 import { loadSettings } from '../settingsSlice.js';
 import { loadSparks } from '../sparks/sparkThunks.js';
 import { loadHomeRecords, synchronizeUser } from '../syncThunks.js';
-import { accountReceived, signedOutStateLoaded, userClosed } from './sessionSlice.js';
+import {
+  accountReceived,
+  launchStatusChanged,
+  signedOutStateLoaded,
+  userClosed,
+} from './sessionSlice.js';
 
 /** Loads what Home needs from the phone, then shows the account. It awaits no request. */
 export const openUser =
@@ -35,7 +40,9 @@ const closeUser =
   async (dispatch, getState, { session }) => {
     dispatch(signedOutStateLoaded(session.getState()));
     dispatch(userClosed());
-    await Promise.all([loadSettings(), cancelAllReminders(), removeSharedFiles()].map(dispatch));
+    await Promise.all([cancelAllReminders(), removeSharedFiles()].map(dispatch));
+    // The default settings will do. A failure here must not stop the erasure that may follow.
+    await dispatch(loadSettings()).catch(ignoreAppError);
   };
 
 /** Signs in with the response of a sign-up or sign-in request. */
@@ -44,7 +51,13 @@ export const startSession =
   async (dispatch, getState, { session }) => {
     await session.completeErasures();
     await session.startSession(response);
-    await dispatch(openUser());
+    try {
+      await dispatch(openUser());
+    } catch (error) {
+      // The session is stored, so the retry is a launch and not another sign-in.
+      dispatch(launchStatusChanged('failed'));
+      ignoreAppError(error);
+    }
   };
 
 /** Handles a 401. Only the token is removed. */
@@ -59,9 +72,7 @@ export const expireSession =
 export const signOut =
   ({ shouldErase }) =>
   async (dispatch, getState, { session }) => {
-    const userId = session.getCurrentUserId();
-    await session.endSession();
-    if (shouldErase) await session.requestErasure(userId, { shouldDeleteAccount: false });
+    await session.endSession({ shouldErase });
     await dispatch(closeUser());
     await session.completeErasures();
   };
