@@ -18,10 +18,24 @@ const hashPin = (pin, salt) => HmacSHA256(pin, Hex.parse(salt)).toString(Hex);
 /** One user's app lock, kept in the secure value `appLock`. */
 export function createAppLockService({ account, secureStorage, device }) {
   const enqueueTask = createTaskQueue();
-  const writeLock = (lock) => secureStorage.writeValue('appLock', lock);
-  const deleteLock = () => secureStorage.removeValue('appLock');
+  // Undefined until read. With this copy, no read can fail after a change has been stored.
+  let storedLock;
+
+  async function writeLock(lock) {
+    await secureStorage.writeValue('appLock', lock);
+    storedLock = lock;
+  }
+
+  async function deleteLock() {
+    await secureStorage.removeValue('appLock');
+    storedLock = null;
+  }
+
   const runWithLock = (operation) =>
-    enqueueTask(async () => operation(await secureStorage.readValue('appLock')));
+    enqueueTask(async () => {
+      if (storedLock === undefined) storedLock = await secureStorage.readValue('appLock');
+      return operation(storedLock);
+    });
   const updateLock = (changes) => runWithLock((lock) => lock && writeLock({ ...lock, ...changes }));
 
   /** Resolves to the lock without its verifier, or to null when no PIN is set. */

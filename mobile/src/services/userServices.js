@@ -19,7 +19,7 @@ export function createUserServices(userId, { device, sendPublicRequest, onUnauth
   const account = createAccountService(client);
   const drafts = createDraftService(records.collections.drafts);
   const settings = createSettingsService(storage);
-  const sparks = createSparkService({ client, storage, collections: records.collections });
+  const sparks = createSparkService({ account, client, storage, collections: records.collections });
 
   return {
     userId,

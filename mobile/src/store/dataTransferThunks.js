@@ -61,7 +61,7 @@ export const previewRestore = defineUserThunk(({ user }, transfer, document) =>
 export const applyRestore = defineUserThunk(async ({ dispatch, user }, { onProgress }, source) => {
   try {
     const { backupDate } = await user.dataTransfer.applyRestore({ source, onProgress });
-    if (backupDate !== null) await dispatch(recordBackupDate(backupDate));
+    if (backupDate !== null) await dispatch(recordBackupDate(backupDate)).catch(ignoreAppError);
   } catch (error) {
     throw error.code === 'storage_failed'
       ? new AppError('restore_incomplete', { cause: error })

@@ -14,7 +14,8 @@ import { syncSubscription } from './subscription/subscriptionThunks.js';
 /** Decrypts the few records that Home shows. A failure becomes a notice and changes no file. */
 export const loadHomeRecords = defineUserThunk(async ({ dispatch, user }) => {
   try {
-    await user.sparks.recoverAwards();
+    // Recovery writes, and a full disk must not keep the records from opening.
+    await user.sparks.recoverAwards().catch(ignoreAppError);
     await Promise.all([loadSparks(), loadEnrollments(), loadRoutines()].map(dispatch));
     dispatch(recordsLoaded());
   } catch (error) {

@@ -32,9 +32,12 @@ export function createRecordFiles({ files, cipher, rootDirectory }) {
     );
   }
 
+  // A record that passes for unreadable can be replaced by a restore, so one failure is not enough.
+  const readWithRetry = (path) => files.readText(path).catch(() => files.readText(path));
+
   async function readRevision(location, revision) {
     // iOS throws when a damaged file is not valid text.
-    const ciphertext = await files.readText(buildPath(location, revision)).catch(() => '');
+    const ciphertext = await readWithRetry(buildPath(location, revision)).catch(() => '');
     return cipher.decryptText(ciphertext, buildContext(location));
   }
 

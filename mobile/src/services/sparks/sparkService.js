@@ -1,11 +1,23 @@
-import { countSummaryEvents, getSparkAmount, MAX_SPARK_EVENTS_PER_REQUEST } from '@stillspark/core';
+import {
+  buildDedupeKey,
+  countSummaryEvents,
+  getSparkAmount,
+  MAX_SPARK_EVENTS_PER_REQUEST,
+  parseDedupeKey,
+  toLocalDate,
+} from '@stillspark/core';
 
 import { ignoreAppError } from '../appError.js';
 import { createTaskQueue } from '../taskQueue.js';
 import { createSparkLedger } from './sparkLedger.js';
 
+function changeEventDate({ dedupeKey }, localDate) {
+  const { source, ...fields } = parseDedupeKey(dedupeKey);
+  return { dedupeKey: buildDedupeKey(source, { ...fields, date: localDate }), localDate };
+}
+
 /** Awards sparks on the phone, and reconciles them with the server. */
-export function createSparkService({ client, storage, collections }) {
+export function createSparkService({ account, client, storage, collections }) {
   const ledger = createSparkLedger(storage);
   const enqueueAward = createTaskQueue();
   const enqueueSync = createTaskQueue();
@@ -25,7 +37,7 @@ export function createSparkService({ client, storage, collections }) {
 
   /**
    * Saves `record`, then awards `event`. The intent is written first, so that `recoverAwards` can
-   * make the award after a crash or a failed write between the two.
+   * make the award after a crash or a failed write between the two. Resolves to the sparks stored.
    */
   const saveRecordWithAward = (collectionName, record, event) =>
     enqueueAward(async () => {
@@ -36,8 +48,13 @@ export function createSparkService({ client, storage, collections }) {
       }
       await collections[collectionName].saveRecord(record);
       if (!isNewEvent) return 0;
-      await ledger.queueEvent(event).catch(ignoreAppError);
-      return getSparkAmount(event.dedupeKey);
+      try {
+        await ledger.queueEvent(event);
+        return getSparkAmount(event.dedupeKey);
+      } catch (error) {
+        ignoreAppError(error);
+        return 0;
+      }
     });
 
   const recoverAwards = () =>
@@ -49,12 +66,29 @@ export function createSparkService({ client, storage, collections }) {
       if (awardIntents.length > 0) await ledger.clearIntents();
     });
 
+  const postEvents = (events) => client.sendRequest('POST', '/spark-events', { events });
+
+  /** An event that was earned under a wrong clock is sent again with the server's date. */
+  async function uploadBatch(batch) {
+    const response = await postEvents(batch);
+    const misdatedEvents = response.rejectedEvents.filter(
+      ({ code }) => code === 'date_out_of_range',
+    );
+    if (misdatedEvents.length === 0) return response;
+
+    const localDate = toLocalDate(new Date(await account.fetchServerTimestamp()));
+    const { events, eventCount } = await postEvents(
+      misdatedEvents.map((event) => changeEventDate(event, localDate)),
+    );
+    return { events: [...response.events, ...events], eventCount };
+  }
+
   /** Resolves to the number of events that the server holds. */
   async function uploadEvents(events) {
     let serverEventCount;
     for (let index = 0; index < events.length; index += MAX_SPARK_EVENTS_PER_REQUEST) {
       const batch = events.slice(index, index + MAX_SPARK_EVENTS_PER_REQUEST);
-      const response = await client.sendRequest('POST', '/spark-events', { events: batch });
+      const response = await uploadBatch(batch);
       await ledger.confirmEvents(batch, response.events);
       serverEventCount = response.eventCount;
     }

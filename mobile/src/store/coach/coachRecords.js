@@ -1,5 +1,6 @@
 import { i18n } from '../../locales/index.js';
 import { createUuid } from '../../services/ids.js';
+import { getUpdateTimestamp } from '../updateTimestamp.js';
 
 const readUuidTimestamp = (id) => Number.parseInt(id.slice(0, 8) + id.slice(9, 13), 16);
 
@@ -27,10 +28,14 @@ export function settleMessage({ sharedEntry, ...message }, { flagged }) {
  * Returns `{ conversation, messages }` as they are stored. The title and the preview come only
  * from an unflagged reply, so neither can reveal a flagged message.
  */
-export function buildRecords({ conversation, messages, timestamp }) {
+export function buildRecords({ conversation, messages, now }) {
   const reply = messages.find(({ role, flagged }) => role === 'coach' && !flagged);
   const topic = conversation.topic ?? reply?.topic ?? null;
-  const addTimestamps = (record) => ({ createdAt: timestamp, ...record, updatedAt: timestamp });
+  const addTimestamps = (record) => ({
+    createdAt: now.toISOString(),
+    ...record,
+    updatedAt: getUpdateTimestamp(record, now),
+  });
 
   return {
     conversation: addTimestamps({

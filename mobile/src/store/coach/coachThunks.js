@@ -46,7 +46,7 @@ function assertSendable({ text, sharedEntry }, state) {
  */
 export const submitMessage = defineUserThunk(
   async ({ dispatch, getState, services }, conversationId, { text, sharedEntry }) => {
-    const loading = Promise.all([loadContext(conversationId), loadUsage()].map(dispatch));
+    const loading = dispatch(loadContext(conversationId));
     // A message is screened even when the records cannot be opened.
     await loading.catch(ignoreAppError);
 
@@ -72,6 +72,7 @@ export const submitMessage = defineUserThunk(
     }
 
     await loading;
+    await dispatch(loadUsage());
     assertSendable(message, getState());
     await dispatch(storeMessages(conversationId, [message]));
     return { flagged: false };
@@ -94,7 +95,8 @@ const deliverMessage = defineUserThunk(async ({ dispatch, getState, user }, mess
   // The reply is saved first: after an interruption the message is still pending, never unanswered.
   const exchange = [buildReply(message, reply), settleMessage(message, { flagged: false })];
   await dispatch(storeMessages(conversationId, exchange));
-  await dispatch(countReply());
+  // The server keeps the binding count, so a failure here must not stop the delivery.
+  await dispatch(countReply()).catch(ignoreAppError);
 });
 
 /** Sends the pending messages of a conversation in order, and rejects at the first failure. */

@@ -48,7 +48,7 @@ function prepareRecords({ getState, services, user }, id, messages) {
   return buildRecords({
     conversation: selectConversation(getState(), id) ?? { id, userId: user.userId },
     messages,
-    timestamp: services.device.clock.getNow().toISOString(),
+    now: services.device.clock.getNow(),
   });
 }
 

@@ -4,6 +4,7 @@ import { assertValid } from '../../services/appError.js';
 import { defineUserThunk } from '../defineUserThunk.js';
 import { moodRecordsChanged } from '../recordsSlice.js';
 import { saveRecordWithAward } from '../sparks/sparkThunks.js';
+import { getUpdateTimestamp } from '../updateTimestamp.js';
 import { entryRemoved, entrySaved, pageLoaded, selectJournal } from './journalSlice.js';
 
 const getEntries = (user) => user.records.collections.journalEntries;
@@ -45,7 +46,8 @@ export const createEntry = defineUserThunk(async ({ dispatch, services, user }, 
 /** Saves an edit, or brings back a deleted entry. Neither earns sparks. */
 export const updateEntry = defineUserThunk(async ({ dispatch, services, user }, values) => {
   assertValid(validateJournalEntry(values));
-  const entry = { ...values, updatedAt: services.device.clock.getNow().toISOString() };
+  const updatedAt = getUpdateTimestamp(values, services.device.clock.getNow());
+  const entry = { ...values, updatedAt };
   await getEntries(user).saveRecord(entry);
   dispatch(entrySaved(entry));
   dispatch(moodRecordsChanged());

@@ -1,5 +1,6 @@
 import { defineUserThunk } from '../defineUserThunk.js';
 import { moodRecordsChanged } from '../recordsSlice.js';
+import { getUpdateTimestamp } from '../updateTimestamp.js';
 import { latestCheckInChanged, selectEditableCheckIn } from './moodsSlice.js';
 
 /** Decrypts only the last check-in of `date`. */
@@ -12,14 +13,14 @@ export const loadLatestCheckIn = defineUserThunk(async ({ dispatch, user }, date
 /** Applies `changes` (`mood` or `feelings`) to the editable check-in, or saves a new one. */
 export const saveCheckIn = defineUserThunk(
   async ({ dispatch, getState, services, user }, changes) => {
-    const timestamp = services.device.clock.getNow().toISOString();
+    const now = services.device.clock.getNow();
     const baseCheckIn = selectEditableCheckIn(getState()) ?? {
       id: services.createId(),
       date: services.device.clock.getLocalDate(),
       feelings: [],
-      createdAt: timestamp,
+      createdAt: now.toISOString(),
     };
-    const checkIn = { ...baseCheckIn, ...changes, updatedAt: timestamp };
+    const checkIn = { ...baseCheckIn, ...changes, updatedAt: getUpdateTimestamp(baseCheckIn, now) };
     await user.records.collections.moodCheckIns.saveRecord(checkIn);
     dispatch(latestCheckInChanged(checkIn));
     dispatch(moodRecordsChanged());

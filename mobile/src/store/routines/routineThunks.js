@@ -8,10 +8,12 @@ import {
 import { AppError, assertValid } from '../../services/appError.js';
 import { defineUserThunk } from '../defineUserThunk.js';
 import { saveRecordWithAward } from '../sparks/sparkThunks.js';
+import { getUpdateTimestamp } from '../updateTimestamp.js';
 import { applyReminderChange } from './reminderThunks.js';
 import {
   checkRemoved,
   checkSaved,
+  checksLoaded,
   routineRemoved,
   routineSaved,
   routinesLoaded,
@@ -30,11 +32,13 @@ export const loadRoutines = defineUserThunk(async ({ dispatch, services, user })
   const { collections } = user.records;
   const checkDate = services.device.clock.getLocalDate();
   const { records: routines } = await collections.routines.readAll();
+  // Dispatched before the next read, or it would undo a change that is saved during that read.
+  dispatch(routinesLoaded(routines));
   const { records: checks } = await collections.routineChecks.readAll({
     startDate: checkDate,
     endDate: checkDate,
   });
-  dispatch(routinesLoaded({ routines, checkDate, checks }));
+  dispatch(checksLoaded({ checkDate, checks }));
 });
 
 const storeRoutine = defineUserThunk(async ({ dispatch, services, user }, values) => {
@@ -44,7 +48,7 @@ const storeRoutine = defineUserThunk(async ({ dispatch, services, user }, values
     ...values,
     name: values.name.trim(),
     days: [...values.days].sort(),
-    updatedAt: services.device.clock.getNow().toISOString(),
+    updatedAt: getUpdateTimestamp(values, services.device.clock.getNow()),
   };
   await user.records.collections.routines.saveRecord(routine);
   dispatch(routineSaved(routine));

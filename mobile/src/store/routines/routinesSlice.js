@@ -20,8 +20,8 @@ export const routinesSlice = createSlice({
     reminderStatus: null,
   }),
   reducers: {
-    routinesLoaded(state, { payload: { routines, checkDate, checks } }) {
-      routineAdapter.setAll(state, routines);
+    routinesLoaded: routineAdapter.setAll,
+    checksLoaded(state, { payload: { checkDate, checks } }) {
       state.checkDate = checkDate;
       state.checks = checks;
     },
@@ -49,6 +49,7 @@ export const routinesSlice = createSlice({
 
 export const {
   routinesLoaded,
+  checksLoaded,
   routineSaved,
   routineRemoved,
   checkSaved,

@@ -1,10 +1,12 @@
+import { ignoreAppError } from '../../services/appError.js';
 import { defineUserThunk } from '../defineUserThunk.js';
 import { accountReceived, selectEntitlement, selectUser } from './sessionSlice.js';
 
 /** Shows and caches an `{ user, entitlement }` from the server. */
 export const applyAccount = defineUserThunk(async ({ dispatch, services }, account) => {
   dispatch(accountReceived(account));
-  await services.session.saveAccount(account);
+  // The server has made the change, so it must not be reported as failed. The next sync caches it.
+  await services.session.saveAccount(account).catch(ignoreAppError);
 });
 
 export const updateAccount = defineUserThunk(async ({ dispatch, user }, changes) => {

@@ -15,8 +15,9 @@ export const syncSparks = defineUserThunk(async ({ dispatch, user }) => {
   }
 });
 
+/** The save is complete by now. Reporting a failed read would make the user save a second copy. */
 const publishAward = defineUserThunk(async ({ dispatch }) => {
-  await dispatch(loadSparks());
+  await dispatch(loadSparks()).catch(ignoreAppError);
   dispatch(syncSparks()).catch(ignoreAppError);
 });
 
