@@ -29,7 +29,7 @@ function routeCalls(device, runCall) {
 }
 
 /** A phone whose storage outlives the app's process. It has no dependency on React. */
-export function createTestPhone(apiUrl) {
+export function createTestPhone(apiUrl, fetchResponse = fetch) {
   const storage = { fileContents: new Map(), storedValues: new Map(), secureValues: new Map() };
   const requests = [];
   const apiControls = createApiControls(apiUrl);
@@ -37,7 +37,7 @@ export function createTestPhone(apiUrl) {
   const network = createSwitchableNetwork((url, options) => {
     const { method, headers, body } = options;
     requests.push({ method, path: url.slice(apiUrl.length), headers, body });
-    return fetch(url, options);
+    return fetchResponse(url, options);
   });
   const device = { ...createStandInDevice(storage), clock, network };
   const billing = createFakeBillingService({ clock, network });
