@@ -21,7 +21,6 @@ export function classifyTopic(words, slots, script) {
   const scores = scoreTopics(words, slots.situations, script);
   const predictions = classifier
     .predictLabels(extractTopicFeatures(words, scores))
-
     .filter(({ label }) => label !== 'positive' || allowsGoodNews(slots, scores));
   const findSituationTopic = (situations) =>
     predictions.find(({ label }) => situations.some(({ topicId }) => topicId === label))?.label;
@@ -29,7 +28,7 @@ export function classifyTopic(words, slots, script) {
   const { label, probability } = predictions.find((prediction) => prediction.label !== 'other');
   const score = scores.get(label) ?? 0;
   const minProbability = MIN_PROBABILITIES_BY_SCORE[score] ?? MIN_PROBABILITIES_BY_SCORE.at(-1);
-  // Wrongly offering condolences is worse than asking, so such a topic needs a strong keyword.
+  // Wrongly offering condolences is worse than asking, so a priority topic needs a strong keyword.
   const isConfident =
     probability >= minProbability &&
     (score >= KEYWORD_WEIGHTS.strong || !script.topics.get(label).takesPriority);

@@ -38,10 +38,12 @@ export function listReflections(turn) {
   );
   const feeling = message.feeling?.isPleasant === isGoodNews ? message.feeling : null;
   const cues = listCues(turn);
+  const selectReflections = (...entries) =>
+    entries.filter(Boolean).map(({ reflections }) => reflections);
 
-  let entries = [...cues, situation, feeling];
-  if (state.stageId === 'feeling') entries = [message.feeling, ...cues, situation];
-  else if (state.situationId === null && situation?.topicId === state.topicId)
-    entries = [situation, ...cues, feeling];
-  return entries.filter(Boolean).map(({ reflections }) => reflections);
+  if (state.stageId === 'feeling') return selectReflections(message.feeling, ...cues, situation);
+  const isFirstSituation = state.situationId === null && situation?.topicId === state.topicId;
+  return isFirstSituation
+    ? selectReflections(situation, ...cues, feeling)
+    : selectReflections(...cues, situation, feeling);
 }
