@@ -31,7 +31,7 @@ export async function runScene({ browser, sceneName, inspectScreen }) {
   try {
     await playScene({ ...app, captureScreen });
   } finally {
-    app.pageErrors.forEach((stack) => console.error(stack));
+    new Set(app.pageErrors).forEach((stack) => console.error(stack));
     await page.context().close();
     server.stopServer();
     await api.app.close();
