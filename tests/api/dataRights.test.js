@@ -25,7 +25,14 @@ describeOnEachStore('data rights', (api) => {
 
       const { consent, ...records } = (await client.get('/export')).body;
 
-      assert.deepEqual(records, { ...account, sparkEvents: events, coachUsage: [] });
+      assert.deepEqual(records, {
+        ...account,
+        signIns: [
+          { createdAt: '2027-03-01T12:00:00.000Z', lastUsedAt: '2027-03-01T12:00:00.000Z' },
+        ],
+        sparkEvents: events,
+        coachUsage: [],
+      });
     });
 
     test('returns the consent record of a pending user', async () => {

@@ -51,6 +51,10 @@ export function createSessionRepository({ sessions, users, entitlements }) {
       return { session, user, entitlement: entitlements.findByKey(id) };
     },
 
+    listTimesByUserId: async (userId) =>
+      sessions
+        .listWhere((row) => row.userId === userId)
+        .map(({ createdAt, lastUsedAt }) => ({ createdAt, lastUsedAt })),
     updateLastUse: async (tokenHash, lastUsedAt) => sessions.updateByKey(tokenHash, { lastUsedAt }),
     deleteByHash: async (tokenHash) => sessions.delete(tokenHash),
     deleteByUserId: async (userId, { exceptTokenHash } = {}) =>

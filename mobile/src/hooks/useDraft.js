@@ -6,8 +6,9 @@ import { getDraftService } from '../store/draftThunks.js';
 /**
  * Holds an editor's values, and autosaves them encrypted under `draftId` (letters, digits and
  * hyphens). `values` is null until the stored draft has been read. `initialValues` is read once.
+ * A stored draft is ignored when `isOutdated(storedValues, initialValues)` returns true.
  */
-export function useDraft(draftId, initialValues) {
+export function useDraft(draftId, initialValues, isOutdated) {
   const dispatch = useDispatch();
   const [draftService] = useState(() => dispatch(getDraftService()));
   const [defaultValues] = useState(initialValues);
@@ -18,10 +19,15 @@ export function useDraft(draftId, initialValues) {
       .loadDraft(draftId)
       // The editor still opens when the records cannot; saving then reports the cause.
       .catch(() => null)
-      .then((values) =>
-        setDraft({ values: values ?? defaultValues, isRestored: values !== null, isEdited: false }),
-      );
-  }, [draftService, draftId, defaultValues]);
+      .then((storedValues) => {
+        const isRestored = storedValues !== null && !isOutdated?.(storedValues, defaultValues);
+        const values = isRestored ? storedValues : defaultValues;
+        // Edited values stay on screen when `draftId` changes, as it does with a chat's first message.
+        setDraft((current) =>
+          current.isEdited ? current : { values, isRestored, isEdited: false },
+        );
+      });
+  }, [draftService, draftId, defaultValues, isOutdated]);
 
   useEffect(() => {
     if (draft.isEdited) draftService.saveDraft(draftId, draft.values);

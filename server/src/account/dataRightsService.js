@@ -6,6 +6,7 @@ export async function exportUserData({ repositories, clock }, user) {
   return {
     ...serializeAccount({ user, entitlement }, clock.now()),
     consent: serializeConsent(user),
+    signIns: await repositories.sessions.listTimesByUserId(user.id),
     sparkEvents: await repositories.sparkEvents.listByUserId(user.id),
     coachUsage: await repositories.coachRequests.listDailyUsage(user.id),
   };

@@ -12,7 +12,11 @@ const FIND_CALLER = `
   LEFT JOIN entitlements ON entitlements.user_id = sessions.user_id
   WHERE sessions.token_hash = $1`;
 
-export function createSessionRepository({ findRow, runStatement }) {
+const LIST_TIMES = `
+  SELECT created_at AS "createdAt", last_used_at AS "lastUsedAt"
+  FROM sessions WHERE user_id = $1 ORDER BY created_at`;
+
+export function createSessionRepository({ findRow, listRows, runStatement }) {
   return {
     insert: (session) => runStatement(sessionTable.insertSql, sessionTable.getValues(session)),
 
@@ -25,6 +29,8 @@ export function createSessionRepository({ findRow, runStatement }) {
         entitlement: row.userId === null ? null : entitlementTable.extractRecord(row),
       };
     },
+
+    listTimesByUserId: (userId) => listRows(LIST_TIMES, [userId]),
 
     updateLastUse: (tokenHash, lastUsedAt) =>
       runStatement('UPDATE sessions SET last_used_at = $2 WHERE token_hash = $1', [

@@ -72,6 +72,14 @@ describe('guardian consent', () => {
     expect(await fetchMailLinks(phone, guardianEmail)).toHaveLength(2);
   });
 
+  test('opens the privacy notice while it is pending', async () => {
+    await openConsentPending();
+
+    await pressButton('Privacy notice');
+
+    expect(await screen.findByText('What stays on your phone')).toBeOnTheScreen();
+  });
+
   test('mails a corrected address', async () => {
     const { phone } = await openConsentPending();
     const correctedEmail = createEmail();

@@ -157,6 +157,14 @@ describe('onboarding', () => {
     expect(await screen.findByRole('alert')).toHaveTextContent(expectedText);
   });
 
+  test('allows deleting the account before the trial starts', async () => {
+    await pressButton('Delete account');
+    await fillField('Type DELETE to confirm', 'DELETE');
+    await pressButton('Delete my account');
+
+    expect(await screen.findByText('Your account has been deleted.')).toBeOnTheScreen();
+  });
+
   test('allows signing out', async () => {
     await pressButton('Sign out');
     await pressButton('Sign out and keep it');

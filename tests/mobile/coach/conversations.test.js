@@ -92,6 +92,16 @@ describe('composer', () => {
     expect(listCoachRequests(phone)[0].messages[0].text).toHaveLength(2000);
   });
 
+  test('keeps its text when an opener starts the conversation', async () => {
+    await openNewChat();
+    await fillField('Message', 'half a thought');
+
+    await pressButton('School is stressing me out');
+    await waitForReplyCount(1);
+
+    expect(screen.getByLabelText('Message')).toHaveDisplayValue('half a thought');
+  });
+
   test('restores its draft after a restart', async () => {
     const { phone, user } = await openNewChat();
     await exchangeTexts('hello');

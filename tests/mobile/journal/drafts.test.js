@@ -73,6 +73,18 @@ test('the draft returns after a 401', async () => {
   expect(await screen.findByDisplayValue(DRAFT_TEXT)).toBeOnTheScreen();
 });
 
+test("a draft without text does not set the next day's date", async () => {
+  const { phone } = await launchSignedInApp();
+  await pressButton('Write');
+  await pressControl('radio', 'Low');
+  await pressButton('Close');
+  await phone.setTime('2027-03-02T19:00:00+01:00');
+
+  await pressButton('Write');
+
+  expect(await findControl('heading', 'Tue 2 Mar')).toBeOnTheScreen();
+});
+
 test('a saved entry leaves no draft', async () => {
   await launchSignedInApp();
   await writeEntry(DRAFT_TEXT);

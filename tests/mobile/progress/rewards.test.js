@@ -58,6 +58,14 @@ describe('Progress', () => {
     expect(listStatistics()).toEqual(['0 days in a row', '3 active days', '0 courses finished']);
   });
 
+  test("opens from Home's spark count", async () => {
+    await launchSignedInApp();
+
+    await pressButton('0 sparks');
+
+    expect(await findControl('heading', 'Rewards')).toBeOnTheScreen();
+  });
+
   test('names the next reward', async () => {
     await launchWithSparks(105);
 

@@ -1,6 +1,4 @@
-import Download from 'lucide-react-native/icons/download';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-import Trash from 'lucide-react-native/icons/trash';
 import Wind from 'lucide-react-native/icons/wind';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
@@ -12,6 +10,9 @@ import Screen from '../../components/Screen.js';
 import { useRecordQuery } from '../../hooks/useRecordQuery.js';
 import { countEntries } from '../../store/session/profileThunks.js';
 import { selectUser } from '../../store/session/sessionSlice.js';
+import LegalLinks from '../legal/components/LegalLinks.js';
+import DeleteAccountRow from '../settings/components/DeleteAccountRow.js';
+import ExportRow from '../settings/components/ExportRow.js';
 import SignOutRow from '../settings/components/SignOutRow.js';
 import ConsentStatusCard from './components/ConsentStatusCard.js';
 
@@ -42,19 +43,11 @@ const ConsentPendingScreen = ({ navigation }) => {
         )}
       </RowGroup>
       <RowGroup title={t('settings.account')}>
-        <ListRow
-          title={t('data.rows.export')}
-          icon={Download}
-          onPress={() => navigation.navigate('Export')}
-        />
+        <ExportRow />
         <SignOutRow />
-        <ListRow
-          title={t('account.deletion.title')}
-          icon={Trash}
-          tone="danger"
-          onPress={() => navigation.navigate('DeleteAccount')}
-        />
+        <DeleteAccountRow />
       </RowGroup>
+      <LegalLinks />
     </Screen>
   );
 };

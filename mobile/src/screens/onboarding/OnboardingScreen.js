@@ -6,6 +6,7 @@ import { useDispatch } from 'react-redux';
 import Button from '../../components/Button.js';
 import ErrorNotice from '../../components/ErrorNotice.js';
 import QuestionScreen from '../../components/QuestionScreen.js';
+import Row from '../../components/Row.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { completeOnboarding } from '../../store/session/profileThunks.js';
 import SignOutSheet from '../settings/components/SignOutSheet.js';
@@ -16,7 +17,7 @@ import TrialSummary from './components/TrialSummary.js';
 const PAGES = ['focusAreas', 'reminder', 'trial'];
 const DEFAULT_REMINDER_TIME = '21:00';
 
-const OnboardingScreen = () => {
+const OnboardingScreen = ({ navigation }) => {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const [pageIndex, setPageIndex] = useState(0);
@@ -65,11 +66,18 @@ const OnboardingScreen = () => {
       {page === 'focusAreas' && (
         <>
           <FocusAreaPicker focusAreas={focusAreas} onChange={changeFocusAreas} />
-          <Button
-            label={t('account.signOut.title')}
-            variant="text"
-            onPress={() => setIsSigningOut(true)}
-          />
+          <Row justify="space-evenly" isWrapping>
+            <Button
+              label={t('account.signOut.title')}
+              variant="text"
+              onPress={() => setIsSigningOut(true)}
+            />
+            <Button
+              label={t('account.deletion.title')}
+              variant="text"
+              onPress={() => navigation.navigate('DeleteAccount')}
+            />
+          </Row>
         </>
       )}
       {page === 'reminder' && (

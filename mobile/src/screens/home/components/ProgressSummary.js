@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import Flame from 'lucide-react-native/icons/flame';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
@@ -7,25 +8,29 @@ import Pill from '../../../components/Pill.js';
 import Row from '../../../components/Row.js';
 import SparkIcon from '../../../components/SparkIcon.js';
 import Stack from '../../../components/Stack.js';
+import Touchable from '../../../components/Touchable.js';
 import { selectProgress } from '../../../store/sparks/sparksSlice.js';
 
 const ProgressSummary = () => {
   const { t } = useTranslation();
-  const { sparkCount, streakDays } = useSelector(selectProgress);
+  const navigation = useNavigation();
+  const { level, sparkCount, streakDays } = useSelector(selectProgress);
+  const sparkText = t('common.sparkCount', { count: sparkCount });
+  const streakText = t('home.streak', { count: streakDays });
 
   return (
-    <Stack>
-      <Row gap="small" isWrapping>
-        <Pill
-          text={t('common.sparkCount', { count: sparkCount })}
-          tone="onGradient"
-          icon={SparkIcon}
-          iconColor="spark"
-        />
-        <Pill text={t('home.streak', { count: streakDays })} tone="onGradient" icon={Flame} />
-      </Row>
-      <LevelBar isOnGradient />
-    </Stack>
+    <Touchable
+      label={[sparkText, streakText, t('common.level', { level })]}
+      onPress={() => navigation.navigate('Progress')}
+    >
+      <Stack>
+        <Row gap="small" isWrapping>
+          <Pill text={sparkText} tone="onGradient" icon={SparkIcon} iconColor="spark" />
+          <Pill text={streakText} tone="onGradient" icon={Flame} />
+        </Row>
+        <LevelBar isOnGradient />
+      </Stack>
+    </Touchable>
   );
 };
 

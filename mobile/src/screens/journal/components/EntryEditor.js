@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { addTags } from '@stillspark/core';
+import { addTags, getEntryTexts, isBlank } from '@stillspark/core';
 import { useTranslation } from 'react-i18next';
 
 import Button from '../../../components/Button.js';
@@ -21,12 +21,17 @@ import TagPicker from './TagPicker.js';
 
 const FREE_TEXT_MIN_HEIGHT = 112;
 
+/** A draft without text would otherwise give a new entry an earlier date and that date's prompts. */
+const isOutdatedDraft = (storedEntry, initialEntry) =>
+  storedEntry.date !== initialEntry.date && getEntryTexts(storedEntry).every(isBlank);
+
 /** `onSave(entry)` resolves to the sparks earned, if any. `selectableDates` is for a new entry. */
 const EntryEditor = ({ initialEntry, selectableDates = [], onSave }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const showToast = useToast();
-  const draft = useDraft(getEntryDraftId(initialEntry.id), { ...initialEntry, typedTag: '' });
+  const initialValues = { ...initialEntry, typedTag: '' };
+  const draft = useDraft(getEntryDraftId(initialEntry.id), initialValues, isOutdatedDraft);
   const { values } = draft;
 
   const saving = useAsyncAction(async () => {

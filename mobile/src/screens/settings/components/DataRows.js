@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
-import Download from 'lucide-react-native/icons/download';
-import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 
 import ListRow from '../../../components/ListRow.js';
 import RowGroup from '../../../components/RowGroup.js';
 import { useLastBackupText } from '../../data/hooks/useLastBackupText.js';
+import DeleteAccountRow from './DeleteAccountRow.js';
+import ExportRow from './ExportRow.js';
 
 const DataRows = () => {
   const { t } = useTranslation();
@@ -27,17 +27,8 @@ const DataRows = () => {
         icon={ArchiveRestore}
         onPress={() => navigation.navigate('Restore')}
       />
-      <ListRow
-        title={t('data.rows.export')}
-        icon={Download}
-        onPress={() => navigation.navigate('Export')}
-      />
-      <ListRow
-        title={t('data.rows.deleteAccount')}
-        icon={Trash}
-        tone="danger"
-        onPress={() => navigation.navigate('DeleteAccount')}
-      />
+      <ExportRow />
+      <DeleteAccountRow />
     </RowGroup>
   );
 };
