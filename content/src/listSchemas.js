@@ -1,5 +1,11 @@
 // builtIn.js imports these files as they are, so ids and choices must match exactly.
-import { CONTENT_ICON_NAMES, FALLBACK_COUNTRY_CODE, FOCUS_AREAS } from '@stillspark/core';
+import {
+  CONTENT_ICON_NAMES,
+  FALLBACK_COUNTRY_CODE,
+  FOCUS_AREAS,
+  JOURNAL_PROMPT_KINDS,
+  TIP_AREAS,
+} from '@stillspark/core';
 import { z } from 'zod';
 
 import {
@@ -32,7 +38,7 @@ const text = createTextSchema();
 const tip = createItemSchema({
   id,
   situation: text,
-  area: z.enum(['school', 'friends', 'home', 'online', 'sleep', 'feeling_off']),
+  area: z.enum(TIP_AREAS),
   topic: z.enum(FOCUS_AREAS),
   icon: z.enum(CONTENT_ICON_NAMES),
   validation: text,
@@ -43,7 +49,7 @@ const tip = createItemSchema({
 
 const journalPrompt = createItemSchema({
   id,
-  kind: z.enum(['day', 'feelings', 'letting_go']),
+  kind: z.enum(JOURNAL_PROMPT_KINDS),
   text: createTextSchema(60),
 });
 

@@ -1,7 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { calculateLevel, countSparksToLevel, isRewardUnlocked } from './level.js';
+import {
+  calculateLevel,
+  calculateLevelFraction,
+  countSparksToLevel,
+  isRewardUnlocked,
+} from './level.js';
 
 test('calculateLevel rises at each multiple of 100 sparks', () => {
   assert.deepEqual([0, 99, 100, 250].map(calculateLevel), [1, 1, 2, 3]);
@@ -16,4 +21,8 @@ test('a reward unlocks at its required level', () => {
     [1, 2, 3].map((level) => isRewardUnlocked({ levelRequired: 2 }, level)),
     [false, true, true],
   );
+});
+
+test('calculateLevelFraction counts only the sparks of the current level', () => {
+  assert.equal(calculateLevelFraction(105), 0.05);
 });

@@ -1,7 +1,20 @@
-import { calculateMean } from './moods.js';
-
 export const MIN_ENTRIES_PER_TAG = 3;
 const MAX_TAG_RESULTS = 5;
+
+function calculateMean(values) {
+  return values.reduce((total, value) => total + value, 0) / values.length;
+}
+
+/** Returns the mean mood of each date in `records`, which are `{ date, mood }`. */
+export function calculateDailyMoods(records) {
+  const moodsByDate = {};
+  for (const { date, mood } of records) {
+    moodsByDate[date] = [...(moodsByDate[date] ?? []), mood];
+  }
+  return Object.fromEntries(
+    Object.entries(moodsByDate).map(([date, moods]) => [date, calculateMean(moods)]),
+  );
+}
 
 /** Summarizes the result of `calculateDailyMoods` in whole moods. Returns null when it is empty. */
 export function summarizeDailyMoods(dailyMoods) {

@@ -1,5 +1,5 @@
 import { calculateLevel } from './level.js';
-import { getActivityDates, getSparkSource, SPARK_AMOUNTS, sumSparks } from './sparks.js';
+import { getActivityDates, isContentKey, SPARK_AMOUNTS, sumSparks } from './sparks.js';
 import {
   buildActivityRuns,
   calculateStreakDays,
@@ -23,7 +23,7 @@ const sumMonthTotals = (summary, field) =>
 /** Returns the date of each step and article event in `summary` and `events`, by dedupe key. */
 export function collectContentDates(summary, events) {
   const entries = events
-    .filter((event) => ['step', 'article'].includes(getSparkSource(event.dedupeKey)))
+    .filter((event) => isContentKey(event.dedupeKey))
     .map((event) => [event.dedupeKey, event.localDate]);
   return { ...summary.contentDates, ...Object.fromEntries(entries) };
 }

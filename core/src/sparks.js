@@ -5,6 +5,7 @@ export const MAX_ROUTINE_AWARDS_PER_DATE = 10;
 export const MAX_SPARK_EVENTS_PER_REQUEST = 200;
 
 const ACTIVITY_SOURCES = ['step', 'journal', 'routine'];
+const CONTENT_SOURCES = ['step', 'article'];
 
 // A dedupe key is the source followed by these fields, joined with colons.
 const KEY_FIELDS = new Map([
@@ -31,6 +32,11 @@ export function parseDedupeKey(dedupeKey) {
 
 export function getSparkSource(dedupeKey) {
   return dedupeKey.slice(0, dedupeKey.indexOf(':'));
+}
+
+/** Returns true when `dedupeKey` names a step or an article. */
+export function isContentKey(dedupeKey) {
+  return CONTENT_SOURCES.includes(getSparkSource(dedupeKey));
 }
 
 export function getSparkAmount(dedupeKey) {

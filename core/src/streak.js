@@ -3,7 +3,7 @@ import { addDays, countDaysBetween } from './dates.js';
 // A run is `{ startDate, endDate }`: consecutive dates with activity, both ends included.
 // Lists of runs are in ascending order, and no two runs in a list overlap or touch.
 
-export const STREAK_BONUS_DAYS = 7;
+const STREAK_BONUS_DAYS = 7;
 
 const getRunLength = (run) => countDaysBetween(run.startDate, run.endDate) + 1;
 

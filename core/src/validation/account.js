@@ -5,7 +5,7 @@ import { countCharacters } from '../text.js';
 // text, and the server puts it in a 400 response.
 
 export const MIN_PASSWORD_LENGTH = 8;
-export const MAX_PASSWORD_LENGTH = 128;
+const MAX_PASSWORD_LENGTH = 128;
 export const MAX_FOCUS_AREAS = 3;
 const MAX_EMAIL_LENGTH = 254;
 

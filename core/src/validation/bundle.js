@@ -1,4 +1,6 @@
-import { FALLBACK_COUNTRY_CODE, FOCUS_AREAS, JOURNAL_PROMPT_KINDS } from '../content.js';
+import { FOCUS_AREAS } from '../content.js';
+import { FALLBACK_COUNTRY_CODE } from '../countries.js';
+import { JOURNAL_PROMPT_KINDS } from '../journalPrompts.js';
 
 const hasTexts = (item, fields) => fields.every((field) => typeof item?.[field] === 'string');
 const hasBody = (item) => Array.isArray(item.bodyNodes);

@@ -1,9 +1,9 @@
 import { countCharacters, isBlank } from '../text.js';
 
 export const MOODS = [1, 2, 3, 4, 5];
-export const MAX_ENTRY_LENGTH = 20000;
-export const MAX_TAG_COUNT = 10;
-export const MAX_TAG_LENGTH = 30;
+const MAX_ENTRY_LENGTH = 20000;
+const MAX_TAG_COUNT = 10;
+const MAX_TAG_LENGTH = 30;
 
 /** Returns the answers and the free text of `entry`, including blank ones. */
 export function getEntryTexts({ prompts, freeText }) {

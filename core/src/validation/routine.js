@@ -1,7 +1,7 @@
 import { countCharacters, isBlank } from '../text.js';
 
 export const ROUTINE_ACTIVITIES = ['journal', 'course', 'breathing', 'custom'];
-export const MAX_ROUTINE_NAME_LENGTH = 40;
+const MAX_ROUTINE_NAME_LENGTH = 40;
 
 // iOS keeps 64 pending notifications. Ten six-day routines and the nightly reminder need 61.
 export const MAX_ROUTINE_COUNT = 10;

@@ -1,4 +1,4 @@
-import { countSparksToLevel, SPARKS_PER_LEVEL } from '@stillspark/core';
+import { calculateLevelFraction, countSparksToLevel } from '@stillspark/core';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
@@ -29,7 +29,7 @@ const LevelBar = ({ isOnGradient = false }) => {
       </Row>
       <ProgressBar
         label={t('common.levelProgress', { level: level + 1 })}
-        fraction={1 - remainingSparks / SPARKS_PER_LEVEL}
+        fraction={calculateLevelFraction(sparkCount)}
         color={colors.fill}
         trackColor={colors.track}
       />

@@ -11,15 +11,15 @@ const RestoredDraftNotice = ({ onDiscard }) => {
   return (
     <>
       <Notice
-        text={t('journal.editor.restored')}
-        actionLabel={t('journal.editor.discard.action')}
+        text={t('common.draft.restored')}
+        actionLabel={t('common.draft.discard.action')}
         onAction={() => setIsConfirming(true)}
       />
       {isConfirming && (
         <ConfirmSheet
-          title={t('journal.editor.discard.title')}
-          message={t('journal.editor.discard.message')}
-          confirmLabel={t('journal.editor.discard.confirm')}
+          title={t('common.draft.discard.title')}
+          message={t('common.draft.discard.message')}
+          confirmLabel={t('common.draft.discard.confirm')}
           onConfirm={onDiscard}
           onClose={() => setIsConfirming(false)}
         />

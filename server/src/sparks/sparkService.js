@@ -1,13 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-import { getSparkAmount, getSparkSource } from '@stillspark/core';
+import { getSparkAmount, getSparkSource, isContentKey } from '@stillspark/core';
 
 import { runWithUserLock } from '../account/userLock.js';
 import { ApiError } from '../apiError.js';
 import { getDateInTimeZone } from '../time.js';
 import { planAwards } from './planAwards.js';
-
-const CONTENT_SOURCES = ['step', 'article'];
 
 function buildSparkEvent({ dedupeKey, localDate }, userId, now) {
   return {
@@ -52,9 +50,7 @@ export function createSparkService({ repositories, contentService, clock }) {
   return {
     /** Ignores the entitlement: a step finished offline during the trial can arrive after it. */
     async recordEvents(user, uploads) {
-      const contentKeys = uploads
-        .map((upload) => upload.dedupeKey)
-        .filter((dedupeKey) => CONTENT_SOURCES.includes(getSparkSource(dedupeKey)));
+      const contentKeys = uploads.map((upload) => upload.dedupeKey).filter(isContentKey);
       const unknownContentKeys = await contentService.findUnknownKeys(contentKeys);
       const batch = { user, uploads, unknownContentKeys, now: clock.now() };
 

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
@@ -10,6 +10,7 @@ import Header from '../../components/Header.js';
 import Screen from '../../components/Screen.js';
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { useFormAction } from '../../hooks/useFormAction.js';
+import { useMountEffect } from '../../hooks/useMountEffect.js';
 import { requestSignInLink, signInWithLink } from '../../store/session/authThunks.js';
 import { selectSettings } from '../../store/settingsSlice.js';
 
@@ -28,10 +29,9 @@ const LinkRedemption = ({ linkToken }) => {
     navigation.navigate('LinkSent', request);
   });
 
-  const redeemRequestedLink = useEffectEvent(() => {
+  useMountEffect(() => {
     if (signInLinkEmail !== null) redemption.runAction();
   });
-  useEffect(() => redeemRequestedLink(), []);
 
   // The server gives this code for a mistyped address too, and then leaves the token unused.
   const isRejected = redemption.errorCode === 'invalid_token';

@@ -7,6 +7,7 @@ import Button from '../../components/Button.js';
 import ConfirmSheet from '../../components/ConfirmSheet.js';
 import ListScreen from '../../components/ListScreen.js';
 import SectionHeading from '../../components/SectionHeading.js';
+import { useRecordPages } from '../../hooks/useRecordPages.js';
 import { selectConversationList, selectConversations } from '../../store/coach/coachSlice.js';
 import {
   createConversationId,
@@ -19,13 +20,16 @@ import ConversationRow from './components/ConversationRow.js';
 import Openers from './components/Openers.js';
 import PagingStatus from './components/PagingStatus.js';
 import { useMessageSending } from './hooks/useMessageSending.js';
-import { usePages } from './hooks/usePages.js';
 
 const CoachScreen = ({ navigation }) => {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const conversations = useSelector(selectConversations);
-  const pages = usePages(useSelector(selectConversationList), loadConversationPage);
+  const pages = useRecordPages({
+    paging: useSelector(selectConversationList),
+    recordCount: conversations.length,
+    loadPage: loadConversationPage,
+  });
   const { sendMessage } = useMessageSending();
   // `{ textKey, thunk }` of the deletion that awaits confirmation.
   const [deletion, setDeletion] = useState(null);

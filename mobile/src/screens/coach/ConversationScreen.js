@@ -4,6 +4,7 @@ import { ScrollView } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import ScreenFrame from '../../components/ScreenFrame.js';
+import { useRecordPages } from '../../hooks/useRecordPages.js';
 import { selectConversation, selectThread } from '../../store/coach/coachSlice.js';
 import { getComposerDraftId, loadMessagePage } from '../../store/coach/conversationThunks.js';
 import { loadUsage } from '../../store/coach/usageThunks.js';
@@ -14,7 +15,6 @@ import MessageList from './components/MessageList.js';
 import Openers from './components/Openers.js';
 import PagingStatus from './components/PagingStatus.js';
 import { useMessageSending } from './hooks/useMessageSending.js';
-import { usePages } from './hooks/usePages.js';
 
 /** The conversation with `conversationId` has no record until its first message. */
 const ConversationScreen = ({ route }) => {
@@ -24,7 +24,12 @@ const ConversationScreen = ({ route }) => {
   const dispatch = useDispatch();
   const conversation = useSelector((state) => selectConversation(state, conversationId));
   const thread = useSelector((state) => selectThread(state, conversationId));
-  const pages = usePages(thread, loadMessagePage, conversationId);
+  const pages = useRecordPages({
+    paging: thread,
+    recordCount: thread.messages.length,
+    loadPage: loadMessagePage,
+    argument: conversationId,
+  });
   const { sendMessage } = useMessageSending();
   const title = conversation?.topic ? conversation.title : t('coach.title');
   const sendText = (text) => sendMessage(conversationId, { text });

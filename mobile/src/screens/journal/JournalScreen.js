@@ -12,6 +12,9 @@ import Notice from '../../components/Notice.js';
 import PromptCard from '../../components/PromptCard.js';
 import RecordsNotice from '../../components/RecordsNotice.js';
 import Stack from '../../components/Stack.js';
+import { useRecordPages } from '../../hooks/useRecordPages.js';
+import { selectJournal, selectLoadedEntries } from '../../store/journal/journalSlice.js';
+import { loadNextJournalPage } from '../../store/journal/journalThunks.js';
 import { selectAccountStage } from '../../store/session/sessionSlice.js';
 import CalendarView from './components/CalendarView.js';
 import EntryListItem from './components/EntryListItem.js';
@@ -20,7 +23,6 @@ import JournalToolbar from './components/JournalToolbar.js';
 import ProtectionOffers from './components/ProtectionOffers.js';
 import SearchField from './components/SearchField.js';
 import { useEntrySearch } from './hooks/useEntrySearch.js';
-import { useJournalPages } from './hooks/useJournalPages.js';
 import { useUndoableDeletion } from './hooks/useUndoableDeletion.js';
 
 const NO_CRITERIA = { query: '', tag: null, mood: null };
@@ -31,10 +33,15 @@ const JournalScreen = () => {
   const [view, setView] = useState('list');
   const [criteria, setCriteria] = useState(NO_CRITERIA);
   const isSearching = !isBlank(criteria.query) || criteria.tag !== null || criteria.mood !== null;
-  const pages = useJournalPages();
+  const loadedEntries = useSelector(selectLoadedEntries);
+  const pages = useRecordPages({
+    paging: useSelector(selectJournal),
+    recordCount: loadedEntries.length,
+    loadPage: loadNextJournalPage,
+  });
   const search = useEntrySearch(criteria, isSearching);
   const deletion = useUndoableDeletion();
-  const source = isSearching ? search : pages;
+  const source = isSearching ? search : { ...pages, entries: loadedEntries };
   const entries = view === 'list' ? source.entries : [];
 
   function changeCriteria(changes) {

@@ -1,5 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
@@ -13,6 +13,7 @@ import Screen from '../../components/Screen.js';
 import Stack from '../../components/Stack.js';
 import { useToast } from '../../components/ToastProvider.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
+import { useMountEffect } from '../../hooks/useMountEffect.js';
 import {
   loadPlans,
   purchasePlan,
@@ -45,10 +46,7 @@ const PaywallScreen = ({ navigation }) => {
   const purchase = useAsyncAction(() => activatePremium(purchasePlan(planId)));
   const restoration = useAsyncAction(() => activatePremium(restorePurchases()));
 
-  const requestPlans = useEffectEvent(planRequest.runAction);
-  useEffect(() => {
-    requestPlans();
-  }, []);
+  useMountEffect(planRequest.runAction);
 
   return (
     <Screen header={<Header variant="plain" leading="close" />}>

@@ -1,3 +1,4 @@
+import { TIP_AREAS } from '@stillspark/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
@@ -15,7 +16,7 @@ import { selectTips } from '../../store/content/contentSlice.js';
 import AlternativeRows from './components/AlternativeRows.js';
 import BreathingCard from './components/BreathingCard.js';
 
-const AREA_FILTERS = ['all', 'school', 'friends', 'home', 'online', 'sleep', 'feeling_off'];
+const AREA_FILTERS = ['all', ...TIP_AREAS];
 
 const QuickHelpScreen = ({ navigation }) => {
   const { t } = useTranslation();

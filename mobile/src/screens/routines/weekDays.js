@@ -15,6 +15,6 @@ export function formatDays(days, t) {
   const presetName = findPresetName(days);
   if (presetName) return t(`routines.days.${presetName}`);
   return WEEK_DAYS.filter((day) => days.includes(day))
-    .map((day) => t(`routines.days.names.${day}`))
+    .map((day) => t(`common.weekdays.${day}`))
     .join(', ');
 }

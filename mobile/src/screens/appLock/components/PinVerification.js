@@ -1,9 +1,9 @@
-import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
 import { useAsyncAction } from '../../../hooks/useAsyncAction.js';
 import { useErrorText } from '../../../hooks/useErrorText.js';
+import { useMountEffect } from '../../../hooks/useMountEffect.js';
 import { verifyBiometrics, verifyPin } from '../../../store/appLock/appLockThunks.js';
 import { usePinDelayMinutes } from '../hooks/usePinDelayMinutes.js';
 import PinPad from './PinPad.js';
@@ -27,11 +27,10 @@ const PinVerification = ({ lock, userId, onSuccess }) => {
   });
   const errorText = useErrorText(pinCheck.errorCode ?? biometricCheck.errorCode);
 
-  const offerBiometrics = useEffectEvent(() => {
+  useMountEffect(() => {
     // A match cancels a pending reset, so the owner gets to read about the reset first.
     if (lock.isBiometricsEnabled && lock.resetRequestTimestamp === null) biometricCheck.runAction();
   });
-  useEffect(() => offerBiometrics(), []);
 
   return (
     <PinPad

@@ -6,7 +6,7 @@ import Notice from '../../../components/Notice.js';
 import RecordsNotice from '../../../components/RecordsNotice.js';
 import Stack from '../../../components/Stack.js';
 
-/** What follows the oldest loaded item. `pages` comes from usePages. */
+/** What follows the oldest loaded item. `pages` comes from useRecordPages. */
 const PagingStatus = ({ pages, unreadableTextKey }) => {
   const { t } = useTranslation();
 

@@ -1,5 +1,4 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
-import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
@@ -8,6 +7,7 @@ import EmptyState from '../../../components/EmptyState.js';
 import ErrorNotice from '../../../components/ErrorNotice.js';
 import Stack from '../../../components/Stack.js';
 import { useAsyncAction } from '../../../hooks/useAsyncAction.js';
+import { useMountEffect } from '../../../hooks/useMountEffect.js';
 import { refreshContent } from '../../../store/content/contentThunks.js';
 
 /** Stands where content is not on the phone yet, and fetches it. `subject` is 'courses', 'learn' or 'step'. */
@@ -15,11 +15,7 @@ const ContentDownload = ({ subject }) => {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const download = useAsyncAction(() => dispatch(refreshContent()));
-  const startDownload = useEffectEvent(download.runAction);
-
-  useEffect(() => {
-    startDownload();
-  }, []);
+  useMountEffect(download.runAction);
 
   return (
     <Stack>

@@ -3,12 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import AppText from '../../../components/AppText.js';
 import Card from '../../../components/Card.js';
-import ListRow from '../../../components/ListRow.js';
+import FactRows from '../../../components/FactRows.js';
 import Pill from '../../../components/Pill.js';
 import Row from '../../../components/Row.js';
-import RowGroup from '../../../components/RowGroup.js';
 
-/** Each of `facts` is `{ name, icon, tone }`, with its texts under `<textKey>.facts.<name>`. */
+/** `textKey` has the texts `heading`, `description` and `facts`. */
 const TransferIntro = ({ textKey, facts, statusText }) => {
   const { t } = useTranslation();
 
@@ -25,17 +24,7 @@ const TransferIntro = ({ textKey, facts, statusText }) => {
           </Row>
         )}
       </Card>
-      <RowGroup>
-        {facts.map(({ name, icon, tone }) => (
-          <ListRow
-            key={name}
-            title={t(`${textKey}.facts.${name}.title`)}
-            detail={t(`${textKey}.facts.${name}.detail`)}
-            icon={icon}
-            tone={tone}
-          />
-        ))}
-      </RowGroup>
+      <FactRows textKey={`${textKey}.facts`} facts={facts} />
     </>
   );
 };

@@ -11,6 +11,7 @@ import ChipGroup from '../../../components/ChipGroup.js';
 import { getContentIcon } from '../../../components/contentIcons.js';
 import ListRow from '../../../components/ListRow.js';
 import Stack from '../../../components/Stack.js';
+import { toggleItem } from '../../../components/toggleItem.js';
 import { selectFeelingWords, selectMatchingTip } from '../../../store/moods/moodsSlice.js';
 import { useThemedStyles } from '../../../theme/useTheme.js';
 
@@ -28,9 +29,7 @@ const FeelingPicker = ({ checkIn: { mood, feelings }, onChange }) => {
 
   function toggleFeeling(word) {
     setIsExpanded(true);
-    onChange(
-      feelings.includes(word) ? feelings.filter((other) => other !== word) : [...feelings, word],
-    );
+    onChange(toggleItem(feelings, word));
   }
 
   if (mood >= GOOD_MOOD && feelings.length === 0 && !isExpanded) {

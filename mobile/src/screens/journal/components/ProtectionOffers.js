@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { chooseProtectionOffer } from '@stillspark/core';
+import { BACKUP_OFFER_ENTRY_COUNT, chooseProtectionOffer } from '@stillspark/core';
 import Archive from 'lucide-react-native/icons/archive';
 import Lock from 'lucide-react-native/icons/lock';
 import X from 'lucide-react-native/icons/x';
@@ -14,7 +14,7 @@ import Stack from '../../../components/Stack.js';
 import { useAsyncAction } from '../../../hooks/useAsyncAction.js';
 import { useRecordQuery } from '../../../hooks/useRecordQuery.js';
 import { selectLocalDate } from '../../../store/clockSlice.js';
-import { countFirstEntries } from '../../../store/dataTransferThunks.js';
+import { countEntries } from '../../../store/session/profileThunks.js';
 import { selectSettings, updateSettings } from '../../../store/settingsSlice.js';
 
 const OFFERS = {
@@ -29,7 +29,7 @@ const ProtectionOffers = () => {
   const navigation = useNavigation();
   const settings = useSelector(selectSettings);
   const localDate = useSelector(selectLocalDate);
-  const entryCount = useRecordQuery(countFirstEntries, null).data ?? 0;
+  const entryCount = useRecordQuery(countEntries, { limit: BACKUP_OFFER_ENTRY_COUNT }).data ?? 0;
   const offerName = chooseProtectionOffer({ ...settings, entryCount, localDate });
 
   const dismissal = useAsyncAction(() => {

@@ -11,6 +11,7 @@ import Chip from '../../../components/Chip.js';
 import ChipGroup from '../../../components/ChipGroup.js';
 import IconButton from '../../../components/IconButton.js';
 import TextField from '../../../components/TextField.js';
+import { toggleItem } from '../../../components/toggleItem.js';
 import { selectRecentTags } from '../../../store/journal/journalSlice.js';
 
 const RECENT_TAG_COUNT = 6;
@@ -29,10 +30,7 @@ const TagPicker = ({ tags, typedTag, onChange }) => {
   }
 
   const addTypedTag = () => applyValidChanges({ tags: addTags(tags, typedTag), typedTag: '' });
-  const toggleTag = (tag) =>
-    applyValidChanges({
-      tags: tags.includes(tag) ? tags.filter((other) => other !== tag) : [...tags, tag],
-    });
+  const toggleTag = (tag) => applyValidChanges({ tags: toggleItem(tags, tag) });
 
   return (
     <Card>

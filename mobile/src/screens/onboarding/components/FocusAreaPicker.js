@@ -12,6 +12,7 @@ import Icon from '../../../components/Icon.js';
 import Row from '../../../components/Row.js';
 import SelectionMark from '../../../components/SelectionMark.js';
 import Stack from '../../../components/Stack.js';
+import { toggleItem } from '../../../components/toggleItem.js';
 import Touchable from '../../../components/Touchable.js';
 import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout.js';
 import { useTheme, useThemedStyles } from '../../../theme/useTheme.js';
@@ -58,27 +59,18 @@ const FocusAreaTile = ({ focusArea, isChecked, onPress }) => {
   );
 };
 
-const FocusAreaPicker = ({ focusAreas, onChange }) => {
-  const toggleFocusArea = (focusArea) =>
-    onChange(
-      focusAreas.includes(focusArea)
-        ? focusAreas.filter((selectedArea) => selectedArea !== focusArea)
-        : [...focusAreas, focusArea],
-    );
-
-  return (
-    <Row align="stretch" isWrapping>
-      {FOCUS_AREAS.map((focusArea) => (
-        <FocusAreaTile
-          key={focusArea}
-          focusArea={focusArea}
-          isChecked={focusAreas.includes(focusArea)}
-          onPress={() => toggleFocusArea(focusArea)}
-        />
-      ))}
-    </Row>
-  );
-};
+const FocusAreaPicker = ({ focusAreas, onChange }) => (
+  <Row align="stretch" isWrapping>
+    {FOCUS_AREAS.map((focusArea) => (
+      <FocusAreaTile
+        key={focusArea}
+        focusArea={focusArea}
+        isChecked={focusAreas.includes(focusArea)}
+        onPress={() => onChange(toggleItem(focusAreas, focusArea))}
+      />
+    ))}
+  </Row>
+);
 
 const createStyles = ({ colors, radii, spacing }) =>
   StyleSheet.create({

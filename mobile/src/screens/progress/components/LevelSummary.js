@@ -1,4 +1,4 @@
-import { countSparksToLevel, SPARKS_PER_LEVEL } from '@stillspark/core';
+import { calculateLevelFraction } from '@stillspark/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -20,10 +20,7 @@ const LevelSummary = () => {
 
   return (
     <Layout gap="large">
-      <LevelRing
-        level={level}
-        fraction={1 - countSparksToLevel(sparkCount, level + 1) / SPARKS_PER_LEVEL}
-      />
+      <LevelRing level={level} fraction={calculateLevelFraction(sparkCount)} />
       <Stack gap="none" style={styles.texts}>
         <AppText variant="title" color="onGradient">
           {t('common.sparkCount', { count: sparkCount })}

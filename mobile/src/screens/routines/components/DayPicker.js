@@ -7,6 +7,7 @@ import ChipGroup from '../../../components/ChipGroup.js';
 import FieldError from '../../../components/FieldError.js';
 import Row from '../../../components/Row.js';
 import Stack from '../../../components/Stack.js';
+import { toggleItem } from '../../../components/toggleItem.js';
 import Touchable from '../../../components/Touchable.js';
 import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout.js';
 import { useThemedStyles } from '../../../theme/useTheme.js';
@@ -21,9 +22,8 @@ const DayPicker = ({ days, errorCode, onChange }) => {
 
   function renderDay(day) {
     const isChecked = days.includes(day);
-    const dayName = t(`routines.days.names.${day}`);
-    const toggleDay = () =>
-      onChange(isChecked ? days.filter((other) => other !== day) : [...days, day]);
+    const dayName = t(`common.weekdays.${day}`);
+    const toggleDay = () => onChange(toggleItem(days, day));
 
     // Once the days wrap, a single letter no longer tells Saturday from Sunday.
     if (isCompact) {

@@ -1,15 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { findCountry, getPromptsForDate, JOURNAL_PROMPT_KINDS } from './content.js';
+import { getPromptsForDate, JOURNAL_PROMPT_KINDS } from './journalPrompts.js';
 
 const PROMPTS = JOURNAL_PROMPT_KINDS.flatMap((kind) =>
   [1, 2, 3, 4].map((number) => ({ id: `${kind}-${number}`, kind })),
 );
-
-test('findCountry returns the fallback for an unlisted code', () => {
-  assert.deepEqual(findCountry([{ code: 'DE' }, { code: 'ZZ' }], 'AQ'), { code: 'ZZ' });
-});
 
 test('getPromptsForDate returns one prompt of each kind', () => {
   assert.deepEqual(
