@@ -4,7 +4,7 @@ import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { describe, test } from 'node:test';
 
-import { withTestDirectory } from '../src/testLibrary.js';
+import { runWithTestDirectory } from '../src/testLibrary.js';
 
 function runCommand(fileName, workingDirectory, contentDirectory = '.') {
   const commandPath = path.join(import.meta.dirname, fileName);
@@ -15,7 +15,7 @@ function runCommand(fileName, workingDirectory, contentDirectory = '.') {
 }
 
 function runCheck(changedFiles, contentDirectory) {
-  return withTestDirectory(changedFiles, (directory) =>
+  return runWithTestDirectory(changedFiles, (directory) =>
     runCommand('check.js', directory, contentDirectory),
   );
 }
@@ -44,7 +44,7 @@ describe('content:check', () => {
 
 describe('content:preview', () => {
   test('writes the page to output/', async () => {
-    const html = await withTestDirectory({}, (directory) => {
+    const html = await runWithTestDirectory({}, (directory) => {
       runCommand('preview.js', directory);
       return readFile(path.join(directory, 'output/content-preview.html'), 'utf8');
     });

@@ -39,11 +39,11 @@ export function createBodySchema(minWordCount, maxWordCount) {
 }
 
 export function createListSchema(itemSchema, minLength, maxLength) {
-  const error = ({ input }) =>
+  const describeLength = ({ input }) =>
     `This list must have ${minLength} to ${maxLength} items, but it has ${input.length}.`;
   return z
     .array(itemSchema)
-    .refine(({ length }) => length >= minLength && length <= maxLength, { error });
+    .refine(({ length }) => length >= minLength && length <= maxLength, { error: describeLength });
 }
 
 function requireFieldWith(fieldName, otherFieldName) {

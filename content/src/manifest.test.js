@@ -13,7 +13,7 @@ import {
   loadValidLibrary,
   STEP_FILE,
   TEST_TIP,
-  withTestDirectory,
+  runWithTestDirectory,
 } from './testLibrary.js';
 
 const publishedLibrary = await loadValidLibrary();
@@ -75,7 +75,7 @@ describe('findBreakingChanges', () => {
   });
 });
 
-const manifestText = await withTestDirectory({}, async (directory) => {
+const manifestText = await runWithTestDirectory({}, async (directory) => {
   await writeManifest(publishedLibrary, directory);
   return readFile(path.join(directory, 'published.json'), 'utf8');
 });

@@ -93,7 +93,7 @@ const DEFAULT_FILES = {
 };
 
 /** Passes `callback` a temporary directory with `changedFiles` applied; null removes a file. */
-export async function withTestDirectory(changedFiles, callback) {
+export async function runWithTestDirectory(changedFiles, callback) {
   const directory = await mkdtemp(path.join(tmpdir(), 'stillspark-content-'));
   try {
     for (const [file, contents] of Object.entries({ ...DEFAULT_FILES, ...changedFiles })) {
@@ -109,13 +109,13 @@ export async function withTestDirectory(changedFiles, callback) {
 
 /** Returns the library, and throws if it has a problem. */
 export async function loadValidLibrary(changedFiles) {
-  const { library, problems } = await withTestDirectory(changedFiles, loadLibrary);
+  const { library, problems } = await runWithTestDirectory(changedFiles, loadLibrary);
   if (problems.length > 0) throw new Error(problems.map(formatProblem).join('\n'));
   return library;
 }
 
 export async function listProblems(changedFiles) {
-  const { problems } = await withTestDirectory(changedFiles, loadLibrary);
+  const { problems } = await runWithTestDirectory(changedFiles, loadLibrary);
   return problems.map(formatProblem);
 }
 

@@ -12,7 +12,7 @@ const entitlementBody = z
   .partial();
 
 /** Routes through which the development panel and the app's tests control the API. */
-export async function controlRoutes(app, { repositories, jobQueue, mailer, clock }) {
+export async function registerControlRoutes(app, { repositories, jobQueue, mailer, clock }) {
   app.get('/dev/mail', async () => ({
     messages: mailer.messages.map(({ to, subject, text }) => ({ to, subject, text })),
   }));

@@ -3,7 +3,7 @@ import { formatProblem } from '@stillspark/content';
 import { createApp, createRateLimits, createTasks, publishContent } from '@stillspark/server';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
 
-import { controlRoutes } from './controlRoutes.js';
+import { registerControlRoutes } from './controlRoutes.js';
 import { createMemoryRepositories } from './memory/createMemoryRepositories.js';
 import {
   cannedCoach,
@@ -37,7 +37,7 @@ export async function createDevApi({ contentDirectory, ...overrides } = {}) {
 
   const app = createApp(dependencies, { logger: { level: 'error' }, forceCloseConnections: true });
   app.register(cors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'] });
-  app.register(controlRoutes, dependencies);
+  app.register(registerControlRoutes, dependencies);
 
   /** Returns the local URL. Mail links use `publicUrl`, which defaults to it. */
   async function startListening({ host = '127.0.0.1', port = 0, publicUrl } = {}) {

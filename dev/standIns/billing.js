@@ -12,7 +12,7 @@ const PERIODS_BY_STATE = {
 
 /** A BillingService for one store account, in memory. It charges nothing and never renews. */
 export function createFakeBillingService({ clock, network }) {
-  const storelessService = createBillingService();
+  const productionService = createBillingService();
   const purchasedPlanIds = [];
   let subscription = null;
   let failure = null;
@@ -30,7 +30,7 @@ export function createFakeBillingService({ clock, network }) {
 
   async function getStatus() {
     assertReachable();
-    if (subscription === null) return storelessService.getStatus();
+    if (subscription === null) return productionService.getStatus();
     const { willRenew, ...status } = subscription;
     const now = clock.getNow();
     // The store knows nothing of the server's trial.
@@ -44,7 +44,7 @@ export function createFakeBillingService({ clock, network }) {
 
     async getPlans() {
       assertReachable();
-      return storelessService.getPlans();
+      return productionService.getPlans();
     },
 
     async purchase(planId) {

@@ -1,20 +1,24 @@
-import { accountRoutes, deletionLinkRoutes, onboardingRoutes } from './account/routes.js';
-import { publicAuthRoutes, signOutRoutes } from './auth/routes.js';
-import { coachRoutes } from './coach/routes.js';
-import { consentRoutes } from './consent/routes.js';
-import { contentRoutes } from './content/routes.js';
-import { entitlementRoutes } from './entitlement/routes.js';
+import {
+  registerAccountRoutes,
+  registerDeletionLinkRoutes,
+  registerOnboardingRoutes,
+} from './account/routes.js';
+import { registerPublicAuthRoutes, registerSignOutRoutes } from './auth/routes.js';
+import { registerCoachRoutes } from './coach/routes.js';
+import { registerConsentRoutes } from './consent/routes.js';
+import { registerContentRoutes } from './content/routes.js';
+import { registerEntitlementRoutes } from './entitlement/routes.js';
 import { createHttpServer } from './http/createHttpServer.js';
-import { healthRoutes } from './http/healthRoutes.js';
+import { registerHealthRoutes } from './http/healthRoutes.js';
 import {
   createAuthenticationHook,
   createPublicRateLimitHook,
   requireConsent,
 } from './http/hooks.js';
-import { linkPageRoutes } from './pages/linkPageRoutes.js';
-import { staticPageRoutes } from './pages/staticPageRoutes.js';
+import { registerLinkPageRoutes } from './pages/linkPageRoutes.js';
+import { registerStaticPageRoutes } from './pages/staticPageRoutes.js';
 import { createServices } from './services.js';
-import { sparkRoutes } from './sparks/routes.js';
+import { registerSparkRoutes } from './sparks/routes.js';
 
 /**
  * Returns the Fastify application, not yet listening.
@@ -29,28 +33,34 @@ export function createApp(dependencies, serverOptions = {}) {
   app.decorateRequest('caller', null);
 
   // Guards run at preParsing: before the body is read, and after an entry point's onRequest hooks.
-  function registerRoutes({ guards, routes }) {
+  function registerScope({ guards, routes }) {
     app.register(async (scope) => {
       for (const guard of guards) scope.addHook('preParsing', guard);
       for (const plugin of routes) scope.register(plugin, { ...dependencies, ...services });
     });
   }
 
-  registerRoutes({
+  registerScope({
     guards: [],
-    routes: [healthRoutes, linkPageRoutes, staticPageRoutes],
+    routes: [registerHealthRoutes, registerLinkPageRoutes, registerStaticPageRoutes],
   });
-  registerRoutes({
+  registerScope({
     guards: [createPublicRateLimitHook(dependencies.rateLimits)],
-    routes: [publicAuthRoutes, consentRoutes, deletionLinkRoutes],
+    routes: [registerPublicAuthRoutes, registerConsentRoutes, registerDeletionLinkRoutes],
   });
-  registerRoutes({
+  registerScope({
     guards: [authenticateRequest],
-    routes: [accountRoutes, signOutRoutes],
+    routes: [registerAccountRoutes, registerSignOutRoutes],
   });
-  registerRoutes({
+  registerScope({
     guards: [authenticateRequest, requireConsent],
-    routes: [onboardingRoutes, entitlementRoutes, contentRoutes, sparkRoutes, coachRoutes],
+    routes: [
+      registerOnboardingRoutes,
+      registerEntitlementRoutes,
+      registerContentRoutes,
+      registerSparkRoutes,
+      registerCoachRoutes,
+    ],
   });
 
   return app;

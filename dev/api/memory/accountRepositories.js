@@ -27,7 +27,7 @@ export function createUserRepository(tables) {
     findByEmail: async (email) => users.listWhere((user) => user.email === email)[0] ?? null,
     listByGuardianEmail: async (email) => users.listWhere((user) => user.guardianEmail === email),
 
-    async clearOutgrownConsent(cutoff) {
+    async clearExpiredConsentRequirements(cutoff) {
       const matches = users.listWhere((user) => isAtOrBefore(user.consentRequiredUntil, cutoff));
       for (const { id } of matches) users.updateByKey(id, CONSENT_NOT_NEEDED);
     },

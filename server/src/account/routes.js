@@ -24,7 +24,7 @@ const changesBody = onboardingBody
 const tokenBody = z.object({ token: tokenField });
 const linkBody = z.object({ email: emailField });
 
-export async function accountRoutes(app, { accountService, dataRightsService, clock }) {
+export async function registerAccountRoutes(app, { accountService, dataRightsService, clock }) {
   app.get('/account', async (request) => accountService.getAccount(request.caller));
 
   app.patch('/account', { schema: { body: changesBody } }, async (request) =>
@@ -53,13 +53,13 @@ export async function accountRoutes(app, { accountService, dataRightsService, cl
   });
 }
 
-export async function onboardingRoutes(app, { accountService }) {
+export async function registerOnboardingRoutes(app, { accountService }) {
   app.post('/account/onboarding', { schema: { body: onboardingBody } }, async (request) =>
     accountService.completeOnboarding(request.caller.user.id, request.body),
   );
 }
 
-export async function deletionLinkRoutes(app, { dataRightsService, config }) {
+export async function registerDeletionLinkRoutes(app, { dataRightsService, config }) {
   const errorHandler = createPageErrorHandler('delete_account', config);
 
   app.post(

@@ -52,7 +52,7 @@ export function createUserRepository({ findRow, listRows, runStatement }) {
     deletePendingBefore: (cutoff) =>
       runStatement('DELETE FROM users WHERE consent_pending_since <= $1', [cutoff]),
 
-    clearOutgrownConsent: (cutoff) =>
+    clearExpiredConsentRequirements: (cutoff) =>
       runStatement(
         `UPDATE users
          SET consent_state = 'not_needed', guardian_email = NULL, is_consent_declined = false,

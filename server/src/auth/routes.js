@@ -29,7 +29,10 @@ const signInBody = z
 
 const linkBody = z.object({ email: emailField });
 
-export async function publicAuthRoutes(app, { rateLimits, signInService, signUpService, config }) {
+export async function registerPublicAuthRoutes(
+  app,
+  { rateLimits, signInService, signUpService, config },
+) {
   const errorHandler = createPageErrorHandler('sign_in', config);
 
   app.post('/auth/signup', { schema: { body: signUpBody } }, async (request, reply) => {
@@ -50,7 +53,7 @@ export async function publicAuthRoutes(app, { rateLimits, signInService, signUpS
   });
 }
 
-export async function signOutRoutes(app, { sessionService }) {
+export async function registerSignOutRoutes(app, { sessionService }) {
   app.post('/auth/signout', async (request, reply) => {
     await sessionService.endSession(request.caller.session);
     return reply.code(204).send();

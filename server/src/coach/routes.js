@@ -25,7 +25,7 @@ const messageBody = z.object({
   sharedEntry: screenedText.optional(),
 });
 
-export async function coachRoutes(app, { coachService }) {
+export async function registerCoachRoutes(app, { coachService }) {
   app.post('/coach/messages', { schema: { body: messageBody } }, async (request) =>
     coachService.answerMessage(request.caller, request.body),
   );

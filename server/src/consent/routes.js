@@ -8,7 +8,7 @@ import { sendAcknowledgement } from '../pages/sendPage.js';
 const decisionBody = z.object({ token: tokenField, decision: z.enum(['grant', 'decline']) });
 const linkBody = z.object({ guardianEmail: emailField });
 
-export async function consentRoutes(app, { consentService, config }) {
+export async function registerConsentRoutes(app, { consentService, config }) {
   const errorHandler = createPageErrorHandler('consent', config);
 
   app.post(

@@ -9,7 +9,7 @@ function acceptsGzip(acceptEncoding = '') {
   return match !== null && Number(match[1] ?? 1) > 0;
 }
 
-export async function contentRoutes(app, { contentService, clock }) {
+export async function registerContentRoutes(app, { contentService, clock }) {
   app.get('/content/bundle', { schema: { querystring: bundleQuery } }, async (request, reply) => {
     const body = await contentService.findBundleBody({
       clientVersion: request.query.since,

@@ -5,7 +5,7 @@ import { textField } from '../http/fields.js';
 
 const syncBody = z.object({ receipt: textField.min(1) });
 
-export async function entitlementRoutes(app, { entitlementService, clock }) {
+export async function registerEntitlementRoutes(app, { entitlementService, clock }) {
   app.get('/entitlement', async (request) =>
     serializeEntitlement(request.caller.entitlement, clock.now()),
   );

@@ -1,6 +1,6 @@
 import { ApiError } from '../apiError.js';
 
-export async function healthRoutes(app, { repositories }) {
+export async function registerHealthRoutes(app, { repositories }) {
   app.get('/health', async (request) => {
     try {
       await repositories.checkConnection();

@@ -13,7 +13,7 @@ async function purgeExpiredRecords({ repositories, clock }) {
   const getCutoff = (retentionMs) => getOffsetTimestamp(now, -retentionMs);
 
   // This comes first, so that a pending user who has reached the age of consent keeps the account.
-  await users.clearOutgrownConsent(now.toISOString());
+  await users.clearExpiredConsentRequirements(now.toISOString());
   await users.deletePendingBefore(getCutoff(PENDING_ACCOUNT_RETENTION_MS));
   await sessions.deleteUnusedSince(getCutoff(SESSION_IDLE_TIMEOUT_MS));
   await emailTokens.deleteExpired(now.toISOString());

@@ -44,7 +44,7 @@ const TOKEN_PAGE_BUILDERS = {
   }),
 };
 
-export async function linkPageRoutes(app, { emailTokenService, config }) {
+export async function registerLinkPageRoutes(app, { emailTokenService, config }) {
   for (const [purpose, buildPage] of Object.entries(TOKEN_PAGE_BUILDERS)) {
     const options = {
       schema: { querystring: tokenQuery },

@@ -18,7 +18,7 @@ const ASSET_CONTENT_TYPES = {
 
 const longDateFormat = new Intl.DateTimeFormat('en-GB', { dateStyle: 'long', timeZone: 'UTC' });
 
-export async function staticPageRoutes(app, { config }) {
+export async function registerStaticPageRoutes(app, { config }) {
   for (const [path, document] of Object.entries(DOCUMENTS_BY_PATH)) {
     const page = {
       ...document,

@@ -18,7 +18,7 @@ const uploadBody = z.object({
   events: z.array(uploadedEvent).min(1).max(MAX_SPARK_EVENTS_PER_REQUEST),
 });
 
-export async function sparkRoutes(app, { sparkService }) {
+export async function registerSparkRoutes(app, { sparkService }) {
   app.post('/spark-events', { schema: { body: uploadBody } }, async (request) =>
     sparkService.recordEvents(request.caller.user, request.body.events),
   );

@@ -14,7 +14,7 @@ const OPENER_TOPICS = ['school', 'friends', 'overthinking'];
 /** The empty state, with three first messages. A tap calls `onChoose(text)`. */
 const Openers = ({ onChoose }) => {
   const { t } = useTranslation();
-  const choosing = useAsyncAction(onChoose);
+  const selection = useAsyncAction(onChoose);
 
   return (
     <Stack gap="small">
@@ -29,11 +29,11 @@ const Openers = ({ onChoose }) => {
             key={topic}
             title={t(`coach.openers.${topic}`)}
             {...getTopicBadge(topic)}
-            onPress={() => choosing.runAction(t(`coach.openers.${topic}`))}
+            onPress={() => selection.runAction(t(`coach.openers.${topic}`))}
           />
         ))}
       </RowGroup>
-      <ErrorNotice errorCode={choosing.errorCode} />
+      <ErrorNotice errorCode={selection.errorCode} />
     </Stack>
   );
 };

@@ -13,7 +13,7 @@ const ReminderProblemRow = ({ problem }) => {
   const { links } = useDevice();
   const dispatch = useDispatch();
   // A failure leaves this row in place, so it needs no message of its own.
-  const fixing = useAsyncAction(() =>
+  const recovery = useAsyncAction(() =>
     problem === 'denied' ? links.openSystemSettings() : dispatch(enableReminders()),
   );
 
@@ -23,7 +23,7 @@ const ReminderProblemRow = ({ problem }) => {
       detail={t(`routines.reminders.${problem}.detail`)}
       icon={BellOff}
       tone="spark"
-      onPress={fixing.runAction}
+      onPress={recovery.runAction}
     />
   );
 };
