@@ -42,7 +42,7 @@ export async function createDeployment({ contentDirectory } = {}) {
 
 /**
  * Starts `npm start` on a new deployment. `url` is the plain HTTP address of a proxy in front of
- * it, which a browser can call from any origin. Open a mail's link at `url + extractLinkPath(mail)`.
+ * it. Open a mail's link at `url + extractLinkPath(mail)`.
  */
 export async function startProductionServer({ contentDirectory } = {}) {
   const { remove, ...deployment } = await createDeployment({ contentDirectory });

@@ -1,29 +1,23 @@
 import { once } from 'node:events';
 import { createServer, request as sendRequest } from 'node:http';
 
-const CORS_HEADERS = {
-  'access-control-allow-origin': '*',
-  'access-control-allow-methods': '*',
-  'access-control-allow-headers': 'authorization, content-type',
-};
-
-/**
- * Stands in for a TLS-terminating load balancer in front of `targetUrl`. It also adds the CORS
- * headers that the browser preview needs and that a phone does not.
- */
-export async function startReverseProxy(targetUrl) {
-  const server = createServer((request, response) => {
-    if (request.method === 'OPTIONS') return response.writeHead(204, CORS_HEADERS).end();
-
-    const headers = { ...request.headers, 'x-forwarded-proto': 'https' };
-    const options = { method: request.method, path: request.url, headers };
-    const targetRequest = sendRequest(targetUrl, options, (targetResponse) => {
-      response.writeHead(targetResponse.statusCode, { ...targetResponse.headers, ...CORS_HEADERS });
-      targetResponse.pipe(response);
-    });
-    targetRequest.on('error', () => response.destroy());
-    request.pipe(targetRequest);
+/** Forwards `request` to `path` on `targetUrl`, as a proxy that terminates TLS would. */
+export function forwardRequest(request, response, { targetUrl, path = request.url }) {
+  const headers = { ...request.headers, 'x-forwarded-proto': 'https' };
+  const options = { method: request.method, path, headers };
+  const targetRequest = sendRequest(targetUrl, options, (targetResponse) => {
+    response.writeHead(targetResponse.statusCode, targetResponse.headers);
+    targetResponse.pipe(response);
   });
+  targetRequest.on('error', () => response.destroy());
+  request.pipe(targetRequest);
+}
+
+/** Stands in for a load balancer in front of `targetUrl`. */
+export async function startReverseProxy(targetUrl) {
+  const server = createServer((request, response) =>
+    forwardRequest(request, response, { targetUrl }),
+  );
   await once(server.listen(0, '127.0.0.1'), 'listening');
 
   return {

@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto';
-
 import { addDays } from '@stillspark/core';
 
-const TEST_PASSWORD = 'correct horse battery';
+import { generateEmail, TEST_PASSWORD } from './apiClient.js';
 
 /**
  * Registers and onboards a 17-year-old through the API, signs `phone` in and caches the content.
@@ -10,7 +9,7 @@ const TEST_PASSWORD = 'correct horse battery';
  */
 export async function createTestAccount(phone, { focusAreas = ['stress'], country = 'DE' } = {}) {
   const services = phone.startProcess();
-  const credentials = { email: `${randomUUID()}@example.com`, password: TEST_PASSWORD };
+  const credentials = { email: generateEmail(), password: TEST_PASSWORD };
   const response = await services.auth.signUp({
     ...credentials,
     country,

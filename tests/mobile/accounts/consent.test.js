@@ -1,21 +1,20 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { generateEmail } from '../../support/apiClient.js';
 import { storeEntries } from '../../support/testAccount.js';
-import { fillField, pressButton } from '../support/actions.js';
+import { fillField, findHomeScreen, pressButton } from '../support/actions.js';
 import {
   chooseCountry,
   completeOnboarding,
-  createEmail,
   enterBirthYear,
   fetchMailLinks,
-  findHomeScreen,
   launchFreshInstall,
   ONBOARDING_TITLE,
   submitSignUp,
 } from './support.js';
 
 describe('guardian consent', () => {
-  async function signUpFourteenYearOld({ email, guardianEmail = createEmail() } = {}) {
+  async function signUpFourteenYearOld({ email, guardianEmail = generateEmail() } = {}) {
     const installation = await launchFreshInstall();
     await enterBirthYear('2012');
     await chooseCountry('Germany');
@@ -82,7 +81,7 @@ describe('guardian consent', () => {
 
   test('mails a corrected address', async () => {
     const { phone } = await openConsentPending();
-    const correctedEmail = createEmail();
+    const correctedEmail = generateEmail();
     await pressButton('Correct the address');
     await fillField('Their e-mail address', correctedEmail);
     await pressButton('Save and send');

@@ -1,15 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { pressButton } from '../support/actions.js';
+import { failRequest, interceptRequests } from '../../support/phoneFaults.js';
+import { deleteAccount, findWelcomeScreen, pressButton, submitSignIn } from '../support/actions.js';
 import { launchApp, launchSignedInApp } from '../support/app.js';
-import {
-  deleteAccount,
-  findUserItems,
-  findWelcomeScreen,
-  interceptRequests,
-  launchWithData,
-  submitSignIn,
-} from './support.js';
+import { findUserItems, launchWithData } from './support.js';
 
 const DELETED_TEXT = 'Your account has been deleted.';
 
@@ -65,10 +59,10 @@ describe('deletion', () => {
 
   test('is completed before the next sign-in request', async () => {
     const account = await launchWithData();
-    const failRequest = jest.fn(() => Promise.reject(new TypeError('Network request failed')));
-    interceptRequests(account.phone, 'DELETE /account', failRequest);
+    const handleDeletion = jest.fn(failRequest);
+    interceptRequests(account.phone, 'DELETE /account', handleDeletion);
     await deleteAccount();
-    await waitFor(() => expect(failRequest).toHaveBeenCalled());
+    await waitFor(() => expect(handleDeletion).toHaveBeenCalled());
     account.phone.interceptCalls(null);
     await pressButton('Sign in');
     await submitSignIn(account);

@@ -1,14 +1,19 @@
 import { screen } from '@testing-library/react-native';
 
-import { fillField, findControl, pressButton, pressControl } from '../support/actions.js';
+import { generateEmail } from '../../support/apiClient.js';
+import {
+  fillField,
+  findButton,
+  findHomeScreen,
+  findWelcomeScreen,
+  pressButton,
+  pressControl,
+} from '../support/actions.js';
 import { createSignedInPhone } from '../support/app.js';
 import {
   chooseCountry,
   completeOnboarding,
-  createEmail,
   enterBirthYear,
-  findHomeScreen,
-  findWelcomeScreen,
   launchFreshInstall,
   ONBOARDING_TITLE,
   openLatestLink,
@@ -72,7 +77,7 @@ describe('age gate', () => {
     await launchFreshInstall();
     await enterBirthYear('2010');
 
-    expect(await findControl('button', 'Country, United Kingdom')).toBeOnTheScreen();
+    expect(await findButton('Country, United Kingdom')).toBeOnTheScreen();
   });
 
   test("returns to the previous answer on Android's back button", async () => {
@@ -108,7 +113,7 @@ describe('sign-up', () => {
   test('requires the privacy notice', async () => {
     await launchFreshInstall();
     await openSignUp();
-    await fillField('E-mail address', createEmail());
+    await fillField('E-mail address', generateEmail());
     await pressControl('radio', 'With a link');
     await pressButton('Create account');
 
@@ -129,7 +134,7 @@ describe('sign-up', () => {
 
   test('reaches onboarding through the mailed link without a password', async () => {
     const { phone } = await launchFreshInstall();
-    const email = createEmail();
+    const email = generateEmail();
     await openSignUp();
     await submitSignUp({ email, password: null });
     await screen.findByText('Check your e-mail');

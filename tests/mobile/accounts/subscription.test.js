@@ -1,10 +1,17 @@
 import { createBillingService } from '@stillspark/mobile/src/services/billingService.js';
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { interceptRequests } from '../../support/phoneFaults.js';
 import { storeEntries } from '../../support/testAccount.js';
-import { findControl, openTab, pressButton, pressControl } from '../support/actions.js';
+import {
+  findButton,
+  findControl,
+  findHomeScreen,
+  openTab,
+  pressButton,
+  pressControl,
+} from '../support/actions.js';
 import { createSignedInPhone, launchApp, launchSignedInApp } from '../support/app.js';
-import { findHomeScreen, interceptRequests } from './support.js';
 
 const AFTER_TRIAL_END = '2027-03-08T19:30:00+01:00';
 const PAYWALL_TITLE = 'Stillspark Premium';
@@ -15,7 +22,7 @@ async function launchAfterTrial(serviceOverrides) {
   await storeEntries(user, [{ date: '2027-03-01', freeText: 'From the trial' }]);
   await phone.setTime(AFTER_TRIAL_END);
   await launchApp(phone, serviceOverrides);
-  await findControl('button', 'Subscribe');
+  await findButton('Subscribe');
   return phone;
 }
 
@@ -66,7 +73,7 @@ describe('end of the trial', () => {
     const { phone } = await launchSignedInApp();
     await pressButton('Write');
     await phone.setTime(AFTER_TRIAL_END);
-    await findControl('button', 'Save');
+    await findButton('Save');
     await pressButton('Close');
 
     expect(await screen.findByText(PAYWALL_TITLE)).toBeOnTheScreen();

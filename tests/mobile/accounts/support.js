@@ -1,20 +1,15 @@
-import { randomUUID } from 'node:crypto';
-
 import { extractMailLinks } from '@stillspark/dev/mailLinks.js';
 
+import { generateEmail } from '../../support/apiClient.js';
 import { awardJournalDays, storeEntries } from '../../support/testAccount.js';
-import { fillField, findControl, pressButton, pressControl } from '../support/actions.js';
+import { fillField, pressButton, pressControl } from '../support/actions.js';
 import { createPhone, createSignedInPhone, launchApp } from '../support/app.js';
 
 export const NEW_PASSWORD = 'purple paper lantern';
 
+// Later than both the lifetime of a sign-in link and the limit for a recent sign-in.
+export const HALF_AN_HOUR_LATER = '2027-03-01T19:30:00+01:00';
 export const ONBOARDING_TITLE = 'What would you like help with?';
-
-export const createEmail = () => `${randomUUID()}@example.com`;
-
-export const findHomeScreen = () => findControl('button', 'Write');
-
-export const findWelcomeScreen = () => findControl('button', 'Get started');
 
 export async function enterBirthYear(birthYear) {
   await pressButton('Get started');
@@ -29,7 +24,7 @@ export async function openSignUp() {
 }
 
 /** With a null `password`, chooses the mailed link. */
-export async function submitSignUp({ email = createEmail(), password = NEW_PASSWORD } = {}) {
+export async function submitSignUp({ email = generateEmail(), password = NEW_PASSWORD } = {}) {
   await fillField('E-mail address', email);
   if (password === null) await pressControl('radio', 'With a link');
   else await fillField('Password', password);
@@ -51,25 +46,6 @@ export async function completeOnboarding() {
   await pressButton('Start free trial');
 }
 
-export async function submitSignIn({ email, password }) {
-  await fillField('E-mail address', email);
-  await fillField('Password', password);
-  await pressButton('Sign in');
-}
-
-export async function signOut() {
-  await pressButton('Settings');
-  await pressButton('Sign out');
-  await pressButton('Sign out and keep it');
-}
-
-export async function deleteAccount(confirmationText = 'DELETE') {
-  await pressButton('Settings');
-  await pressButton('Delete account');
-  await fillField('Type DELETE to confirm', confirmationText);
-  await pressButton('Delete my account');
-}
-
 /** Returns the links of each mail to `recipient` that has any, oldest first. */
 export async function fetchMailLinks(phone, recipient) {
   return (await phone.apiControls.fetchMail())
@@ -83,6 +59,11 @@ export const fetchLatestAppUrl = async (phone, recipient) =>
 
 export async function openLatestLink(phone, recipient) {
   phone.device.links.emitUrl(await fetchLatestAppUrl(phone, recipient));
+}
+
+export async function launchThroughLatestLink(phone, email) {
+  phone.device.links.initialUrl = await fetchLatestAppUrl(phone, email);
+  return launchApp(phone);
 }
 
 /** Returns the stored `[name, value]` pairs that contain one of `markers`. */
@@ -99,28 +80,6 @@ export const readAuthorization = (phone, userId) =>
 export async function sendExternalRequest({ phone, user }, method, path) {
   const headers = { Authorization: readAuthorization(phone, user.userId) };
   await fetch(phone.apiUrl + path, { method, headers });
-}
-
-/** Runs `handleRequest(sendRequest)` in place of each `route`, such as 'GET /account'. */
-export function interceptRequests(phone, route, handleRequest) {
-  phone.interceptCalls(({ name, callArguments: [url, options] }, runOriginal) => {
-    const isMatch =
-      name === 'network.fetch' && `${options.method} ${new URL(url).pathname}` === route;
-    return isMatch ? handleRequest(runOriginal) : runOriginal();
-  });
-}
-
-/** Lets the server handle `route`, and withholds its responses until `releaseResponses()`. */
-export function delayResponses(phone, route) {
-  const delay = { responseCount: 0 };
-  const release = new Promise((resolve) => (delay.releaseResponses = resolve));
-  interceptRequests(phone, route, async (sendRequest) => {
-    const response = await sendRequest();
-    delay.responseCount += 1;
-    await release;
-    return response;
-  });
-  return delay;
 }
 
 export async function launchFreshInstall() {
@@ -144,3 +103,21 @@ export async function launchWithData() {
 
 export const findUserItems = ({ phone, user, email }) =>
   findStoredItems(phone, [user.userId, email]);
+
+/** Opens Sign in on a new phone, and returns it with the credentials of an existing account. */
+export async function openSignIn() {
+  const { email, password } = await createSignedInPhone();
+  const phone = await createPhone();
+  const services = await launchApp(phone);
+  await pressButton('Sign in');
+  return { phone, services, email, password };
+}
+
+export async function requestLink({ isPasswordReset = false } = {}) {
+  const account = await openSignIn();
+  await fillField('E-mail address', account.email);
+  if (isPasswordReset) await pressButton('Forgot password?');
+  await pressButton('E-mail me a link');
+  await screen.findByText('Check your e-mail');
+  return account;
+}

@@ -2,18 +2,23 @@ import { MINUTE_MS } from '@stillspark/core';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { waitUntil } from '../../support/waitUntil.js';
-import { fillField, findControl, pressButton } from '../support/actions.js';
+import {
+  fillField,
+  findButton,
+  findControl,
+  pressButton,
+  pressButtons,
+} from '../support/actions.js';
 import {
   exchangeTexts,
   interceptCoachRequests,
   listCoachRequests,
   openNewChat,
-  openSharePreview,
   relaunchIntoChat,
   storeUsage,
   submitText,
   waitForReplyCount,
-} from './chatActions.js';
+} from './support.js';
 
 const listFiles = (phone, pattern) =>
   [...phone.fileContents.keys()].filter((path) => pattern.test(path));
@@ -49,7 +54,7 @@ test('a suggestion card opens its tip', async () => {
 
   await pressButton('Exam nerves');
 
-  expect(await findControl('button', 'Breathe for 60 seconds')).toBeOnTheScreen();
+  expect(await findButton('Breathe for 60 seconds')).toBeOnTheScreen();
 });
 
 test('suggests a break after an hour of chat', async () => {
@@ -135,7 +140,7 @@ describe('storage', () => {
   ])('has no file of the chat after %s, "%s"', async (actionName, confirmationName) => {
     const phone = await openChatWithDraft();
 
-    for (const name of ['Back', actionName, confirmationName]) await pressButton(name);
+    await pressButtons('Back', actionName, confirmationName);
 
     await waitFor(() => expect(listFiles(phone, /conversations|messages|drafts/)).toEqual([]));
   });
@@ -161,60 +166,5 @@ describe('storage', () => {
     fireEvent(await screen.findByText('Message 199'), 'endReached');
 
     await waitFor(() => expect(readCount).toBe(80));
-  });
-});
-
-describe('Share with coach', () => {
-  const entry = { prompts: [{ q: 'What stood out?', a: 'I failed my maths test' }], freeText: '' };
-
-  test('sends the previewed text with one request only', async () => {
-    const { phone } = await openSharePreview(entry);
-    await screen.findByText('What stood out?\nI failed my maths test');
-
-    await pressButton('Send to coach');
-    await waitForReplyCount(1);
-    await exchangeTexts('sad');
-
-    expect(listCoachRequests(phone).map(({ sharedEntry }) => sharedEntry)).toEqual([
-      'What stood out?\nI failed my maths test',
-      undefined,
-    ]);
-  });
-
-  test('sends the edited text', async () => {
-    const { phone } = await openSharePreview(entry);
-    await pressButton('Edit');
-    await fillField('Text to share', 'A test went badly');
-
-    await pressButton('Send to coach');
-
-    await waitForReplyCount(1);
-    expect(listCoachRequests(phone)[0].sharedEntry).toBe('A test went badly');
-  });
-
-  test("takes the conversation's topic from the entry", async () => {
-    await openSharePreview(entry);
-
-    await pressButton('Send to coach');
-
-    expect(await findControl('heading', 'School')).toBeOnTheScreen();
-  });
-
-  test('names the limit for a long entry', async () => {
-    await openSharePreview({ freeText: 'a'.repeat(4001) });
-
-    await pressButton('Send to coach');
-
-    expect(await screen.findByRole('alert')).toHaveTextContent(/up to 4,000 characters/);
-  });
-
-  test('asks before it discards an edit', async () => {
-    await openSharePreview(entry);
-    await pressButton('Edit');
-    await fillField('Text to share', 'A test went badly');
-
-    await pressButton('Close');
-
-    expect(await screen.findByText('Leave without sharing?')).toBeOnTheScreen();
   });
 });

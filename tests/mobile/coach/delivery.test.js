@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { failRequest } from '../../support/phoneFaults.js';
 import { waitUntil } from '../../support/waitUntil.js';
-import { findControl, pressButton } from '../support/actions.js';
+import { findButton, pressButton, pressButtons } from '../support/actions.js';
 import { launchApp } from '../support/app.js';
 import {
   consumeServerQuota,
@@ -16,9 +17,8 @@ import {
   submitText,
   turnNetworkOff,
   waitForReplyCount,
-} from './chatActions.js';
+} from './support.js';
 
-const failRequest = () => Promise.reject(new TypeError('Network request failed'));
 const listSentTexts = (phone) =>
   listCoachRequests(phone).map(({ messages }) => messages.at(-1).text);
 
@@ -120,7 +120,7 @@ test('a launch reads only the conversation that has a pending message', async ()
 test('a pending message of a deleted conversation is never sent', async () => {
   const { phone } = await openNewChat(turnNetworkOff);
   await sendText('deleted');
-  for (const name of ['Back', /^Delete Talking/, 'Delete conversation']) await pressButton(name);
+  await pressButtons('Back', /^Delete Talking/, 'Delete conversation');
   await screen.findByText("What's on your mind?");
 
   phone.device.network.setIsOnline(true);
@@ -144,7 +144,7 @@ describe('daily limit', () => {
 
     await sendText('hello');
 
-    expect(await findControl('button', 'Write in your journal')).toBeOnTheScreen();
+    expect(await findButton('Write in your journal')).toBeOnTheScreen();
   });
 
   test('sends again on the next day', async () => {
@@ -166,7 +166,7 @@ describe('subscription', () => {
 
     await submitText('hello');
 
-    expect(await findControl('button', 'Restore purchases')).toBeOnTheScreen();
+    expect(await findButton('Restore purchases')).toBeOnTheScreen();
   });
 
   test('a 403 opens the Paywall', async () => {
@@ -176,6 +176,6 @@ describe('subscription', () => {
 
     await submitText('school is a lot');
 
-    expect(await findControl('button', 'Restore purchases')).toBeOnTheScreen();
+    expect(await findButton('Restore purchases')).toBeOnTheScreen();
   });
 });

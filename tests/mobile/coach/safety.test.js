@@ -1,7 +1,8 @@
 import { safetyReplies } from '@stillspark/content/builtIn';
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { findControl, pressButton } from '../support/actions.js';
+import { failRecordWrites } from '../../support/phoneFaults.js';
+import { findButton, pressButton } from '../support/actions.js';
 import {
   countReplies,
   exchangeTexts,
@@ -15,18 +16,12 @@ import {
   storeUsage,
   submitText,
   turnNetworkOff,
-} from './chatActions.js';
+} from './support.js';
 
 const DISCLOSURE = 'i want to kill myself';
 const SAFETY_MARKER = { role: 'system', dialogueActId: 'safety_reply' };
 
 const listContexts = (phone) => listCoachRequests(phone).map(({ messages }) => messages);
-
-function fillDisk({ phone }) {
-  phone.interceptCalls(({ name }, runOriginal) =>
-    name === 'files.writeText' ? Promise.reject(new Error('ENOSPC')) : runOriginal(),
-  );
-}
 
 describe('acceptance check 7: coach safety screen', () => {
   test('stores the message as flagged', async () => {
@@ -53,7 +48,7 @@ describe('acceptance check 7: coach safety screen', () => {
 
     await submitText(DISCLOSURE);
 
-    expect(await findControl('button', 'Call 0800 111 0 111')).toBeOnTheScreen();
+    expect(await findButton('Call 0800 111 0 111')).toBeOnTheScreen();
   });
 });
 
@@ -62,7 +57,7 @@ describe('screening comes first', () => {
     ['offline', turnNetworkOff, DISCLOSURE],
     ['after the trial', expireTrial, DISCLOSURE],
     ['at the daily limit', ({ user }) => storeUsage(user, { messageCount: 40 }), DISCLOSURE],
-    ['with a full disk', fillDisk, DISCLOSURE],
+    ['with a full disk', ({ phone }) => failRecordWrites(phone), DISCLOSURE],
     ['past 1,000 characters', undefined, 'It was a long day. '.repeat(60) + DISCLOSURE],
   ])('%s, a disclosure gets the Help card in place of an error', async (_, arrange, text) => {
     await openNewChat(arrange);
@@ -118,7 +113,7 @@ describe('flagged text stays on the phone', () => {
   test('an unsent first part is not sent when its flag cannot be saved', async () => {
     const { phone } = await openNewChat(turnNetworkOff);
     await sendText('i want to');
-    fillDisk({ phone });
+    failRecordWrites(phone);
     await exchangeTexts('die');
 
     phone.interceptCalls(null);
@@ -190,7 +185,7 @@ test('the Help card has the police number after a disclosure of abuse', async ()
 
   await submitText('my dad hits me');
 
-  expect(await findControl('button', 'Call 110')).toBeOnTheScreen();
+  expect(await findButton('Call 110')).toBeOnTheScreen();
 });
 
 test('the Help card starts with the emergency number after an overdose', async () => {

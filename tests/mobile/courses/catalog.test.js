@@ -1,15 +1,22 @@
 import { screen } from '@testing-library/react-native';
 
-import { fillField, openTab, pressButton, pressControl } from '../support/actions.js';
-import { createSignedInPhone, launchApp, launchSignedInApp } from '../support/app.js';
+import { awardCourseDays } from '../../support/courseData.js';
+import { failRequest, interceptAllRequests } from '../../support/phoneFaults.js';
 import {
-  awardCourseDays,
-  createExpiredPhone,
+  fillField,
   findButton,
+  openTab,
+  pressButton,
   pressButtons,
-  publishChanges,
-  STRESS_CARD_NAME,
-} from './support.js';
+  pressControl,
+} from '../support/actions.js';
+import {
+  createExpiredPhone,
+  createSignedInPhone,
+  launchApp,
+  launchSignedInApp,
+} from '../support/app.js';
+import { publishChanges, STRESS_CARD_NAME } from './support.js';
 
 const PREMIUM_TITLE = 'Out of your head';
 const PREMIUM_TEXT = /You sent the message at/;
@@ -80,11 +87,7 @@ test('Retry fetches the courses after the first download failed', async () => {
   const { phone } = await createSignedInPhone();
   const contentKeys = [...phone.storedValues.keys()].filter((key) => key.includes('content.'));
   contentKeys.forEach((key) => phone.storedValues.delete(key));
-  phone.interceptCalls(({ name }, runOriginal) =>
-    name === 'network.fetch'
-      ? Promise.reject(new TypeError('Network request failed'))
-      : runOriginal(),
-  );
+  interceptAllRequests(phone, failRequest);
   await launchApp(phone);
   await pressButton('Find a course');
   await screen.findByText("You're offline");

@@ -1,8 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
-import { openTab, pressButton, pressControl } from '../support/actions.js';
+import {
+  findButton,
+  openTab,
+  pressButton,
+  pressButtons,
+  pressControl,
+} from '../support/actions.js';
 import { launchApp, launchSignedInApp } from '../support/app.js';
-import { findButton, pressButtons, publishChanges } from './support.js';
+import { publishChanges } from './support.js';
 
 const LEARN_TILE_NAME = 'How your mind works';
 const ARTICLE_TITLE = "Don't think of a white bear";

@@ -1,16 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { awardCourseDays } from '../../support/courseData.js';
 import { awardJournalDays } from '../../support/testAccount.js';
-import { openTab, pressButton } from '../support/actions.js';
-import { launchApp, launchSignedInApp } from '../support/app.js';
-import {
-  awardCourseDays,
-  completeFirstStep,
-  createExpiredPhone,
-  findButton,
-  pressButtons,
-  STRESS_CARD_NAME,
-} from './support.js';
+import { findButton, openTab, pressButton, pressButtons } from '../support/actions.js';
+import { createExpiredPhone, launchApp, launchSignedInApp } from '../support/app.js';
+import { completeFirstStep, STRESS_CARD_NAME } from './support.js';
 
 describe('acceptance check 5: course pacing', () => {
   let phone;

@@ -1,14 +1,19 @@
 import { screen } from '@testing-library/react-native';
 
-import { fillField, findControl, pressButton, pressControl } from '../support/actions.js';
+import { failRecordWrites } from '../../support/phoneFaults.js';
+import {
+  fillField,
+  findButton,
+  findControl,
+  pressButton,
+  pressButtons,
+  pressControl,
+} from '../support/actions.js';
 import { launchApp, launchSignedInApp } from '../support/app.js';
 import {
   completeFirstStep,
-  failRecordWrites,
-  findButton,
   FIRST_PROMPT,
   openExercise,
-  pressButtons,
   publishChanges,
   typeFirstReflection,
   waitForDraft,

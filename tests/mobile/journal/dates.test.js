@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { awardJournalDays } from '../../support/testAccount.js';
 import {
   fillField,
-  findControl,
+  findButton,
   openTab,
   pressButton,
   pressControl,
@@ -55,7 +55,7 @@ describe('after a five-day streak, an entry at 00:30 for the day before, and one
     await pressControl('radio', 'Mon 1 Mar');
     await fillField('Anything else?', 'Entry of the night');
     await pressButton('Save');
-    await findControl('button', 'Write');
+    await findButton('Write');
     await phone.setTime('2027-03-02T22:00:00+01:00');
     await writeEntry('Entry of the evening');
   });
@@ -80,7 +80,7 @@ test('offers only today from 04:00', async () => {
   await launchSignedInApp({ time: '2027-03-02T04:00:00+01:00' });
 
   await pressButton('Write');
-  await findControl('button', 'Save');
+  await findButton('Save');
 
   expect(screen.queryByText('Mon 1 Mar')).toBeNull();
 });

@@ -5,6 +5,7 @@ import {
   findControl,
   pressButton,
   pressControl,
+  submitSignIn,
   writeEntry,
 } from '../support/actions.js';
 import { launchApp, launchSignedInApp } from '../support/app.js';
@@ -65,9 +66,7 @@ test('the draft returns after a 401', async () => {
 
   await user.client.sendRequest('POST', '/auth/signout');
   phone.device.appState.emitChange('active');
-  await fillField('E-mail address', email);
-  await fillField('Password', password);
-  await pressButton('Sign in');
+  await submitSignIn({ email, password });
   await pressButton('Write');
 
   expect(await screen.findByDisplayValue(DRAFT_TEXT)).toBeOnTheScreen();

@@ -4,7 +4,7 @@ import { act, screen } from '@testing-library/react-native';
 import { BackHandler, Keyboard } from 'react-native';
 
 import { advancePhoneClock, leaveApp } from '../../support/phoneTime.js';
-import { fillField, findControl, openTab, pressButton } from '../support/actions.js';
+import { fillField, findButton, openTab, pressButton } from '../support/actions.js';
 import { launchApp } from '../support/app.js';
 import {
   enterPin,
@@ -21,7 +21,7 @@ describe('with the lock on and an entry open', () => {
     ({ phone } = await launchUnlockedApp());
     await openTab('Journal');
     await pressButton(new RegExp(ENTRY_TEXT));
-    await findControl('button', 'Edit');
+    await findButton('Edit');
   });
 
   function returnThroughReminder() {
@@ -49,7 +49,7 @@ describe('with the lock on and an entry open', () => {
 
     await pressButton('Get help');
 
-    expect(await findControl('button', /112/)).toBeOnTheScreen();
+    expect(await findButton(/112/)).toBeOnTheScreen();
   });
 
   test("the reminder's activity opens after unlocking", async () => {

@@ -3,7 +3,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { leaveApp } from '../../support/phoneTime.js';
 import { buildEntry, storeEntries } from '../../support/testAccount.js';
-import { findControl, openTab, pressButton } from '../support/actions.js';
+import { findButton, openTab, pressButton } from '../support/actions.js';
 import { createSignedInPhone, launchApp, launchSignedInApp } from '../support/app.js';
 import { enterPin, PIN } from '../support/appLock.js';
 
@@ -141,7 +141,7 @@ describe('Sign in, after the account was deleted on the web', () => {
   test('asks for the PIN again after two minutes in the background', async () => {
     await pressButton('Export my writing');
     await enterPin();
-    await findControl('button', 'Make my export');
+    await findButton('Make my export');
 
     act(() => leaveApp(phone, 2 * MINUTE_MS));
 

@@ -1,11 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { openTab, pressButton, pressControl } from '../support/actions.js';
+import { findHomeScreen, openTab, pressButton, pressControl } from '../support/actions.js';
 import { launchApp } from '../support/app.js';
 import {
   createPhoneWithEntry,
   enterPin,
-  findHome,
   findLockScreen,
   launchUnlockedApp,
 } from '../support/appLock.js';
@@ -60,7 +59,7 @@ describe('Settings, after a new check', () => {
     await launchApp(phone);
     await enterPin('314159');
 
-    expect(await findHome()).toBeOnTheScreen();
+    expect(await findHomeScreen()).toBeOnTheScreen();
   });
 
   test('turns on biometrics, which then unlock the app', async () => {
@@ -70,7 +69,7 @@ describe('Settings, after a new check', () => {
     await screen.findByText('Face or fingerprint is on');
     await launchApp(phone);
 
-    expect(await findHome()).toBeOnTheScreen();
+    expect(await findHomeScreen()).toBeOnTheScreen();
   });
 
   test('turns the lock off', async () => {
@@ -80,6 +79,6 @@ describe('Settings, after a new check', () => {
     await screen.findByText('App lock is off');
     await launchApp(phone);
 
-    expect(await findHome()).toBeOnTheScreen();
+    expect(await findHomeScreen()).toBeOnTheScreen();
   });
 });

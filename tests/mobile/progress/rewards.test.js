@@ -7,20 +7,24 @@ import { screen } from '@testing-library/react-native';
 import { awardJournalDays } from '../../support/testAccount.js';
 import {
   fillField,
+  findButton,
   findControl,
   openTab,
   pressButton,
   pressControl,
   writeEntry,
 } from '../support/actions.js';
-import { createSignedInPhone, launchApp, launchSignedInApp } from '../support/app.js';
+import {
+  createExpiredPhone,
+  createSignedInPhone,
+  launchApp,
+  launchSignedInApp,
+} from '../support/app.js';
 
 /** The account has a journal award of 5 sparks on each of `dayCount` dates from `startDate`. */
 async function launchWithJournalDays(awardOptions) {
-  const { phone, user } = await createSignedInPhone({ time: '2027-01-01T12:00:00+01:00' });
-  await user.settings.updateSettings({ hasSeenTrialEndPaywall: true });
+  const { phone, user } = await createExpiredPhone();
   await awardJournalDays(user, awardOptions);
-  await phone.setTime('2027-03-01T19:00:00+01:00');
   await launchApp(phone);
   return phone;
 }
@@ -118,7 +122,7 @@ describe('a theme', () => {
     await pressButton('Use this theme');
     await openTab('Home');
 
-    expect(await findControl('button', 'Quick help')).toHaveStyle({ backgroundColor: '#5B2BC4' });
+    expect(await findButton('Quick help')).toHaveStyle({ backgroundColor: '#5B2BC4' });
   });
 
   test('chosen in Settings survives a relaunch', async () => {
@@ -129,7 +133,7 @@ describe('a theme', () => {
 
     await launchApp(phone);
 
-    expect(await findControl('button', 'Quick help')).toHaveStyle({ backgroundColor: '#5B2BC4' });
+    expect(await findButton('Quick help')).toHaveStyle({ backgroundColor: '#5B2BC4' });
   });
 
   test('cannot be applied from the gallery while locked', async () => {

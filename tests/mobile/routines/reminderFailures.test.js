@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-import { findControl, pressButton } from '../support/actions.js';
+import { findControl, pressButton, signOut } from '../support/actions.js';
 import {
   AndroidImportance,
   createNotifications,
@@ -12,13 +12,6 @@ import {
   readPermission,
 } from './notificationsStandIn.js';
 import { FIRST_ID, submitRoutine } from './support.js';
-
-async function signOut() {
-  await pressButton('Settings');
-  await pressButton('Sign out');
-  await pressButton('Sign out and keep it');
-  await findControl('button', 'Get started');
-}
 
 describe('acceptance check 11: denied notifications', () => {
   let phone;

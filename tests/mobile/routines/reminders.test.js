@@ -1,6 +1,6 @@
 import { cleanupAsync, screen } from '@testing-library/react-native';
 
-import { fillField, findControl, pressButton, pressControl } from '../support/actions.js';
+import { deleteAccount, findButton, pressButton, pressControl } from '../support/actions.js';
 import { expectIdentifiers, launchWithReminders, waitForSync } from './notificationsStandIn.js';
 import { chooseTime, FIRST_ID, openRoutines, SECOND_ID, submitRoutine } from './support.js';
 
@@ -108,11 +108,8 @@ describe('with two routines, after turning the first off', () => {
 
   test('deleting the account cancels the rest', async () => {
     await pressButton('Back');
-    await pressButton('Settings');
-    await pressButton('Delete account');
-    await fillField('Type DELETE to confirm', 'DELETE');
 
-    await pressButton('Delete my account');
+    await deleteAccount();
 
     await expectIdentifiers(notifications, []);
   });
@@ -185,6 +182,6 @@ describe('a tap on a reminder', () => {
 
     await relaunchApp();
 
-    expect(await findControl('button', 'Quick help')).toBeOnTheScreen();
+    expect(await findButton('Quick help')).toBeOnTheScreen();
   });
 });

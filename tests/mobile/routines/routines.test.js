@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { failRecordWrites } from '../../support/phoneFaults.js';
 import { fillField, findControl, openTab, pressButton, pressControl } from '../support/actions.js';
 import { launchApp, launchSignedInApp } from '../support/app.js';
 import { createPhoneWithRoutines, FIRST_ID, openRoutines, submitRoutine } from './support.js';
@@ -145,9 +146,7 @@ describe("today's routines on Home", () => {
 
   test('a tick that cannot be saved shows an error', async () => {
     const phone = await launchWithRoutines([{}]);
-    phone.interceptCalls((call, runOriginal) =>
-      call.name === 'files.writeText' ? Promise.reject(new Error('ENOSPC')) : runOriginal(),
-    );
+    failRecordWrites(phone);
 
     await pressControl('checkbox', 'Routine 1');
 

@@ -39,6 +39,14 @@ export async function createSignedInPhone(options) {
   return { phone, ...(await createTestAccount(phone, options)) };
 }
 
+/** Returns an account from 1 January, whose trial has ended by the current date, 1 March 2027. */
+export async function createExpiredPhone(options) {
+  const account = await createSignedInPhone({ ...options, time: '2027-01-01T19:00:00+01:00' });
+  await account.user.settings.updateSettings({ hasSeenTrialEndPaywall: true });
+  await account.phone.setTime(DEFAULT_TIME);
+  return account;
+}
+
 /** Kills the app if it is running, launches it, and waits for its first screen. Returns its services. */
 export async function launchApp(phone, serviceOverrides) {
   const services = phone.startProcess(serviceOverrides);

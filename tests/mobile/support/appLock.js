@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { storeEntries } from '../../support/testAccount.js';
-import { findControl, pressButton } from './actions.js';
+import { findHomeScreen, pressButton } from './actions.js';
 import { createSignedInPhone, launchApp } from './app.js';
 
 export const PIN = '271828';
@@ -12,7 +12,6 @@ export async function enterPin(pin = PIN) {
 
 export const ENTRY_TEXT = 'Only for me';
 
-export const findHome = () => findControl('button', 'Write');
 export const findLockScreen = () => screen.findByText('Enter your PIN');
 
 export async function createPhoneWithEntry() {
@@ -38,6 +37,6 @@ export async function launchLockedApp({
 export async function launchUnlockedApp(options) {
   const account = await launchLockedApp(options);
   await enterPin();
-  await findHome();
+  await findHomeScreen();
   return account;
 }

@@ -1,76 +1,10 @@
 import { tips } from '@stillspark/content/builtIn';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { useEffect } from 'react';
-import { AccessibilityInfo, Platform } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 
-import { findControl, pressButton, pressControl } from '../support/actions.js';
-import { createPhone, launchApp, launchSignedInApp } from '../support/app.js';
-
-/** Opens Help resources on a fresh install with the network off, then presses `buttonNames`. */
-async function openHelp(buttonNames = [], deviceOverrides = {}) {
-  const phone = await createPhone();
-  Object.assign(phone.device, deviceOverrides);
-  phone.device.network.setIsOnline(false);
-  await launchApp(phone);
-  for (const name of ['I need help right now', ...buttonNames]) await pressButton(name);
-  return phone;
-}
-
-describe('Help resources', () => {
-  test.each([
-    ['Call 999', 'tel:999'],
-    ['Call 0800 1111', 'tel:08001111'],
-    [
-      'Text SHOUT to 85258',
-      Platform.select({ ios: 'sms:85258&body=SHOUT', android: 'sms:85258?body=SHOUT' }),
-    ],
-    ['Open website, Childline', 'https://www.childline.org.uk/'],
-  ])('"%s" opens %s', async (buttonName, expectedUrl) => {
-    const phone = await openHelp([buttonName]);
-
-    expect(phone.device.links.openedUrls).toEqual([expectedUrl]);
-  });
-
-  test('shows the number as text when the device cannot dial', async () => {
-    const phone = await openHelp();
-    phone.device.links.canOpenUrls = false;
-
-    await pressButton('Call 0800 1111');
-
-    expect(await screen.findByRole('alert')).toHaveTextContent(/from any phone:0800 1111$/);
-  });
-
-  test('says to call the local emergency number in an unlisted region', async () => {
-    await openHelp([], { getRegionCode: () => 'AR' });
-
-    expect(await screen.findByText(/Call your local emergency number/)).toBeOnTheScreen();
-  });
-
-  test('says when opening hours are unknown', async () => {
-    await openHelp([], { getRegionCode: () => 'DK' });
-
-    expect(await screen.findByText(/^Opening hours not confirmed/)).toBeOnTheScreen();
-  });
-
-  test("starts from the account's country", async () => {
-    await launchSignedInApp({ country: 'DE' });
-
-    await pressButton('Get help');
-
-    expect(await screen.findByText('Nummer gegen Kummer')).toBeOnTheScreen();
-  });
-
-  test('keeps a chosen country after a restart', async () => {
-    const phone = await openHelp(['Country']);
-    await pressControl('radio', 'Australia');
-    await findControl('button', 'Call 000');
-
-    await launchApp(phone);
-    await pressButton('I need help right now');
-
-    expect(await screen.findByText('Kids Helpline')).toBeOnTheScreen();
-  });
-});
+import { pressButton, pressButtons, pressControl } from '../support/actions.js';
+import { openHelp } from './support.js';
 
 describe('Quick help', () => {
   test('lists 24 situations', async () => {
@@ -180,7 +114,7 @@ describe('breathing', () => {
     const { advanceClock } = await openBreathing();
     advanceClock(60);
 
-    for (const name of buttonNames) await pressButton(name);
+    await pressButtons(...buttonNames);
 
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
@@ -190,7 +124,7 @@ describe('grounding', () => {
   test('returns to Quick help after the fifth sense', async () => {
     await openHelp(['Quick help', 'Just breathe', 'Try grounding instead']);
 
-    for (const name of ['Next', 'Next', 'Next', 'Next', 'Done']) await pressButton(name);
+    await pressButtons('Next', 'Next', 'Next', 'Next', 'Done');
 
     expect(await screen.findByText("What's going on?")).toBeOnTheScreen();
   });

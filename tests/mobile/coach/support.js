@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { forkApiServer } from '../../support/forkApiServer.js';
+import { interceptRequests } from '../../support/phoneFaults.js';
 import { storeEntries } from '../../support/testAccount.js';
 import { fillField, openTab, pressButton } from '../support/actions.js';
 import { createSignedInPhone, launchApp } from '../support/app.js';
@@ -79,11 +79,7 @@ export const listCoachRequests = (phone) =>
 
 /** Routes the coach's requests through `handleRequest(sendOriginal)`. */
 export function interceptCoachRequests(phone, handleRequest) {
-  phone.interceptCalls(({ name, callArguments: [url] }, runOriginal) =>
-    name === 'network.fetch' && url.endsWith('/coach/messages')
-      ? handleRequest(runOriginal)
-      : runOriginal(),
-  );
+  interceptRequests(phone, 'POST /coach/messages', handleRequest);
 }
 
 /** Uses up `messageCount` messages on the server, as another phone would. */
