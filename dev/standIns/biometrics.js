@@ -1,10 +1,9 @@
-/** A sensor that answers at once. `isAvailable` and `isMatch` set its answers. */
+/** A sensor that answers at once. `isMatch` sets its answer. */
 export function createBiometrics() {
   const biometrics = {
-    isAvailable: true,
     isMatch: true,
-    checkAvailability: async () => biometrics.isAvailable,
-    authenticateUser: async () => biometrics.isAvailable && biometrics.isMatch,
+    checkAvailability: async () => true,
+    authenticateUser: async () => biometrics.isMatch,
   };
   return biometrics;
 }

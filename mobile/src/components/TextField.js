@@ -20,18 +20,12 @@ const TextField = ({
   icon,
   trailingControl,
   minHeight,
-  onBlur,
   ...inputProps
 }) => {
   const { colors, isDark } = useTheme();
   const styles = useThemedStyles(createStyles);
   const [isFocused, setIsFocused] = useState(false);
   if (!label) throw new TypeError(`TextField requires a non-empty label, received ${label}`);
-
-  function handleBlur() {
-    setIsFocused(false);
-    onBlur?.();
-  }
 
   return (
     <Stack gap="small">
@@ -51,7 +45,7 @@ const TextField = ({
           placeholderTextColor={colors.textMuted}
           keyboardAppearance={isDark ? 'dark' : 'light'}
           onFocus={() => setIsFocused(true)}
-          onBlur={handleBlur}
+          onBlur={() => setIsFocused(false)}
           style={[
             styles.input,
             inputProps.multiline && styles.multilineInput,

@@ -54,7 +54,7 @@ export async function fetchMailLinks(phone, recipient) {
     .filter((links) => links.pageUrl !== null);
 }
 
-export const fetchLatestAppUrl = async (phone, recipient) =>
+const fetchLatestAppUrl = async (phone, recipient) =>
   (await fetchMailLinks(phone, recipient)).at(-1).appUrl;
 
 export async function openLatestLink(phone, recipient) {
