@@ -80,6 +80,18 @@ describe('age gate', () => {
     expect(await findButton('Country, United Kingdom')).toBeOnTheScreen();
   });
 
+  test('offers a 12-year-old the helplines of the chosen country', async () => {
+    await launchFreshInstall();
+    await enterBirthYear('2014');
+    await chooseCountry('Germany');
+    await pressControl('radio', 'Not yet');
+    await pressButton('Continue');
+
+    await pressButton('Find a helpline');
+
+    expect(await screen.findByText('Nummer gegen Kummer')).toBeOnTheScreen();
+  });
+
   test("returns to the previous answer on Android's back button", async () => {
     const { phone } = await launchFreshInstall();
     await enterBirthYear('2010');

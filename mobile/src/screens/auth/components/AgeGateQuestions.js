@@ -9,6 +9,7 @@ import Notice from '../../../components/Notice.js';
 import RadioCard from '../../../components/RadioCard.js';
 import Stack from '../../../components/Stack.js';
 import TextField from '../../../components/TextField.js';
+import { useHelpCountry } from '../../help/hooks/useHelpCountry.js';
 
 export const BirthYearQuestion = ({ answers, errorCode, onChange, onSubmit }) => {
   const { t } = useTranslation();
@@ -31,11 +32,16 @@ export const BirthYearQuestion = ({ answers, errorCode, onChange, onSubmit }) =>
   );
 };
 
-export const CountryQuestion = ({ answers, onChange }) => (
-  <Card>
-    <CountryPicker countryCode={answers.country} onChange={(country) => onChange({ country })} />
-  </Card>
-);
+/** The answer is also the country of Help resources, which applies before there is an account. */
+export const CountryQuestion = () => {
+  const { country, changeCountry } = useHelpCountry();
+
+  return (
+    <Card>
+      <CountryPicker countryCode={country.code} onChange={changeCountry} />
+    </Card>
+  );
+};
 
 export const BirthdayQuestion = ({ answers, errorCode, onChange }) => {
   const { t } = useTranslation();

@@ -1,28 +1,24 @@
-import { findCountry, listAgeGateSteps, parseBirthYear, validateEmail } from '@stillspark/core';
+import { listAgeGateSteps, parseBirthYear, validateEmail } from '@stillspark/core';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 
-import { useDevice } from '../../../hooks/useDevice.js';
 import { selectLocalDate } from '../../../store/clockSlice.js';
-import { selectCountries } from '../../../store/content/contentSlice.js';
+import { useHelpCountry } from '../../help/hooks/useHelpCountry.js';
 
 /** Holds the age gate's answers. After the last step, `onComplete` receives the sign-up's fields. */
 export function useAgeGate(onComplete) {
-  const { getRegionCode } = useDevice();
-  const countries = useSelector(selectCountries);
+  const { code: country, consentAge } = useHelpCountry().country;
   const currentYear = Number(useSelector(selectLocalDate).slice(0, 4));
   const [stepIndex, setStepIndex] = useState(0);
   const [errorCode, setErrorCode] = useState(null);
-  const [answers, setAnswers] = useState(() => ({
+  const [answers, setAnswers] = useState({
     birthYearText: '',
-    country: findCountry(countries, getRegionCode()).code,
     hasHadBirthday: null,
     guardianEmail: '',
-  }));
+  });
 
-  const { country, hasHadBirthday, guardianEmail } = answers;
+  const { hasHadBirthday, guardianEmail } = answers;
   const birthYear = parseBirthYear(answers.birthYearText, currentYear);
-  const { consentAge } = findCountry(countries, country);
   const steps = listAgeGateSteps({ birthYear, hasHadBirthday, currentYear, consentAge });
   const step = steps[stepIndex];
 
