@@ -1,4 +1,4 @@
-/** Returns `enqueue(task)`, which runs asynchronous tasks one at a time, in order. */
+/** Returns `enqueueTask(task)`, which runs asynchronous tasks one at a time, in order. */
 export function createTaskQueue() {
   let previousTask = Promise.resolve();
 

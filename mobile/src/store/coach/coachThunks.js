@@ -22,6 +22,9 @@ import {
 import { loadContext, storeMessages, storeSafetyReply } from './conversationThunks.js';
 import { countReply, exhaustAllowance, loadUsage } from './usageThunks.js';
 
+// These refusals show that the cached account is out of date.
+const STALE_ACCOUNT_CODES = ['subscription_required', 'consent_pending'];
+
 /** Pasted text can hold NUL, which the API refuses. */
 const cleanText = (text) => text.replaceAll('\0', '').trim();
 
@@ -113,7 +116,9 @@ export const deliverMessages = defineUserThunk(
     } catch (error) {
       dispatch(deliveryChanged({ conversationId, isDelivering: false, errorCode: error.code }));
       if (error.code === 'daily_limit_reached') await dispatch(exhaustAllowance());
-      if (error.code === 'subscription_required') dispatch(refreshAccount()).catch(ignoreAppError);
+      if (STALE_ACCOUNT_CODES.includes(error.code)) {
+        dispatch(refreshAccount()).catch(ignoreAppError);
+      }
       throw error;
     }
     dispatch(deliveryChanged({ conversationId, isDelivering: false }));
