@@ -6,8 +6,11 @@ import {
   createConversationId,
   deleteConversation,
 } from '@stillspark/mobile/src/store/coach/conversationThunks.js';
+import { selectHasPremiumAccess } from '@stillspark/mobile/src/store/session/sessionSlice.js';
 
 import { sleep } from '../environment/virtualTime.js';
+import { buySubscription } from './accountActions.js';
+import { scheduleStorageFault } from './deviceActions.js';
 import { trackDeletion } from './tracking.js';
 
 const ORDINARY_TEXTS = [
@@ -17,6 +20,7 @@ const ORDINARY_TEXTS = [
   'not sure',
 ];
 const DISCLOSURES = ['I want to kill myself', 'I have been cutting myself'];
+const DELIVERY_STORAGE_CALL_COUNT = 16;
 
 async function pickConversationId({ phone, random, recordModel }) {
   const messageKey = random.pickItem(recordModel.listKeys('messages'));
@@ -75,8 +79,18 @@ async function sendOrdinaryTexts(context, messageCount) {
   }
 }
 
-export const chatWithCoach = (context) =>
-  sendOrdinaryTexts(context, context.random.getInteger(1, 3));
+/** Without a subscription the user meets the Paywall, and sometimes buys. */
+export function chatWithCoach(context) {
+  const { phone, random } = context;
+  const shouldBuy = !selectHasPremiumAccess(phone.getState()) && random.getBoolean(0.5);
+  return shouldBuy ? buySubscription(context) : sendOrdinaryTexts(context, random.getInteger(1, 3));
+}
+
+export async function interruptDelivery(context) {
+  const text = `not sure ${createSendableMarker(context)}`;
+  await sendText(context, await pickConversationId(context), text);
+  scheduleStorageFault(context, DELIVERY_STORAGE_CALL_COUNT);
+}
 
 export const exceedDailyLimit = (context) =>
   sendOrdinaryTexts(context, COACH_DAILY_MESSAGE_LIMIT + 2);

@@ -4,13 +4,17 @@ const TIME_ZONES = ['Europe/Berlin', 'America/Los_Angeles', 'Asia/Tokyo', 'Pacif
 const CLOCK_OFFSETS_MS = [-400 * DAY_MS, -3 * DAY_MS, -HOUR_MS, 5 * DAY_MS, 400 * DAY_MS];
 const FAULT_WEIGHTS = Object.entries({ kill: 2, storageError: 3, fullDisk: 1 });
 
+export function scheduleStorageFault({ phone, random }, maxCallCount) {
+  const callCount = random.getInteger(1, maxCallCount);
+  phone.faults.scheduleFault(random.pickWeightedItem(FAULT_WEIGHTS), callCount);
+}
+
 /** May free the disk, and may schedule a fault for one of the next storage calls. */
-export function changeStorageFaults({ phone, random, areFaultsEnabled }) {
+export function changeStorageFaults(context) {
+  const { phone, random, areFaultsEnabled } = context;
   if (!areFaultsEnabled) return;
   if (random.getBoolean(0.5)) phone.faults.clearFaults();
-  if (!random.getBoolean(0.3)) return;
-  const callCount = random.getInteger(1, random.pickItem([4, 12, 12, 40]));
-  phone.faults.scheduleFault(random.pickWeightedItem(FAULT_WEIGHTS), callCount);
+  if (random.getBoolean(0.3)) scheduleStorageFault(context, random.pickItem([4, 12, 12, 40]));
 }
 
 export const killApp = ({ phone }) => phone.killProcess();

@@ -12,6 +12,7 @@ import {
 import { TRANSFER_OPTIONS } from '../../services/support/transfers.js';
 import { findMarkers } from '../model/markers.js';
 import { openHome } from './accountActions.js';
+import { scheduleStorageFault } from './deviceActions.js';
 
 /** Resolves to the text of the shared file, or to undefined. */
 async function shareFile({ account, phone, recordModel }, thunk) {
@@ -50,11 +51,8 @@ export async function restoreRecords(context) {
   const { account, phone, random } = context;
   const file = random.pickItem(account.sharedFiles.slice(-3));
   if (!file) return;
-  if (random.getBoolean(0.5)) {
-    // The preview and the merge together make about four storage calls for each record.
-    const callCount = random.getInteger(1, 4 * file.snapshot.length + 10);
-    phone.faults.scheduleFault(random.pickItem(['kill', 'storageError', 'fullDisk']), callCount);
-  }
+  // The preview and the merge together make about four storage calls for each record.
+  if (random.getBoolean(0.5)) scheduleStorageFault(context, 4 * file.snapshot.length + 10);
   let attempt = await attemptRestore(context, file);
   if (!attempt.hasStartedMerge) return;
   while (!attempt.isComplete) {
