@@ -1,6 +1,7 @@
-import MarkdownText from '@stillspark/mobile/src/components/MarkdownText.js';
+import RichText from '@stillspark/mobile/src/components/RichText.js';
 import { render } from '@testing-library/react-native';
 
+import { buildBodyNodes } from '../../../content/src/bodyNodes.js';
 import ThemeWrapper from './ThemeWrapper.js';
 
 function listStringsOutsideText(node) {
@@ -15,7 +16,7 @@ test.each([
   ['a nested list', '- one\n  - inner\n- [two](https://example.com)'],
   ['a quotation', '> said  \n> softly'],
 ])('every string of %s is inside a Text', (name, markdown) => {
-  const view = render(<MarkdownText markdown={markdown} />, { wrapper: ThemeWrapper });
+  const view = render(<RichText nodes={buildBodyNodes(markdown)} />, { wrapper: ThemeWrapper });
 
   expect(listStringsOutsideText(view.toJSON())).toEqual([]);
 });
