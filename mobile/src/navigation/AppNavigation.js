@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 import { useSelector } from 'react-redux';
 
 import headingFont from '../../assets/fonts/Manrope-Bold.ttf';
+import ErrorBoundary from '../components/ErrorBoundary.js';
 import ToastProvider from '../components/ToastProvider.js';
 import { selectAccountStage, selectLaunchStatus } from '../store/session/sessionSlice.js';
 import { HEADING_FONT_FAMILY } from '../theme/theme.js';
@@ -28,7 +29,9 @@ const AppNavigation = () => {
   return (
     <AppLockGate>
       <ToastProvider>
-        <StageNavigator key={stage} stage={stage} />
+        <ErrorBoundary key={stage} fallback={<StageNavigator stage="renderFailed" />}>
+          <StageNavigator stage={stage} />
+        </ErrorBoundary>
       </ToastProvider>
     </AppLockGate>
   );

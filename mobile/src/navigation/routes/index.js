@@ -1,4 +1,5 @@
 import LaunchFailedScreen from '../../screens/launch/LaunchFailedScreen.js';
+import RenderFailedScreen from '../../screens/launch/RenderFailedScreen.js';
 import MainTabs from '../MainTabs.js';
 import { accountRoutes } from './accountRoutes.js';
 import { coachRoutes } from './coachRoutes.js';
@@ -11,6 +12,7 @@ import { routineRoutes } from './routineRoutes.js';
 /** The first screen of each stage. */
 export const INITIAL_ROUTE_NAMES = {
   launchFailed: 'LaunchFailed',
+  renderFailed: 'RenderFailed',
   locked: 'Lock',
   signedOut: 'Welcome',
   consentPending: 'ConsentPending',
@@ -22,6 +24,7 @@ export const INITIAL_ROUTE_NAMES = {
 // stage. A practice slides in from the bottom. `hasPages` marks a screen whose Back opens its previous page.
 const ROUTES = [
   { name: 'LaunchFailed', component: LaunchFailedScreen, stages: ['launchFailed'] },
+  { name: 'RenderFailed', component: RenderFailedScreen, stages: ['renderFailed'] },
   { name: 'Tabs', component: MainTabs, stages: ['active'] },
   ...accountRoutes,
   ...coachRoutes,
