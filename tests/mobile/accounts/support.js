@@ -1,4 +1,5 @@
 import { extractMailLinks } from '@stillspark/dev/mailLinks.js';
+import { screen } from '@testing-library/react-native';
 
 import { generateEmail } from '../../support/apiClient.js';
 import { awardJournalDays, storeEntries } from '../../support/testAccount.js';
