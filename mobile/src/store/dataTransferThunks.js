@@ -1,5 +1,3 @@
-import { BACKUP_OFFER_ENTRY_COUNT } from '@stillspark/core';
-
 import { AppError, ignoreAppError, runStorageOperation } from '../services/appError.js';
 import { selectIsAppCovered } from './appLock/appLockSlice.js';
 import { runSystemDialog } from './appLock/appLockThunks.js';
@@ -71,8 +69,3 @@ export const applyRestore = defineUserThunk(async ({ dispatch, user }, { onProgr
     await dispatch(syncReminders()).catch(ignoreAppError);
   }
 });
-
-/** Resolves to the number of entries, up to the count at which a backup is first offered. */
-export const countFirstEntries = defineUserThunk(({ user }) =>
-  user.records.collections.journalEntries.countRecords({ limit: BACKUP_OFFER_ENTRY_COUNT }),
-);

@@ -8,7 +8,7 @@ import ListRow from '../../components/ListRow.js';
 import RowGroup from '../../components/RowGroup.js';
 import Screen from '../../components/Screen.js';
 import { useRecordQuery } from '../../hooks/useRecordQuery.js';
-import { countEntries } from '../../store/session/profileThunks.js';
+import { countEntries } from '../../store/journal/journalThunks.js';
 import { selectUser } from '../../store/session/sessionSlice.js';
 import LegalLinks from '../legal/components/LegalLinks.js';
 import DeleteAccountRow from '../settings/components/DeleteAccountRow.js';

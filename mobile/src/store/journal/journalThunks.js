@@ -23,6 +23,11 @@ export const findEntry = defineUserThunk(({ user }, entryKey) =>
   getEntries(user).findRecord(entryKey),
 );
 
+/** `query` is that of the record collection's `countRecords`. */
+export const countEntries = defineUserThunk(({ user }, query) =>
+  getEntries(user).countRecords(query),
+);
+
 /** Saves a new entry. Resolves to the sparks that it earned. */
 export const createEntry = defineUserThunk(async ({ dispatch, services, user }, values) => {
   assertValid(validateJournalEntry(values));

@@ -43,8 +43,3 @@ export const confirmAccountDeletion = (confirmationText) => async (dispatch) => 
   }
   await dispatch(deleteAccount());
 };
-
-/** `query` is that of the record collection's `countRecords`. */
-export const countEntries = defineUserThunk(({ user }, query) =>
-  user.records.collections.journalEntries.countRecords(query),
-);

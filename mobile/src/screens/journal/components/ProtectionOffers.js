@@ -14,7 +14,7 @@ import Stack from '../../../components/Stack.js';
 import { useAsyncAction } from '../../../hooks/useAsyncAction.js';
 import { useRecordQuery } from '../../../hooks/useRecordQuery.js';
 import { selectLocalDate } from '../../../store/clockSlice.js';
-import { countEntries } from '../../../store/session/profileThunks.js';
+import { countEntries } from '../../../store/journal/journalThunks.js';
 import { selectSettings, updateSettings } from '../../../store/settingsSlice.js';
 
 const OFFERS = {
