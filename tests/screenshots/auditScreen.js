@@ -33,16 +33,36 @@ function findLayoutProblems(minimumTargetSize) {
   ];
 }
 
+/** Runs in the page. */
+async function findAxeProblems() {
+  const listWords = (text) =>
+    text
+      .toLowerCase()
+      .match(/[\p{L}\p{N}]+/gu)
+      .join(' ');
+  // axe compares a label with the visible text only, which has gaps in a row that is half scrolled away.
+  const isCausedByScrolling = (ruleId, element) =>
+    ruleId === 'label-content-name-mismatch' &&
+    listWords(element.ariaLabel).includes(listWords(element.innerText));
+
+  const { violations } = await globalThis.axe.run({
+    resultTypes: ['violations'],
+    elementRef: true,
+  });
+  return violations
+    .filter(({ impact }) => ['serious', 'critical'].includes(impact))
+    .flatMap(({ id, nodes }) =>
+      nodes
+        .filter((node) => !isCausedByScrolling(id, node.element))
+        .map((node) => `${id}: ${node.html.replace(/ class="[^"]*"/g, '').slice(0, 160)}`),
+    );
+}
+
 /** Returns a line for each serious axe-core violation, small touch target and clipped text. */
 export async function auditScreen(page) {
   if (!(await page.evaluate(() => 'axe' in globalThis))) await page.evaluate(axe.source);
-  const { violations } = await page.evaluate(() =>
-    globalThis.axe.run({ resultTypes: ['violations'] }),
-  );
-  const axeProblems = violations
-    .filter(({ impact }) => ['serious', 'critical'].includes(impact))
-    .flatMap(({ id, nodes }) =>
-      nodes.map((node) => `${id}: ${node.html.replace(/ class="[^"]*"/g, '').slice(0, 160)}`),
-    );
-  return [...axeProblems, ...(await page.evaluate(findLayoutProblems, MINIMUM_TARGET_SIZE))];
+  return [
+    ...(await page.evaluate(findAxeProblems)),
+    ...(await page.evaluate(findLayoutProblems, MINIMUM_TARGET_SIZE)),
+  ];
 }
