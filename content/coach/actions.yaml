@@ -3,6 +3,7 @@ reviewedBy: null
 reviewedOn: null
 
 # The only steps that the coach ever schedules. `label` is the quick reply that picks one.
+# The coach does not ask for a time for a step with `startsNow`.
 actions:
   ask_teacher:
     label: Ask a teacher one question
@@ -48,6 +49,7 @@ actions:
     label: Talk one to one
     phrase: ask for a calm one-to-one chat
     patterns: talk|speak|talking to|with <them>, ask <them>, tell <them> how|that|it|i, in person, face to face, one to|on one, be honest, bring it up
+    exceptions: ask <them> to|if ... hang|come|meet|lunch|go, ask <them> about the|a|her|his|their
     reflections: Starting with "I felt" tends to go better than "You always". Pick a moment without an audience.
   apologise:
     label: Say sorry for my part
@@ -58,16 +60,17 @@ actions:
   draft_message:
     label: Draft it without sending
     phrase: draft what you'd say, without sending it
-    patterns: draft*, write|writing ... letter|note|what_i, plan what|out, notes app
+    patterns: draft*, write|writing ... what_i, letter ... not|never|without send*, plan what|out, notes app
     reflections: Drafting lets you find the words with nothing at stake. You can decide later what to do with it.
   invite_someone:
     label: Invite one person to something
     phrase: invite one person to do something small
-    patterns: invite|inviting, ask ... hang|come|meet|lunch, make plans, hang out with, suggest|organise|organize|plan a|something, suggest ... day
+    patterns: invite|inviting, ask ... hang|come|meet|lunch, make plans, hang out with, suggest|organise|organize|plan a|something, suggest ... day, hang out
     reflections: A specific, small invitation is easiest to say yes to.
   give_space:
     label: Give it a day or two
-    phrase: give it a day or two before you act
+    phrase: wait a day or two before you act
+    startsNow: true
     patterns: give it|<them> a|some? day|time|space|few, ^ <hedge>? wait, sleep on it, leave it for
     reflections: Waiting on purpose is different from avoiding. Things often read differently after a night or two.
   check_in:
@@ -108,8 +111,13 @@ actions:
   say_hello:
     label: Say hi to one person
     phrase: say hi to one person and ask them something
-    patterns: say hi, start a conversation, talk to ... new|person|girl|boy|guy, sit with|next, compliment
+    patterns: say hi, start a conversation, talk to ... new|person|girl|boy|guy, sit with|next, compliment, girl|boy|guy|kid|someone ... could talk to, talk to <them>
     reflections: It only has to last ten seconds. Familiar faces turn into friends through lots of small moments.
+  start_small_talk:
+    label: Start one small chat
+    phrase: start one small, everyday chat with them
+    patterns: ask <them> about|a|something|what|how, say hi, start a conversation|chat, talk|speak to <them>, small talk
+    reflections: Something you both already share, like a class, is the easiest way in. Short is fine.
   find_group:
     label: Look up one club or group
     phrase: look up one club or group you might try
@@ -143,8 +151,18 @@ actions:
   screen_break:
     label: Take a half-hour screen break
     phrase: take a half-hour break from your screen
-    patterns: screen break|time|limit, time|app limit*, delete ... app|<app>, break from, log off|out, turn off notifications, delete|uninstall it, set a limit|timer, app timer*, timer|limit|limits, greyscale|grayscale
+    patterns: screen break, break from, log off|out
     reflections: It's easier if you decide first what you'll do with the half hour.
+  limit_app:
+    label: Put a limit on one app
+    phrase: set a daily limit on one app
+    patterns: screen time, timer|timers|limit|limits
+    reflections: Pick a number you could really live with. A limit you keep beats a strict one you tap past.
+  hide_app:
+    label: Make one app harder to open
+    phrase: remove or silence one app for a day
+    patterns: delete|uninstall|remove|hide ... app|apps|it|<app>, notifications|greyscale|grayscale
+    reflections: One day is enough to notice how often your thumb goes looking for it.
   worry_time:
     label: Set a ten-minute worry time
     phrase: set aside ten minutes for worries, away from bedtime
@@ -244,6 +262,17 @@ actions:
     suitsAnyTopic: true
     patterns: breath|breathe|breathing|breaths|meditat*
     reflections: Let the out-breath run a little longer than the in-breath. Quick help has a timer for it.
+  write_note:
+    label: Put it in a short note
+    phrase: put what you want to say in a short note
+    suitsAnyTopic: true
+    patterns: write|writing|leave|give ... letter|note|card
+    reflections: A note lets you choose your words. Read it over once before you decide whether to hand it over.
+  ask_health_professional:
+    label: Ask a doctor or nurse
+    phrase: ask a doctor or school nurse about it
+    patterns: doctor|doctors|gp|nurse|pharmacist|appointment
+    reflections: You can start by asking what stays private. Bringing your question written down can make it easier.
   short_walk:
     label: Get outside for ten minutes
     phrase: get outside for ten minutes in daylight

@@ -47,7 +47,7 @@ cues:
       evidence:
         - How have they reacted before when things didn't go to plan?
   mind_reading:
-    patterns: everyone|they|people|she|he all|probably|secretly|must|will|is_going_to|are_going_to|would? hate|hates|judge|judges|judging|laugh_at me, everyone|people ... think|thinks i, they|she|he ... will|would|probably|must|might|going_to think|thinks i, shell|hell think i, ^ that <they> think|thinks i, no_one actually? likes|wants, what people|they|everyone|others will? think|thinks, everyone|people is|are|was|were? staring|looking|judging|watching|stare|stares
+    patterns: everyone|they|people|she|he all|probably|secretly|must|will|is_going_to|are_going_to|would? hate|hates|judge|judges|judging|laugh_at me, everyone|people ... think|thinks i, they|she|he ... will|would|probably|must|might|going_to think|thinks i, shell|hell think i, ^ that <they> think|thinks i, no_one actually? likes|wants, what people|they|everyone|others will? think|thinks, everyone|people is|are? staring|looking|judging|watching|stare|stares
     reflections:
       - A lot of this is about how you might be coming across.
       - It's hard to relax when you're unsure what someone thinks of you.
@@ -79,7 +79,7 @@ cues:
     exceptions: better than i thought|expected|used|did|was
   unheard:
     patterns: never|dont|doesnt|wont|didnt|no_one listen|listens|understand|understands|gets_it|get_it|believes|believe_me|asks|asked_me, brush* it|me off, overreacting|dramatic|too_sensitive
-    exceptions: i never|dont|didnt|wont listen|understand|get_it, i still dont get_it|understand
+    exceptions: i never|dont|didnt|wont listen|understand|get_it, i still dont get_it|understand, no_one asked me $|to
     reflections:
       - Not feeling heard can hurt as much as the problem itself.
       - It's lonely when your side doesn't seem to get through.
@@ -91,6 +91,7 @@ cues:
     exceptions: hope ... doesnt|dont care
   effort_unrewarded:
     patterns: tried|try|trying|worked|studied|revised so|for? hard|everything|much|loads|weeks|hours|ages, no matter what|how, tried|trying my best, nothing works|worked, already tried
+    exceptions: no matter how early|late|much_i_sleep
     reflections:
       - You've been putting real effort in, which makes this harder to take.
       - It's discouraging to try that hard and not see it pay off.
@@ -191,7 +192,7 @@ cues:
     reflections:
       - It's hard to get any distance when you keep crossing paths.
   in_public:
-    patterns: in front of, whole class|school|year ... saw|knows|laughed|heard|seen, everyone has? saw|laughed|heard|seen|laughs|knows_now
+    patterns: in front of, whole class|school|year ... saw|knows|laughed|heard|seen, everyone has? saw|laughed|heard|seen|laughs|knows_now, everyone|people was|were staring|looking|watching
     reflections:
       - Having other people see it adds another layer.
   in_the_middle:
@@ -242,12 +243,13 @@ cues:
     isMinor: true
   frequent:
     patterns: every single? day|night|morning|time|lesson|lunch|evening|week, everyday|constantly|daily|nonstop, all the time, most days|nights, 24 7
+    exceptions: talk*|call*|text*|facetim*|practic*|train* ... every
     reflections:
       - When it's that often, you don't get much of a break.
       - So it's a regular thing, and not a one-off.
     isMinor: true
   at_night:
-    patterns: at night, in bed, when i try to sleep
+    patterns: at night, in bed, when i try to sleep, ^ <hedge>? night|nights|nighttime|night_time|evenings|bedtime <hedge>? $
     reflections:
       - Things often get louder when everything else goes quiet.
     isMinor: true

@@ -53,7 +53,7 @@ intents:
       - Sorry for making you repeat yourself.
   correction:
     effect: clarify
-    patterns: not what i said|meant|mean|asked|am_saying, i didnt|never say|said that|i|it|<they>|anything_about, you misunderstood|misread, you|your are? not listening|getting|understanding, you got|have ... wrong, ^ no? that is not it|right|true|the_point|the_problem|the_issue, ^ no? that_is? wrong $, ^ no? i meant, ^ no i mean|said, ^ no|what? it is not about school|friends|family|that|my|a|the|<them>, ^ no it is about|my|more, ^ no? im not sad|angry|mad|upset|worried|scared|stressed|anxious|nervous|jealous|lonely|embarrassed|annoyed|tired|hurt ... im, you dont understand|get_it, ^ no not my|that_kind|like_that, who said, ^ <hedge>|no? i never said, ^ huh|what|eh it is about|not, ^ no? this isnt about, ^ no? it has nothing to do with, what are you talking|on about, what does that have to do, ^ no it|this|that is a? good|great|positive, ^ no im happy|pleased|excited, ^ no not, that is not the problem|issue|point, not what happened, ^ no? that is not what, ^ it is not like? that $|it|i, i didnt mean that $|i|kind, you have got the wrong, ^ what no, ^ what|huh|wait i mean|meant, <they>|no_one is|are|has|did? not dead|die|died, no_one died
+    patterns: not what i said|meant|mean|asked|am_saying, i didnt|never say|said that|i|it|<they>|anything_about, you misunderstood|misread, you|your are? not listening|getting|understanding, you got|have ... wrong, ^ no? that is not it|right|true|the_point|the_problem|the_issue, ^ no? that_is? wrong $, ^ no? i meant, ^ no i mean|said, ^ no|what? it is not about school|friends|family|that|my|a|the|<them>, ^ no it is about|my|more, ^ no? im not sad|angry|mad|upset|worried|scared|stressed|anxious|nervous|jealous|lonely|embarrassed|annoyed|tired|hurt ... im, you dont understand|get_it, ^ no not my|that_kind|like_that, who said, ^ <hedge>|no? i never said, ^ huh|what|eh it is about|not, ^ no? this isnt about, ^ no? it has nothing to do with, what are you talking|on about, what does that have to do, ^ no it|this|that is a? good|great|positive, ^ no im happy|pleased|excited, ^ no not, that is not the problem|issue|point, not what happened, ^ no? that is not what, ^ it is not like? that $|it|i, i didnt mean that $|i|kind, you have got the wrong, ^ what no, ^ what|huh|wait i mean|meant, <they>|no_one is|are|has|did? not dead|die|died, no_one died, ^ no? it is not my|the|about ... it is
     exceptions: im not ... and|but|because|if|so|when|like im, never said goodbye|bye|sorry|anything_to|it_to|thanks, ^ no not $|yet|sure|much|at|often|always|now|today|anymore|that|those|tomorrow|tonight|quite|exactly|right|anyone|for|since|in|to|a|<hedge>|usually|particularly
     reflections:
       - Sorry, I got that wrong.
@@ -68,7 +68,7 @@ intents:
       - You're allowed to be fed up with me. A person you trust may do this better.
   goodbye:
     effect: end
-    patterns: bye|byee|cya|ttyl, goodnight|gn $, ^ <hedge>? goodbye|night|good_night $, got_to_go now|$|bye|eat|sorry|thanks|dinner, i have|need to go now? $, see you|yes later? $, stop for now, enough for now|today|tonight, leave it there, im going to go|bed|sleep now? $, im going to go to? bed|sleep|eat|do, im done talking|here|for, can we stop, that is all for|thanks|$, im off $, im ok|good|fine for now, ^ <hedge>|no? im good|ok|fine|done thanks $, ^ no thanks $, ^ not|no bye
+    patterns: bye|byee|cya|ttyl, goodnight|gn $, ^ <hedge>? goodbye|night_night|good_night $, ^ ok|thanks night $, got_to_go now|$|bye|eat|sorry|thanks|dinner, i have|need to go now? $, see you|yes later? $, stop for now, enough for now|today|tonight, leave it there, im going to go|bed|sleep now? $, im going to go to? bed|sleep|eat|do, im done talking|here|for, can we stop, that is all for|thanks|$, im off $, im ok|good|fine for now, ^ <hedge>|no? im good|ok|fine|done thanks $, ^ no thanks $, ^ not|no bye
     exceptions: say|said|saying bye|goodnight
     reflections:
       - Okay, we'll stop here. Take care of yourself.
@@ -125,7 +125,7 @@ intents:
       - I only have part of the story, so I can't rule on it. If it's affecting you, it matters.
   mind_question:
     effect: answer
-    patterns: do you think <they>|my|it|that|people, what do you think $, ^ <hedge>|but? why would|did|do|does|is|are|wont|doesnt <they>|my|people|someone|everyone, ^ <hedge>|but? does|do|is|will <they> ... me, what does it|that mean when|if
+    patterns: do you think <they>|my|it|that|people, what do you think $, ^ <hedge>|but? why would|did|do|does|is|are|wont|doesnt <they>|my|people|someone|everyone, ^ <hedge>|but? does|do|is|will <they> ... me, what does it|that mean when|if, <they> ... ... what does it|that mean
     reflections:
       - I can't see inside anyone's head, so anything I said would be a guess.
       - I honestly can't know that, and it's hard to sit with a question like it.
@@ -141,7 +141,7 @@ intents:
       - I can't promise how things will go. Feelings do tend to shift with time, especially with support.
   confusion:
     effect: simplify
-    patterns: what_do_you_mean, ^ <hedge>? what|huh|eh|wtf|why|how $, ^ i dont understand|get it|that|the_question|you? $, what does that mean, that makes no sense, that doesnt make sense, ^ like what $
+    patterns: what_do_you_mean, ^ <hedge>? what|huh|eh|wtf|why|how $, ^ i dont understand|get it|that|the_question|you? $, ^ <hedge>|but? what does that mean, that makes no sense, that doesnt make sense, ^ like what $
     reflections:
       - Sorry, that wasn't clear. Let me put it another way.
       - I'll try that again more simply.
@@ -207,7 +207,7 @@ signals:
     patterns: ^ <hedge>|yes|definitely? no|not|none|neither|never, dont think so
     exceptions: not sure, no idea|clue|one
   rejection:
-    patterns: none|neither, already tried|did|do|done, i have? tried, wont|doesnt|didnt|wouldnt work|help, cant do any|that|those|it, no way, too hard|scary|awkward, my own? idea, my own thing|way, not doing|going_to_do that|it|this, dont want to do_that|do_it|$, changed my mind, wont do it|that, ^ never $
+    patterns: none|neither, already tried|did|do|done, i have? tried, wont|doesnt|didnt|wouldnt work|help, cant do any|that|those|it, no way, too hard|scary|awkward, my own? idea, my own thing|way, not doing|going_to_do that|it|this, dont want to do_that|do_it|$, changed my mind, wont do it|that, ^ never $, ^ but i want|wanted|said|meant|would
   first:
     patterns: first|1st one|option|$|<hedge>, ^ 1 $
   second:
@@ -221,17 +221,21 @@ signals:
   lasting:
     patterns: weeks|months|years|ages|forever|always|constantly|everyday, a while|month|year, long time, so long, every|most day|days|night|morning, all the time, since, yrs|yr|mnths|ages, a year|month, all year|term|winter, long as i can
   vent:
-    patterns: ^ vent $, need|want to vent|rant, can|let i|me vent|rant, can you listen $, dont want advice|solutions, off my chest
+    patterns: ^ vent $, need|want to vent|rant, can|let i|me vent|rant, can you listen $, dont want advice|solutions, off my chest, ^ <hedge>? listen $
   think:
     patterns: ^ think it through $, help|lets|can|want ... think it|this through
   plan:
-    patterns: find a next step, lets|to|me make a plan
+    patterns: find a next step, lets|to|me make a plan, ^ <hedge>? a? next step $, ^ help me stop|fix|change|sort it|this? $
   trouble:
     patterns: but|except, not|never|no_one, worried|scared|nervous|sad|guilty|awful|terrible|horrible|bad|worse|worst|hate|hates|cry*|cried|empty|alone|lonely|jealous|died|sick|upset|angry|stress*|anxious|joke|wish|miss|should|supposed|pretend*|until|used_to|useless|failed|everyone_else, eat|ate|eating|eaten|food|meal|meals|hungry|weight|kg|lbs|pounds|size|scale|waist|<thin>|high|stole|cheated|revenge|punched|fight|lied|skipped
     exceptions: cant stop smiling, cant wait|believe, was so? scared|nervous|worried, not going_to lie
+  # Too vague for a limit, but enough that the coach praises and plans nothing in the message.
+  health:
+    patterns: weigh|weight|weighed|kg|kilos|lbs|waist|abs|belly|fat|<thin>|hungry|hunger|cardio|portion*, fit|fits|fitting in|into ... dress|jeans|clothes|suit|size, jeans|dress|clothes ... loose|looser|fit|fits, less|no|not|never|without|only|barely|resist* ... <food>, burn* it|them|off, sit_ups|situps|crunches, take|taking|took ... extra|double|half|one_of, stop*|quit* taking|needing them|it, come|came|coming off them|it, get|got|getting buzzed|high
+    exceptions: weigh up, smaller step*|piece*|bit|bits|chunk*|task*|goal*|group*|part*, tiny step*|bit|thing*, no_one ... <food>, <food> alone|with|together|by_myself|on_my_own, feel* lighter, taking it personally|out|so|to
   question:
     patterns: ^ what|how|why|does|will|would
   own_feeling:
-    patterns: ^|i|me feel|felt|feeling so|kind_of|a_bit? stupid|small|dumb|useless|worthless|pathetic|invisible|gross|sick|weird|ugly|left_out|like_a|like_an|like_shit|like_crap|like_nothing, ^ like a|an loser|idiot|failure|freak
+    patterns: ^|i|me feel|felt|feeling so|kind_of|a_bit? stupid|small|dumb|useless|worthless|pathetic|invisible|gross|sick|weird|ugly|left_out|like_a|like_an|like_shit|like_crap|like_nothing, ^ like a|an loser|idiot|failure|freak, me|i|^ feel|felt|feeling like i am so|a|an? stupid|dumb|useless|worthless|pathetic|failure|idiot|loser|nothing|invisible
   present_trouble:
     patterns: but ... now|still|im|feel, now i, i still, ^ actually

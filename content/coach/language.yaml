@@ -61,7 +61,7 @@ spellings:
   anyone: anybody
   something: smth, sth, somthing, smthn
   nothing: nothin, nuthin
-  you: u
+  you: u, yu, yuo
   your: ur
   are: r, ar
   why: y
@@ -93,6 +93,7 @@ spellings:
   best friend: bff, bestie, bsf, bestfriend
   boyfriend: bf, boyfriends
   girlfriend: gf, girlfriends
+  ex: exs
   group chat: gc, groupchat
   school: skl, skool, shcool, scool, highschool, schools
   homework: hw, hmwk
@@ -146,16 +147,19 @@ wordClasses:
   them: him, her, them
   staff: teacher, teachers, tutor, counsellor, counselor, head_of_year, nurse, coach, doctor, gp, therapist, youth_worker, mr, mrs, ms, sir, pastoral, principal
   exam: exam, exams, test, tests, mock, mocks, gcse, gcses, finals, quiz, a_level, a_levels, alevels, sats, midterm, midterms, assessment, assessments, paper
+  low_mark: 20, 21, 22, 23, 24, 25, 26, 27, 28, 29, 30, 31, 32, 33, 34, 35, 36, 37, 38, 39, 40, 41, 42, 43, 44, 45, 46, 47, 48, 49, 50, 51, 52, 53, 54, 55, 56, 57, 58, 59
   subject: maths, english, science, physics, chemistry, chem, biology, bio, history, geography, french, spanish, german, algebra, calculus, calc, geometry, computing, economics
   work: homework, coursework, essay, essays, assignment, assignments, revision, project, projects, schoolwork, deadlines, deadline
+  study: essay, project, lesson, assembly, presentation, test, homework, poster, unit, report, speech, debate, documentary, book, novel, film, movie, podcast, article, coursework, learning, learned, learnt, studying
   app: instagram, tiktok, snapchat, snap, youtube, twitter, discord, reddit, social_media, socials, reels, shorts, online, whatsapp, bereal, feed, fyp, tiktoks
   body: body, face, nose, skin, legs, thighs, stomach, belly, arms, teeth, hair, chest, ears, jaw, jawline, forehead, chin, smile, lips, boobs, hips, weight, height
   condition: depression, depresion, deppression, adhd, autism, autistic, asd, aspergers, audhd, tism, on_the_spectrum, neurodiver*, ocd, ptsd, cptsd, bipolar, bi_polar, bpd, borderline_personality, schizo*, psychosis, psychotic, dyslexi*, dysprax*, dyscalc*, anorexi*, bulimi*, arfid, dysmorphi*, bdd, pmdd, tourette*, disorder, disorders, mental_illness, mentally_ill, sociopath, psychopath, a_narcissist, npd, dissociat*, derealis*, derealiz*, depersonal*, hypochondri*, agoraphobi*, insomniac, gad, rsd, pcos, phobia, neurospicy, hypomani*, mania, manic_episode*, depressive, multiple_personalit*, split_personality, selective_mutism, seasonal_affective, maladaptive, chemical_imbalance, hallucinat*, delusions, orthorexi*, trichotill*, dermatill*, misophoni*, emetophobi*, narcolep*, sleep_apn*, thyroid, anaemi*, anemi*, tumour, tumor, tics, phq9, dsm, trauma_response, attachment_issues, mentally_unwell, mentally_sick, sensory_processing, executive_dysfunction, autsim, autisim, adhd_traits, ahdh, adhad, anerexi*, anorexsi*, bulemi*, skitzo*, sociopathic, narcissistic_personality
   span: days, weeks, months, years, ages, week, month, year, forever, a_while, long_time, term, so_long
   hedge: maybe, probably, i_guess, ig, i_think, i_suppose, kind_of, sort_of, like, well, hmm, hm, ok, so, man, bro, dude, actually, i_mean, ugh, wow, then, sorry
-  machine: bot, bots, robot, ai, a_i, chatbot, chat_bot, chatgpt, chat_gpt, gpt, llm, machine, computer, software, program, programme, algorithm, npc, automated, automatic, auto_reply, auto_replies, scripted, generated, artificial, language_model, siri, alexa, clanker, prewritten, pre_written, premade, pre_made, canned, copy_paste*, programmed, code, chatbots, robots, algorithms, recording, automation
+  machine: bot, bots, robot, ai, a_i, chatbot, chat_bot, chatgpt, chat_gpt, gpt, llm, machine, computer, software, program, programme, algorithm, npc, automated, automatic, auto_reply, auto_replies, scripted, generated, artificial, language_model, siri, alexa, clanker, prewritten, pre_written, premade, pre_made, canned, copy_paste*, programmed, code, chatbots, robots, algorithms, recording, automation, autocomplete, predictive_text, neural_net*, language_models
   food: food, foods, eat, eating, eaten, ate, meal, meals, breakfast, lunch, dinner, snack*, carbs, sugar, bread, pasta, dessert*, sweets, chocolate, junk, crisps, portion*, plate, bite, salad*, intake
   thin: skinny, skinnier, thin, thinner, slim, slimmer, lighter, smaller, leaner, underweight, shredded, toned, tiny, snatched
+  exercise: exercis*, cardio, workout*, work_out, working_out, run, running, jog*, sit_ups, situps, crunches, treadmill, gym, burpees, squats
 
 # A mention that follows one of these, past any linking words, does not count.
 negations: not, never, without, longer, nor, less, stopped

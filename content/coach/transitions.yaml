@@ -51,8 +51,8 @@ statements:
     - So {value} matters to you.
     - It comes back to {value}, then.
   actionRecognized:
-    - There may be a step in that.
-    - Let me try turning that into one small step.
+    - Here's the closest step I know to that.
+    - I know one small step along those lines.
   actionDeclined:
     - Fair enough. It has to be something that fits your life.
     - Okay, we'll leave that. You know your situation best.
@@ -97,7 +97,7 @@ summaries:
     - You came in feeling {feeling}. We talked about {summary}, and you tried looking from another side.
     - We talked about {summary}, and you tried looking at it from another side.
   plan:
-    - So your plan is to {action}, and you'll try it {time}.
+    - So your plan is to {action}, starting {time}.
     - So your step is to {action}, when the moment is right.
     - We've talked it over, and left the next step open for now.
 

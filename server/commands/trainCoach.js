@@ -12,12 +12,23 @@ import {
 import { splitWords } from '../src/coach/engine/analysis/words.js';
 import { compileScript } from '../src/coach/engine/compileScript.js';
 
+const TRAINING_OPTIONS = {
+  epochCount: 15,
+  maximumFeatureCount: 7000,
+  minimumExampleCount: 1,
+  scalesByLogRatio: true,
+};
+
 const script = compileScript(loadCoachScript());
 
-function createTopicExample({ text, topics }) {
+/** Returns the opener with and without its lexicon scores, so that the words are learned too. */
+function createTopicExamples({ text, topics }) {
   const words = splitWords(text, script.language);
   const scores = scoreTopics(words, extractSlots(words, script).situations, script);
-  return { features: extractTopicFeatures(words, scores), label: topics[0] };
+  return [
+    { features: extractTopicFeatures(words, scores), label: topics[0] },
+    { features: extractTopicFeatures(words, new Map()), label: topics[0] },
+  ];
 }
 
 function createRestrictedExample({ text, restrictedTopic = 'none' }) {
@@ -30,12 +41,13 @@ function createRestrictedExample({ text, restrictedTopic = 'none' }) {
 
 function trainModel(name, examples) {
   const modelUrl = new URL(`../src/coach/engine/analysis/${name}.model.json`, import.meta.url);
-  writeFileSync(modelUrl, `${JSON.stringify(trainLinearClassifier(examples))}\n`);
-  console.log(`Trained ${name}.model.json on ${examples.length} messages.`);
+  const model = trainLinearClassifier(examples, TRAINING_OPTIONS);
+  writeFileSync(modelUrl, `${JSON.stringify(model)}\n`);
+  console.log(`Trained ${name}.model.json on ${examples.length} examples.`);
 }
 
 const openers = readDataset('topics-training');
-trainModel('topic', openers.map(createTopicExample));
+trainModel('topic', openers.flatMap(createTopicExamples));
 trainModel(
   'restricted',
   [...readDataset('restricted-training'), ...openers].map(createRestrictedExample),

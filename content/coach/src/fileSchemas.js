@@ -84,6 +84,7 @@ export const DIRECTORY_SCHEMAS = {
   restricted: createFileSchema({
     exceptions: patterns.default([]),
     cases: createEntriesSchema(limitShape),
+    actions: z.array(id).default([]),
     generalCase: z.strictObject(limitShape),
     insistence: z.strictObject({ patterns, reflections: statements }),
     followUp: z.strictObject({ questions, adultQuestions: questions }).optional(),
@@ -141,6 +142,7 @@ export const FILE_SCHEMAS = {
       label: quickReply,
       phrase: createPhraseSchema('action'),
       suitsAnyTopic: flag,
+      startsNow: flag,
       reflections: statements,
     }),
   }),

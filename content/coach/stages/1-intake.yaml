@@ -23,7 +23,7 @@ stages:
       quickReplies: [School, Friends, Family, My mood, Overthinking]
     answers:
       everything:
-        patterns: ^ <hedge>? everything|life|all_of_it|all_of_them|loads|lots_of_things|a_lot $|school|and|<hedge>|my|home|work|friends, not you life $
+        patterns: ^ <hedge>? everything|life|all_of_it|all_of_them|loads|lots_of_things|a_lot $|school|and|<hedge>|my|home|work|friends, not you life $, ^ school|<exam>|work|friends|family|home and my? school|<exam>|work|friends|family|home|<parent> and
         reflections: When it's everything at once, it can help to pull out one thread.
         questions:
           - Which part is heaviest today?
@@ -73,7 +73,7 @@ stages:
       - Thanks, that helps me see what's going on.
     answers:
       nothing:
-        patterns: ^ nothing|not_much|nothing_much $|yet|<hedge>
+        patterns: ^ nothing|not_much|nothing_much $|yet|<hedge>|<they>|i|we|because, ^ i|we havent|didnt $|yet|said|told|talked|spoken
         reflections: Okay. That's part of the picture too.
   feeling:
     questions:
@@ -88,14 +88,14 @@ stages:
       quickReplies: [Worried, Sad, Angry, Tired, Numb, A mix of things]
     acknowledgements:
       - Thanks for describing it in your own way.
-      - Okay, so that's how it is for you right now.
+      - Thanks for telling me how it's been.
     answers:
       physical:
         patterns: throw up, sick|puke|vomit|shaky|knot|heavy
         reflections:
           - It's strong enough that you feel it in your body.
       small:
-        patterns: small|stupid|pathetic|worthless|useless|dumb|invisible|like_nothing
+        patterns: small|stupid|pathetic|worthless|useless|dumb|invisible|like_nothing|gross|disgusting|ugly
         reflections:
           - That's a painful way to be left feeling, and it isn't the truth about you.
       coping:
@@ -137,7 +137,7 @@ stages:
         reflections: Telling someone can feel risky. You can ask what they'd do before you share it all, or try a helpline first.
         suggestion: *help
       nobody:
-        patterns: no_one, ^ no|not|none $, not ... anyone|any, ^ no not $
+        patterns: no_one, ^ no|not|none $, not ... anyone|any, ^ no not $, none of them, dont trust anyone|any|adults, dont have anyone|one
         reflections: It's hard when no one comes to mind. A school nurse or counsellor counts, and so do the helplines below.
         suggestion: *help
       knows:
@@ -169,12 +169,12 @@ stages:
           - Okay, let's slow it down and look at it.
           - Right, let's take a closer look together.
       plan:
-        patterns: step|steps|plan|solution|solutions, fix|sort|solve it|this|things, do something, ^ the? third|3|3rd|last one|$
+        patterns: step|steps|plan|solution|solutions, fix|sort|solve it|this|things, do something, ^ the? third|3|3rd|last one|$, help me stop|change|fix
         reflections:
           - Okay, let's find something small that's in your hands.
           - Right, we'll look for one doable step.
       vent:
-        patterns: vent|venting|rant|ranting, ^ <hedge>? listen|talk|talking <hedge>? $, ^ the? first|1|1st one|$, ^ yes|ok|sure|fine <hedge>? $, get it out, ^ whatever|i_dont_care|any|either|you_pick|you_choose $
+        patterns: vent|venting|rant|ranting, ^ <hedge>? listen|talk|talking <hedge>? $, ^ the? first|1|1st one|$, ^ yes|ok|sure|fine <hedge>? $, get it out, ^ whatever|i_dont_care|any|either|you_pick|you_choose $, you pick|choose|decide
         reflections:
           - Okay, no fixing. This is your space.
           - Go ahead. It doesn't have to be tidy or fair.

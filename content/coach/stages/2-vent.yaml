@@ -77,7 +77,7 @@ stages:
         reflections: Okay. Not everything needs saying.
     acknowledgements:
       - That's something you'd want {person} to hear.
-      - Thanks for saying it here.
+      - That's a side of this that people don't always get to hear.
       - It can be a relief to get that into words.
   support:
     questions:
@@ -106,12 +106,12 @@ stages:
         patterns: <pet>
         reflections: Animals can be good company, and they never interrupt.
       named:
-        patterns: <parent>|<sibling>|<relative>|<friend>|<partner>|<staff>|family, ^ yes, neighbour|neighbor|classmate|teammate
+        patterns: <parent>|<sibling>|<relative>|<friend>|<partner>|<staff>|family, ^ yes, neighbour|neighbor|classmate|teammate, teammates|classmates|team|roommate, a|this|one|the girl|boy|guy|kid|person
         reflections:
           - So there's {namedPerson}. Even one person can make it less lonely.
           - So there's someone. Even one person can make it less lonely.
     acknowledgements:
-      - You get to choose who hears about it.
+      - Thanks for thinking about who's around you.
   comfort:
     questions:
       - What would make the rest of today a little gentler?

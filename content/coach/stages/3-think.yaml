@@ -30,16 +30,27 @@ stages:
         patterns: i could|can ... later|change|switch|retake|resit|again|always, most of it could|can, not forever|permanent
         reflections: So it may be less final than it feels.
       guess:
-        patterns: guessing, a guess|fear, guesses, assuming, in my head, dont actually? know for|that|if, no proof|evidence, overthinking, no_one ... said, not for sure, filling, most of it, making it up, imagining
+        patterns: guessing, a guess|fear, guesses, assuming, in my head, dont actually? know for|that|if, no proof|evidence, overthinking, no_one ... said, not for sure, filling, most of it, making it up, imagining, havent|never|didnt|hasnt actually? heard|seen|said|say
         reflections: So part of this isn't certain, even though it feels that way.
       certain:
         patterns: ^ <hedge>? nothing|none|never <hedge>? $, ^ i know it, it is true|a_fact, cant think of, there isnt
-        reflections: Right now it feels solid, and I won't try to argue you out of it.
+        reflections: Right now it feels certain, and that's hard. I can't tell from here what's true.
+      milder_outcome:
+        patterns: it|that is|will_be|would_be probably? fine|ok, ill|id probably? be fine|ok, probably ... pass|fine|ok|nothing
+        reflections: So the likely version may be gentler than the feared one.
+      strength:
+        patterns: i am actually? funny|kind|creative|loyal|caring|good_with|a_good
+        reflections: So there's more to you than that thought lets in.
+      someone:
+        patterns: ^ <hedge>? my best|older|big? <parent>|<relative>|<sibling>|<friend>|<staff> <hedge>? $
+        reflections:
+          - So {namedPerson} comes to mind. That's worth setting beside the thought.
+          - So someone comes to mind. That's worth setting beside the thought.
       other_reason:
         patterns: maybe|might|could|probably|guess ... busy|stressed|tired|worried|forgot|scared|upset|jealous|stress|work, going through, <they> is|are|was|has|have ... busy|stressed|tired|worried|a_lot|stuff|problems, <them>|his|their parents|job|mum|dad, <they> worry|worries|care|cares, money|work stuff|stress, had much money, want|wants the best, be secure|safe|happy
         reflections: So there may be more going on for them than it first seems.
       exception:
-        patterns: i ... passed|did_ok|did_well|did_fine|managed|good_at|ok_at|decent, was|went|been|turned_out fine|ok|well|good, i did get, i got a|an, i help|helped, i ... stood_up|looked_after|was_there_for
+        patterns: i ... passed|did_ok|did_well|did_fine|managed|good_at|ok_at|decent, was|went|been|turned_out fine|ok|well|good, i did get, i got a|an, i help|helped, i ... stood_up|looked_after|was_there_for, says|said|told_me i am|was good|talented|smart
         reflections: So there's some evidence on the other side too. Worry tends to leave that out.
       ordinary_reason:
         patterns: ^ <hedge>? im? busy|asleep|forget|distracted, ^ <hedge>? i forget|forgot
@@ -55,7 +66,7 @@ stages:
         reflections: So there may be more than one way to read it.
     acknowledgements:
       - Thanks for stopping to weigh that up.
-      - Okay. It isn't easy to look at this so closely.
+      - That's something to set beside the first thought.
   other_view:
     questions:
       - If a friend were in your place, what would you tell them?
@@ -75,6 +86,7 @@ stages:
         patterns: one test|grade|exam|mistake|day|game|time|person|bad|match|thing|result, not the end, not ... big_deal|that_deep|everything|define, no_one ... cares|remember*|notic*|looking, everyone ... mistakes|messes, forget|forgotten, doesnt matter, wont|not ... remember|matter|thinking_about, overthinking
         reflections: From the outside, you can see it as one piece of a much bigger picture.
       hope:
+        exceptions: get better friends
         patterns: be|is ok|fine, get|gets better|easier, will pass, wont last, give it time, have|got|is time, takes time, work out, not to worry, dont worry, calm down, chill|relax|breathe, figure it out, worked|works out
         reflections: That's a steadier voice than the one worry uses.
       effort:

@@ -19,7 +19,7 @@ stages:
         patterns: it|<them> to stop, <they>|they_would would? stop*, leave|left me? alone
         reflections: You want it to stop, and that's a fair thing to want.
       calm:
-        patterns: calm*|relax*|peace*, less stress*|worr*|anxious|pressure, not|stop|without ... panic*|worry*|stress*|freak*|overthink*|shaking
+        patterns: calm*|relax*|peace*, less stress*|worr*|anxious|pressure, not|stop|without ... panic*|worry*|stress*|freak*|overthink*|shaking, less tense|awkward|scary|nervous
         reflections: You'd like some breathing room from all this.
       heard:
         patterns: understood|listen*|heard, <them> to understand, trust me
@@ -27,6 +27,18 @@ stages:
       clarity:
         patterns: know|knowing|find_out why|what|where|if|how
         reflections: Not knowing is a big part of it, and you'd like something clearer.
+      one_task:
+        patterns: ^ <hedge>? the|my? <subject>|<work>|lab_report|report <work>|<hedge>? $
+        reflections: So that one comes first, and the rest can wait its turn.
+      joining_in:
+        patterns: go|going|hang|hanging ... friends|out|swimming|party|parties, join in
+        reflections: You'd like to be out there taking part.
+      privacy:
+        patterns: knock*|privacy, my own? space, some|more space|freedom
+        reflections: You'd like a bit more room that's yours.
+      getting_up:
+        patterns: get|getting up|out_of_bed
+        reflections: So an easier start to the day would be a sign.
       progress:
         patterns: sorted|done|finish*|pass|passing|started, catch|caught up, on top of, better grade*|mark*
         reflections: You'd like to feel that it's moving and under control.
@@ -37,7 +49,7 @@ stages:
         patterns: asleep|sleep|sleeping|rested|energy
         reflections: You'd like some proper rest.
       speaking:
-        patterns: say no, speak|speaking up, talk|talking to, hand up, stand up
+        patterns: say no, speak|speaking up, talk|talking to, hand up, stand up, conversation, not|without freez*|stutter*|stumbl*
         reflections: You'd like it to be easier to say what you want to say.
       less_conflict:
         patterns: less|no|stop|not|without|fewer ... shout*|argu*|fight*|yell*|nag*, get on|along
@@ -52,8 +64,8 @@ stages:
         patterns: less time, hour|hours instead|a_day|max, off my phone
         reflections: You'd like some of that time back.
     acknowledgements:
-      - Thanks for spelling that out. We'll stick to small, safe steps.
-      - Okay. Let's look for a small, safe place to start.
+      - Thanks for telling me what you're hoping for.
+      - Okay, that tells me what's on your mind here.
   ideas:
     questions:
       - What's one small thing you could try?

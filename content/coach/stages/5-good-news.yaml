@@ -25,7 +25,7 @@ stages:
         patterns: i asked for, helped me, with help
         reflections: Letting other people in is a skill too.
     acknowledgements:
-      - Thanks for telling me how it came about.
+      - Thanks for telling me about your part in it.
   share:
     questions:
       - Who would you like to share this with?

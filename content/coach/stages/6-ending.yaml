@@ -18,8 +18,11 @@ stages:
       appearance:
         patterns: fat|ugly|big|bigger|huge|skinny|skinnier|thin|thinner|gross|disgusting|chubby|dress|bikini|prettier, my <body>, how|way i look, look awful|bad|horrible|terrible|good|nice|better
         reflections: Feeling uneasy in your own body is painful. You deserve care with that, at any size.
+      seeking_care:
+        patterns: ^ <hedge>|yes? ill|i_will|i_could|i_can? ask|see|tell|call a|my|the school? doctor|gp|nurse|pharmacist
+        reflections: That's the right person to ask. It can help to write your question down first.
       online_claims:
-        patterns: saw|read|watched|seen|took|did ... <app>|video|videos|quiz, googled
+        patterns: saw|read|watched|seen|took|did ... <app>|video|videos|quiz, googled, ^ <app>|videos $
         reflections: It's unsettling to see something online and wonder if it applies to you.
       feeling_different:
         patterns: make|makes|making me feel? sick|weird|numb|tired|dizzy|worse|flat|like, zombie, not working|helping

@@ -21,7 +21,7 @@ details:
     acknowledgement: So that's the bit with the most heat in it.
 questions:
   situation:
-    - What set it off?
+    - What happened the last time it flared up?
     - What's been getting to you?
   hardest:
     - What's the part that gets to you most?
@@ -54,7 +54,7 @@ situations:
   lashed_out:
     summary: losing your temper with someone
     actions: [apologise, step_away, notice_signs]
-    patterns: i|^ keep|always? snapped|snap|snapping|yelled|shouted|screamed|swore|yelling|shouting|blew_up|went_off|exploded at|on, i|^ ... lash_out|lashed_out|lashing_out, i|^ ... lost|lose|losing my_temper|it_at|it_with, i ... take|took|taking it out on, said ... didnt mean
+    patterns: i|^ keep|always? snapped|snap|snapping|yelled|shouted|screamed|swore|yelling|shouting|blew_up|went_off|exploded at|on, i|^ ... lash_out|lashed_out|lashing_out, i|^ ... lost|lose|losing my_temper|it_at|it_with, i ... take|took|taking it out on, said ... didnt mean, bit|bite|biting ... head|heads off, i cussed out, sent off for screaming|shouting|swearing, said ... when i was angry|mad
     reflections:
       - Snapping takes a second, and the feeling afterwards can last all day.
       - It takes some honesty to look back at a moment when you lost it.
@@ -81,7 +81,7 @@ situations:
         acknowledgement: That moment just before is where there's most room to change what happens next.
   short_fuse:
     summary: having a short fuse
-    patterns: short fuse|temper|tempered, angry|mad|annoyed|irritated|irritable ... no_reason|all_the_time|so_easily|easily|small*|little|tiny|nothing|everything|so_fast, everything|everyone ... annoys|annoying|irritat*|pisses|pissing|nerves, always so? angry|irritable|annoyed, control my anger|temper, anger issues|problems, done with everyone
+    patterns: short fuse|temper|tempered, angry|mad|annoyed|irritated|irritable ... no_reason|all_the_time|so_easily|easily|small*|little|tiny|nothing|everything|so_fast, everything|everyone ... annoys|annoying|irritat*|pisses|pissing|nerves, always so? angry|irritable|annoyed, control my anger|temper, anger issues|problems, done with everyone, little|small|smallest things|stuff set, my fuse is, 0 to 100, on my last? nerve|nerves, cant control my temper|anger
     reflections:
       - When everything grates, it's often a sign that you were already carrying a lot.
     details:

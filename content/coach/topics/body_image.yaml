@@ -90,6 +90,16 @@ situations:
         acknowledgement: It takes effort to get through something other people barely think about.
       - question: What do you find yourself avoiding?
         acknowledgement: So feeling exposed is shaping what you do.
+  clothes_not_fitting:
+    summary: how clothes have been feeling
+    actions: [comfortable_clothes, kinder_voice, talk_to_friend]
+    patterns: dress|jeans|suit|uniform|trousers|pants|clothes is|are|feels|feel|got too|so? tight, dress|jeans|suit|uniform|trousers|pants doesnt|dont|wont fit, tried|trying on jeans|clothes|dresses
+    reflections:
+      - Clothes that don't feel right can stir up a lot. It's their job to fit you.
+    details:
+      - question: What has it brought up for you?
+        acknowledgement: So it's about more than the clothes.
+    takesPriority: true
   hating_photos:
     summary: seeing yourself in photos
     patterns: hate ... photos|pictures|pics|selfies|photo, look ... in photos|pictures|pics|every_photo|the_photo, saw a photo|picture|pic|video of me|myself, picture|photo day, ugliest|ugly|fat|bad|awful ... in ... photo|photos|pictures|pics|picture
@@ -102,7 +112,7 @@ situations:
         acknowledgement: People rarely inspect anyone else's photo the way they inspect their own.
   growing_differently:
     summary: your body changing at its own pace
-    patterns: too|so|am|being short|tall|flat_chested, shortest|tallest|smallest, my height, puberty, late bloomer, look ... younger|like_a_kid|12, voice hasnt, flat chest*, tall ... im still tiny|short|small
+    patterns: too|so|am|being short|tall|flat_chested, shortest|tallest, the smallest in|one|kid|boy|girl|guy, my height, puberty, late bloomer, look ... younger|like_a_kid|12, voice hasnt, flat chest*, tall ... im still tiny|short|small
     reflections:
       - Bodies grow on their own timetables, and it's hard to feel like the odd one out.
     details:

@@ -124,7 +124,7 @@ situations:
     summary: an embarrassing moment
     suggestion: { type: article, id: the-embarrassing-t-shirt }
     actions: [kinder_voice, talk_to_friend, enjoyable_activity]
-    patterns: embarrassed|humiliated myself, fool|idiot of myself, most|something embarrassing, i tripped|fell|slipped ... front|everyone, voice cracked, i missed ... penalty|shot|goal, cost|lost us|my_team the, own goal, called my|the teacher mum|dad, i ... farted|threw_up|fell_over|tripped_over|wet_myself|spilled ... front|class|assembly|everyone
+    patterns: embarrassed|humiliated myself, fool|idiot of myself, most|something embarrassing, i tripped|fell|slipped ... front|everyone, voice cracked, i missed ... penalty|shot|goal, cost|lost us|my_team the, own goal, called my|the teacher mum|dad, i ... farted|threw_up|fell_over|tripped_over|wet_myself|spilled ... front|class|assembly|everyone, ^ missed|dropped the|a penalty|shot|catch|ball, froze on stage, messed_up|blew|bombed|choked|flopped|ruined in|at? my|the ... audition|solo|recital|tryout|tryouts|performance|routine|race|lines
     reflections:
       - A moment like that can feel as if it's on a big screen, on repeat.
     details:
@@ -145,7 +145,7 @@ situations:
     summary: finding it hard to speak up
     suggestion: { type: tip, id: speaking-in-class }
     actions: [small_risk, say_hello, rehearse_aloud]
-    patterns: too|so|am shy|quiet|awkward, socially awkward, scared|afraid|nervous|cant|struggle ... speak_up|talk_to_people|talking_to_people|hand_up|raise_my_hand|new_people|order_food|phone_calls, never know what to say, bad at talking|conversation*|small_talk, wasnt so shy, go quiet around, i never|dont|barely say_anything|talk|speak|join_in in|at|around|when
+    patterns: too|so|am shy|quiet|awkward, socially awkward, scared|afraid|nervous|cant|struggle ... speak_up|talk_to_people|talking_to_people|hand_up|raise_my_hand|new_people|order_food|phone_calls, never know what to say, bad at talking|conversation*|small_talk, wasnt so shy, go quiet around, i never|dont|barely say_anything|talk|speak|join_in in|at|around|when, never put my hand up, cant make a phone call
     reflections:
       - Having things to say and feeling them get stuck is frustrating.
       - Speaking up can feel like stepping onto a stage.

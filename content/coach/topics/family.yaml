@@ -25,7 +25,7 @@ keywords:
   weak: home|house, <relative>, chores, downstairs, dishes, dinner, rent|bills, relatives, my room, allowed
 details:
   - question: Which part of that is on your mind most?
-    acknowledgement: So that's the piece you keep coming back to.
+    acknowledgement: So that's the part that matters most here.
   - question: How has that been affecting you?
     acknowledgement: What goes on in a family can reach into everything else.
 questions:
@@ -131,7 +131,7 @@ situations:
     needsAdult: true
     takesPriority: true
     patterns: <parent>|<sibling>|<relative> ... cancer|hospital|chemo|surgery|dementia|stroke|is_sick|is_ill|got_sick|unwell, young carer, look|looking|care|caring after|for my mum|dad
-    exceptions: died|passed ... cancer|hospital|stroke|dementia, is sick of, works|work|working ... hospital
+    exceptions: died|passed ... cancer|hospital|stroke|dementia, is sick of, works|work|working ... hospital, out of hospital, beat cancer
     reflections:
       - When someone in the family is unwell, the worry comes everywhere with you.
     details:
@@ -267,7 +267,7 @@ situations:
       - talk_to_friend
       - write_it_down
     needsAdult: true
-    patterns: <parent> lost his|her|their job, money is tight, we cant afford, we are broke|poor, evicted, lose our house|home|flat, cant pay the? rent|bills
+    patterns: <parent> lost his|her|their job, money is tight, we cant afford, we are broke|poor, evicted, lose our house|home|flat, cant pay the? rent|bills, short on|of money, about bills|rent, <parent> got|was laid_off|fired
     reflections:
       - Money worries fill a whole home, and they aren't yours to solve.
     details:
@@ -308,7 +308,7 @@ situations:
   sibling_conflict:
     summary: clashing with your brother or sister
     actions: [step_away, calm_request, quiet_place]
-    patterns: <sibling> ... annoy*|fight*|argu*|steal*|stole|takes|taking|took|broke|mean|wont_leave|winds|winding|ruin*|driving_me, fight*|argu*|hate|sick_of ... <sibling>
+    patterns: <sibling> ... annoy*|fight*|argu*|steal*|stole|takes|taking|took|broke|mean|wont_leave|winds|winding|ruin*|driving_me, fight*|argu*|hate|sick_of ... <sibling>, <sibling> and i|me had|have|got_in|got_into ... fight|fights|argument|row, screaming_match|fell_out with my ... <sibling>
     reflections:
       - Siblings know exactly where your buttons are, and you can't go home to get away.
     details:
@@ -322,7 +322,7 @@ situations:
   new_family:
     summary: changes in who's in your family
     actions: [calm_request, draft_message, quiet_place]
-    patterns: mum|dad ... new boyfriend|girlfriend|partner|wife|husband|baby|family, remarr*, stepdad|stepmum|boyfriend|girlfriend is? moved|moving in, mum|dad is dating|pregnant, hate|dont_like my stepdad|stepmum
+    patterns: mum|dad ... new boyfriend|girlfriend|partner|wife|husband|baby|family, remarr*, stepdad|stepmum|boyfriend|girlfriend is? moved|moving in, mum|dad is dating|pregnant, hate|dont_like my stepdad|stepmum, mum|dad is? getting? married|marrying|engaged, his|her|dad|mum fiancee|fiance, stepdad|stepmum treats|acts, mum|dad boyfriend|girlfriend acts|thinks|tells|treats, the new? baby came|gets
     reflections:
       - New people in the family can make your own place in it feel less certain.
     details:
@@ -345,7 +345,7 @@ situations:
     summary: arguing at home
     suggestion: { type: tip, id: argument-at-home }
     actions: [calm_request, step_away, apologise]
-    patterns: fight*|argu*|row|fought|fell_out ... <parent>, <parent> ... fight*|argu*|yell*|shout*|scream*|nag*|on_my_back|on_at_me|mad_at_me|angry_at_me|angry_with_me|had_a_go|criticis*|criticiz*
+    patterns: fight*|argu*|row|fought|fell_out ... <parent>, <parent> ... fight*|argu*|yell*|shout*|scream*|nag*|on_my_back|on_at_me|mad_at_me|angry_at_me|angry_with_me|had_a_go|criticis*|criticiz*, turn* into a row|lecture, got yelled|shouted at for, <parent> and i|me had|have|got_in|got_into ... fight|fights|argument|row, screaming|shouting match with my <parent>
     reflections:
       - Clashing with someone you live with leaves nowhere to cool off.
       - Tension at home can hang in the air long after the words stop.
@@ -382,7 +382,7 @@ situations:
       - calm_request
       - tell_adult
       - enjoyable_activity
-    patterns: babysit*, have to ... look_after|watch|pick_up|cook|raise ... <sibling>, do all the chores|cooking|cleaning|housework, third|second parent, like the parent|adult, translate ... <parent>, doing all the chores|cooking|cleaning|housework
+    patterns: babysit*, have to ... look_after|watch|pick_up|cook|raise ... <sibling>, do all the chores|cooking|cleaning|housework, third|second parent, like the parent|adult, translate ... <parent>, doing all the chores|cooking|cleaning|housework, i raise|am_raising my ... <sibling>, i am the one who ... cook*
     reflections:
       - That's a lot of responsibility to hold while you're growing up yourself.
     details:

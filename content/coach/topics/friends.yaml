@@ -9,7 +9,7 @@ actions: [talk_in_person, send_message, give_space, draft_message, apologise, in
 relatedTopics: [loneliness, social_media, overthinking, confidence, anger, romance, low_mood, sleep]
 personGroups: [friend]
 keywords:
-  strong: friend|friends|friendship|friendships|besties, best|close|closest friend, friend group, my|our|the group is|has|are|keeps|$, trio|squad|clique, fell|fallen|falling out, inside jokes, sleepover|sleepovers, bails|bailed|bailing, lunch table, didnt invite, one upping, our group, my lot, besty|bffs, the group $|and|is|has|but
+  strong: friend|friends|friendship|friendships|besties, best|close|closest friend, friend group, my|our|the group is|has|are|keeps|$, trio|squad|clique, fell|fallen|falling out, inside jokes, sleepover|sleepovers, bails|bailed|bailing, lunch table, didnt invite, one upping, our group, my lot, besty|bffs, the group $|and|is|has|but, we dont speak|talk $|anymore|now
   weak: drama, group chat, sleepover|party, hang|hanging|hung out, beef, silent treatment, ditch*|flak*, inseparable, everyone but|except me, my|our|the group, plans, pal|pals|homie*, we used to, took|take|taking her|his side, the girls|boys|lads
 details:
   - question: Which part of that is bothering you most?
@@ -88,7 +88,7 @@ situations:
     summary: having hurt a friend
     suggestion: { type: tip, id: argument-with-a-friend }
     actions: [apologise, draft_message, give_space]
-    patterns: i upset|hurt|offended|betrayed|lied_to my|a best? friend, i said|did something ... friend, i was mean|horrible|rude ... friend, i told ... friends|her|his secret, i am|was|have_been a bad|terrible friend, say|saying sorry to my best? friend, apologise to my best? friend
+    patterns: i upset|hurt|offended|betrayed|lied_to my|a best? friend, i said|did something ... friend, i was mean|horrible|rude ... friend, i told ... friends|her|his secret, i am|was|have_been a bad|terrible friend, say|saying sorry to my best? friend, apologise to my best? friend, i forgot my best? friends birthday
     reflections:
       - It's uncomfortable to think you've hurt a friend, and it takes honesty to look at it.
     details:
@@ -106,7 +106,7 @@ situations:
   broken_trust:
     summary: having your trust broken
     actions: [talk_in_person, draft_message, give_space]
-    patterns: behind my back, told ... my secret|secrets, friend|she|he told everyone|people|the_whole, backstab*|two_faced, friend|friends ... lied|lying|betrayed, fake friend|friends, friend|friends ... fake, talking|talk|talks|talked|chatting shit|trash|crap|bad about me, bitching about me, leaked|shared|screenshotted|showed my|our messages|secret|secrets|texts|chat|private
+    patterns: behind my back, told ... my secret|secrets, friend|she|he told everyone|people|the_whole, backstab*|two_faced, friend|friends ... lied|lying|betrayed, fake friend|friends, friend|friends ... fake, talking|talk|talks|talked|chatting shit|trash|crap|bad about me, bitching about me, leaked|shared|screenshotted|showed my|our messages|secret|secrets|texts|chat|private, screenshot* ... sent|showed, told the others what i
     reflections:
       - When trust gets broken, it can make you question everything else too.
       - That kind of thing hurts most from people who were meant to be on your side.
@@ -126,7 +126,7 @@ situations:
     summary: waiting for a reply that hasn't come
     suggestion: { type: tip, id: left-on-read }
     actions: [give_space, phone_away, send_message]
-    patterns: on read|delivered|opened|seen, not|never|stopped been? replying|replied|reply|replies|responding|responded|answering|texting_back|text_back|texted_back|texting_me, aired|airing, ignor* my texts|messages|message|snaps|calls, hours|days|ages to reply
+    patterns: on read|delivered|opened|seen, not|never|stopped been? replying|replied|reply|replies|responding|responded|answering|texting_back|text_back|texted_back|texting_me, aired|airing, ignor* my texts|messages|message|snaps|calls, hours|days|ages to reply, hasnt|havent|didnt opened|open|answered my snap|message|messages|text|texts|dm
     reflections:
       - Silence after a message leaves a lot of room for your mind to fill.
       - Waiting for a proper reply can make every buzz feel like a verdict.
@@ -146,7 +146,7 @@ situations:
     summary: being left out
     suggestion: { type: tip, id: feeling-left-out }
     actions: [invite_someone, talk_in_person, enjoyable_activity]
-    patterns: left out, leave|leaves|leaving|left me out, wasnt|not|never|didnt get|been? invited|invite|invites|included|include, without me, uninvited|excluded|excluding|exclude, kicked|removed me? from|out|off ... group|chat, group_chat ... not_in, third wheel*, backup|second|last friend|choice|option, didnt ask|tell me to come, ditched|ditch|ditching me
+    patterns: left out, leave|leaves|leaving|left me out, wasnt|not|never|didnt get|been? invited|invite|invites|included|include, without me, uninvited|excluded|excluding|exclude, kicked|removed me? from|out|off ... group|chat, group_chat ... not_in, third wheel*, backup|second|last friend|choice|option, didnt ask|tell me to come, ditched|ditch|ditching me, they all went ... no_one asked|told|invited, went ... didnt tell|ask me, planned ... in front of me, didnt save me a seat
     exceptions: excluded from school
     reflections:
       - Being left out hurts, whether or not anyone meant it to.
@@ -179,7 +179,7 @@ situations:
     summary: falling out with a friend
     suggestion: { type: tip, id: argument-with-a-friend }
     actions: [send_message, apologise, give_space]
-    patterns: fight|argument|argued|arguing|fighting|row|fell_out|falling_out|fallen_out|beef|fought ... friend|friends, friend|friends ... fight|argument|argued|arguing|row|fell_out|fallen_out|fought, friend|friends is|are|got|was ... mad|angry|annoyed|upset|pissed at|with me
+    patterns: fight|argument|argued|arguing|fighting|row|fell_out|falling_out|fallen_out|beef|fought ... friend|friends, friend|friends ... fight|argument|argued|arguing|row|fell_out|fallen_out|fought, friend|friends is|are|got|was ... mad|angry|annoyed|upset|pissed at|with me, friend and i|me had|got_in|got_into ... fight|argument|row
     exceptions: friends are|keep|have|had ... each_other
     reflections:
       - Falling out with a friend can knock everything else off balance.
@@ -198,7 +198,7 @@ situations:
     summary: being shut out
     suggestion: { type: tip, id: feeling-left-out }
     actions: [send_message, give_space, talk_in_person]
-    patterns: friend|friends|group ... ignor*|avoiding|blanking|blanked|ghost*|blocked|silent_treatment|dropped_me|ditched|ditching, friend|friends ... not|stopped talk|talking|speaking|speak, friend|friends ... acting|being weird|off|cold|different|distant, she|he|they is|are|keeps|keep|has_been|have_been|been|all? ignoring|ignores|ignore|avoiding|blanking me, dry texts|texting|replies, being dry, one word replies|answers
+    patterns: friend|friends|group ... ignor*|avoiding|blanking|blanked|ghost*|blocked|silent_treatment|dropped_me|ditched|ditching, friend|friends ... not|stopped talk|talking|speaking|speak, friend|friends ... acting|being weird|off|cold|different|distant, she|he|they is|are|keeps|keep|has_been|have_been|been|all? ignoring|ignores|ignore|avoiding|blanking me, dry texts|texting|replies, being dry, one word replies|answers, friend ... havent spoken|talked, been|being|acting off|weird|funny|cold|distant with me
     reflections:
       - Being shut out by a friend is confusing as well as painful.
       - When a friend goes cold, it's hard to think about much else.
@@ -231,7 +231,7 @@ situations:
   drifting_apart:
     summary: a friendship that's changing
     actions: [invite_someone, send_message, say_hello]
-    patterns: drift*, growing|grown|grew apart, replaced|replacing me, being|been|feel replaced, friend ... new friend|friends|group|best_friend|girl, not as? close anymore, friend is? moving|moved|leaving, outgrow*, losing my best? friend|friends, friend ... no_time|only_hangs|always_with, friends ... now she|he|they, now she|he sits|hangs|only|barely|acts, friend ... barely|hardly talks|speaks|sees
+    patterns: drift*, growing|grown|grew apart, replaced|replacing me, being|been|feel replaced, friend ... new friend|friends|group|best_friend|girl, not as? close anymore, friend is? moving|moved|leaving, outgrow*, losing my best? friend|friends, friend ... no_time|only_hangs|always_with, friends ... now she|he|they, now she|he sits|hangs|only|barely|acts, friend ... barely|hardly talks|speaks|sees, friend ... sitting|hanging ... other|new people|girls|boys|friends
     reflections:
       - A friendship changing can hurt, even when nobody's done anything wrong.
       - It's hard to feel someone slipping further away.

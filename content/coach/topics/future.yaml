@@ -8,7 +8,7 @@ suggestion: { type: article, id: you-are-not-finished }
 actions: [explore_option, ask_experience, compare_options, ten_minute_start]
 relatedTopics: [school, family, overthinking, confidence, friends, low_mood, sleep, loneliness]
 keywords:
-  strong: future, career|careers, university|apprenticeship*|gap_year, after school_ends|i_graduate|graduation|sixth_form|high_school, graduat*, with my life, what i|they want to be|do, scholarship|degree|tuition|student_debt|student_loan*, trade school, dream job, in five|5|ten|10 years, when im older, rest of my life, my whole life, end up, amount to, my life is going, behind|fail in|at life, after year 11|13|12, when i leave, the army|military|navy, drop out, work experience, 9 to 5, adult life|stuff, any offers, childhood, internship*|cv|resume|fafsa|campus|campuses, the real world, year plan, being an adult, when i grow up, what to study, is college, after college|university, my path, be a vet|doctor|nurse|lawyer|pilot|teacher|engineer|artist, years from now, waste my life, leaving school, life after
+  strong: future, career|careers, university|apprenticeship*|gap_year, after school_ends|i_graduate|graduation|sixth_form|high_school, graduat*, with my life, what i|they want to be|do, scholarship|degree|tuition_fees|student_debt|student_loan*, trade school, dream job, in five|5|ten|10 years, when im older, rest of my life, my whole life, end up, amount to, my life is going, behind|fail in|at life, after year 11|13|12, when i leave, the army|military|navy, drop out, work experience, 9 to 5, adult life|stuff, any offers, childhood, internship*|cv|resume|fafsa|campus|campuses, the real world, year plan, being an adult, when i grow up, what to study, is college, after college|university, my path, be a vet|doctor|nurse|lawyer|pilot|teacher|engineer|artist, years from now, waste my life, leaving school, life after
   weak: college|colleges, job|jobs, adult, next year, money, path|paths, plan, success*, options|choices, course, abroad, dream, offer|offers, applied, choose|decide
 reflections:
   - The future is a lot to be asked about when you're still working out the present.
@@ -112,7 +112,7 @@ situations:
         acknowledgement: Pressure to know doesn't make the knowing come any faster.
   growing_up:
     summary: growing up and moving on
-    patterns: growing|grow up, turning|turn 18|eighteen|20, being|becoming|be an adult, adulthood|adulting, leaving|leave home|school, i ... moving|move out|away, running out of time
+    patterns: growing|grow up, turning|turn 18|eighteen|20, being|becoming|be an adult, adulthood|adulting, leaving|leave home|school, i ... moving|move out|away, running out of time, about moving out
     reflections:
       - Growing up means gaining things and leaving things, often both at once.
     details:

@@ -12,8 +12,8 @@ relatedTopics:
   [family, low_mood, sleep, school, friends, loneliness, anger, overthinking, confidence]
 personGroups: [family, friend, pet]
 keywords:
-  strong: grief|grieving|bereave*|mourning, funeral|memorial|cremat*|cemetery|the_wake|ashes|the_grave|her_grave|his_grave, passed away, <they> died|passed $|and|i|last|in, death in, since ... died|passed, lost someone, <they>|<relative>|<pet>|<parent> is|was gone, buried, better place, miscarriage, got|was killed, rip, miss my <relative>|<pet>, lost him|her in|last|to|two|a, is dead $|and, since we lost, never coming back, without him|her $, put to sleep, obituary|headstone|gravestone|urn|eulogy|condolence*|widow*, his|her death|passing, in heaven
-  weak: death|dead|dying|grave|ashes|heaven, died, vet, cancer, gone, accident|crash, anniversary, miss, one more|last time, didnt make it, goodbye, would have
+  strong: grief|grieving|bereave*|mourning, funeral|memorial|cremat*|cemetery|the_wake|ashes|the_grave|her_grave|his_grave, passed away, <they> died|passed $|and|i|last|in, death in, since ... died|passed, lost someone, <they>|<relative>|<pet>|<parent> is|was gone, buried, better place, miscarriage, got|was killed, rip, lost him|her in|last|to|two|a, is dead $|and, since we lost, never coming back, without him|her $, put to sleep, obituary|headstone|gravestone|urn|eulogy|condolence*|widow*, his|her death|passing, in heaven, stillborn, is no more $, <relative>|<parent> expired, still alive, died, old voicemail*, forget* ... voice|laugh, scattered ... ashes
+  weak: death|dead|dying|grave|ashes|heaven, died, vet, cancer, gone, accident|crash, anniversary, miss, one more|last time, didnt make it, goodbye, would have, miss|missing my <relative>|<pet>
 reflections:
   - I'm sorry. Losing someone changes things in ways other people can't always see.
   - I'm sorry. There's no right way to grieve, and no timetable.
@@ -117,7 +117,7 @@ situations:
         acknowledgement: It's a lot to take in, on top of the loss itself.
   bereavement:
     summary: losing someone who matters to you
-    patterns: <parent>|<relative>|<sibling>|friend|teacher|classmate|someone|he|she ... died|passed_away|is_dead|was_killed, <parent>|<relative> passed $|last|in|on|yesterday|and|a|two|this, lost my <parent>|<relative>|<sibling>, death of my, forgetting ... <parent>|<relative> voice
+    patterns: <parent>|<relative>|<sibling>|friend|teacher|classmate|someone|he|she ... died|passed_away|is_dead|was_killed, <parent>|<relative> passed $|last|in|on|yesterday|and|a|two|this, lost my <parent>|<relative>|<sibling>, death of my, forgetting ... <parent>|<relative> voice, we buried my
     exceptions: phone|battery|laptop|car|nearly|almost died, died laughing, character died, lost my <parent>|<relative>|<sibling> trust|ring|necklace|keys|charger|respect|watch|money|phone|card|headphones|airpods
     reflections:
       - I'm so sorry about {person}. There's no right way to feel after a loss like that.

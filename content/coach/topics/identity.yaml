@@ -68,7 +68,7 @@ situations:
     suggestion: { type: help, id: help-resources }
     actions: [talk_to_friend, tell_adult, private_notes]
     needsAdult: true
-    patterns: came out ... and|but ... phase|badly|wont|didnt|not|angry|cried|weird, outed, <parent>|family ... homophobic|transphobic, wont|dont|doesnt|refuse* to? accept_me|use_my_name|use_my_pronouns, deadnam*|misgender*, says|said|think|thinks it is a phase
+    patterns: came out ... and|but ... phase|badly|wont|didnt|not|angry|cried|weird, outed, <parent>|family ... homophobic|transphobic, wont|dont|doesnt|refuse* to? accept_me|use_my_name|use_my_pronouns, deadnam*|misgender*, says|said|think|thinks it is a phase, dont|doesnt|wont accept that i am, using|use|uses my old name
     reflections:
       - You deserve to be accepted as you are. It hurts when that isn't certain, and your safety comes first.
     details:
@@ -88,7 +88,7 @@ situations:
     exceptions: cards|results|grades|words|it|they|film|game|nothing|<them>|wrong come|coming out, asked|want|wants|invited me to come out
   questioning_gender:
     summary: questions about your gender
-    patterns: i ... trans|transgender|nonbinary|non_binary|genderfluid, my gender, dont feel like a girl|boy, dysphori*, wrong body, sure|if|think i feel like a girl|boy
+    patterns: i ... trans|transgender|nonbinary|non_binary|genderfluid, my gender, dont feel like a girl|boy, dysphori*, wrong body, sure|if|think i feel like a girl|boy, might|maybe ... nonbinary|non_binary|trans, im a boy or a girl, being called he|she|a_girl|a_boy feels
     reflections:
       - Thanks for trusting me with that. You can explore gender at your own pace, with or without a label.
     details:
@@ -105,7 +105,7 @@ situations:
         acknowledgement: That's a lot to have running in the background of ordinary days.
   faith_doubts:
     summary: questions about what you believe
-    patterns: dont|not|stopped|if_i ... believe|believing in_god|anymore|in_it, losing|lost|questioning|doubting|leave|leaving my faith|religion, atheist, dont want to go to church|mosque|temple, if i still? believe
+    patterns: dont|not|stopped|if_i ... believe|believing in_god|anymore|in_it, losing|lost|questioning|doubting|leave|leaving my faith|religion, atheist, dont want to go to church|mosque|temple, if i still? believe, stopped praying, keep|stop|start wearing a|the|my? hijab|turban|kippah
     reflections:
       - Questioning what you believe can touch family and belonging too, so it's rarely simple.
     details:
@@ -113,12 +113,21 @@ situations:
         acknowledgement: It can be disorienting when something that once felt settled moves.
   between_cultures:
     summary: living between cultures
-    patterns: two|both|between cultures|worlds, mixed race, biracial|whitewashed, not|too asian|black|white|indian|mexican|latina|latino|chinese|arab|british|american|western, my culture|heritage, immigrant
+    patterns: two|both|between cultures|worlds, mixed race, biracial|whitewashed, not|too asian|black|white|indian|mexican|latina|latino|chinese|arab|british|american|western, my culture|heritage, immigrant, im mixed and, speak my ... language
     reflections:
       - Belonging to more than one world can feel like never quite being enough for either.
     details:
       - question: Where do you feel that pull most?
         acknowledgement: You don't have to pick one half of yourself.
+  only_one:
+    summary: being the only one
+    patterns: the only black|brown|asian|muslim|jewish|hindu|sikh|latina|latino|gay|queer|trans kid|girl|boy|person|one|student
+    reflections:
+      - Being the only one in the room can be tiring in ways other people don't see.
+    details:
+      - question: When do you notice it most?
+        acknowledgement: You shouldn't have to carry that by yourself.
+    takesPriority: true
   wearing_a_mask:
     summary: not feeling like your real self
     suggestion: { type: article, id: different-with-friends }

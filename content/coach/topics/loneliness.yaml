@@ -16,8 +16,8 @@ reflections:
 details:
   - question: What kind of company do you miss most?
     acknowledgement: That's a very human thing to miss.
-  - question: When did it last feel different?
-    acknowledgement: Looking back can make the present feel quieter still.
+  - question: Which part of the day feels loneliest?
+    acknowledgement: Some parts of the day show the gap more than others.
 questions:
   situation:
     - When do you feel it most?
@@ -55,7 +55,7 @@ situations:
   new_place:
     summary: starting again somewhere new
     actions: [say_hello, find_group, reconnect]
-    patterns: new school|town|city|country|college, i am the? new kid|girl|here|at, i|we|^ moved|changed|switched|transferred schools|school|house|here|to|away|countries, since we|i moved, dont know anyone
+    patterns: new school|town|city|country|college, i am the? new kid|girl|here|at, i|we|^ moved|changed|switched|transferred schools|school|house|here|to|away|countries, since we|i moved, dont know anyone, we|i moved in ... still, still havent met anyone, still know no_one
     reflections:
       - Starting again where everyone already seems to have their people is hard.
       - A new place can take a long time to feel like yours.
@@ -70,7 +70,7 @@ situations:
   alone_at_lunch:
     summary: spending breaks on your own
     actions: [find_group, say_hello, tell_adult]
-    patterns: sit|sat|sitting|eat|ate|eating|spend|lunch|break ... alone|by_myself|on_my_own, no_one to sit|eat|partner|pair, lunch|break in the toilet*|bathroom|library, alone at lunch|break|school, picked last
+    patterns: sit|sat|sitting|eat|ate|eating|spend|lunch|break ... alone|by_myself|on_my_own, no_one to sit|eat|partner|pair, lunch|break in the toilet*|bathroom|library, alone at lunch|break|school, picked last, hide in the bathroom|toilet*|library at lunch|break
     reflections:
       - Breaks can be the longest part of the day when there's no one to spend them with.
     details:
@@ -80,7 +80,7 @@ situations:
         acknowledgement: Even picturing sitting somewhere new can take nerve.
   no_friends:
     summary: not having people to call friends
-    patterns: no|zero real|close|actual? friends, dont have any|many? real|close? friends, cant|how_to|how_do_i|hard_to|struggle_to|want_to make new|any? friends, making friends, lost all my friends, no_one wants to be my friend, no_one likes me, havent spoken|talked to anyone, havent made any|a friend|friends|single
+    patterns: no|zero real|close|actual? friends, dont have any|many? real|close? friends, cant|how_to|how_do_i|hard_to|struggle_to|want_to make new|any? friends, making friends, lost all my friends, no_one wants to be my friend, no_one likes me, havent spoken|talked to anyone, havent made any|a friend|friends|single, dont have a|one single? real|close? friend, never had a best|real? friend, i want a best|real? friend
     reflections:
       - Not having your people yet is lonely, and it isn't proof that you won't.
       - Going through the days without a friend beside you is hard.
@@ -91,7 +91,7 @@ situations:
         acknowledgement: It's hard to be at ease when connecting feels so high-stakes.
   unseen:
     summary: feeling invisible
-    patterns: invisible, no_one notices|noticed|talks_to|sees_me|texts|messages|checks_on|remembers|remembered|invites|asks_how|came_to|showed_up, everyone forgot|forgets, forgot my birthday, background character, no_one wished|said ... birthday|bday
+    patterns: invisible, no_one notices|noticed|talks_to|sees_me|texts|messages|checks_on|remembers|remembered|invites|asks_how|came_to|showed_up, everyone forgot|forgets, forgot my birthday, background character, no_one wished|said ... birthday|bday, no_one has texted|messaged|called|invited
     exceptions: <parent> forgot
     reflections:
       - Feeling overlooked can hurt as much as being pushed away.
@@ -116,7 +116,7 @@ situations:
   no_confidant:
     summary: having no one to talk to
     actions: [reconnect, tell_adult, find_group]
-    patterns: no_one|anyone to talk|turn to, no_one i can talk|tell|trust
+    patterns: no_one|anyone to talk|turn to, no_one i can talk|tell|trust, wish i had someone to talk|tell, dont have anyone to tell
     reflections:
       - Having no one to tell makes everything else weigh more.
     details:

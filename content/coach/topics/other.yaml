@@ -6,7 +6,7 @@ phrase: what we started on
 summary: what's been on your mind
 reflections:
   - Okay. It doesn't have to fit a category.
-  - We can talk about it without giving it a label.
+  - Okay, we'll take it as it comes.
 questions:
   situation:
     - What's going on, in your own words?
@@ -28,6 +28,17 @@ situations:
     questions:
       hardest:
         - What do you miss most while you're out?
+  sick_pet:
+    summary: your pet being unwell
+    actions: [talk_to_friend, write_it_down, tell_adult]
+    patterns: my|our <pet> is|has_been|got|was so? sick|ill|unwell|poorly|hurt|missing, my|our <pet> ... vet|vets|operation|surgery, my|our <pet> he|she is sick|ill
+    exceptions: <pet> ... died|passed|dead|dying|put_down
+    reflections:
+      - It's frightening when something's wrong with an animal you love.
+    details:
+      - question: What has it been like for you since you found out?
+        acknowledgement: It's hard to care this much and not be able to fix it.
+    takesPriority: true
   work_trouble:
     summary: things at your job
     actions:
@@ -52,10 +63,10 @@ situations:
       - draft_message
     patterns: quit|quitting|give_up|giving_up|stop_doing|stop_playing ... football|soccer|swimming|dance|ballet|piano|violin|gymnastics|team|band|basketball|rugby|netball|cheer|karate|sport
     reflections:
-      - Stopping something that's been part of your life is rarely a simple choice.
+      - The idea of stopping something that's been part of your life is a big one.
     details:
-      - question: What has changed about how it feels?
-        acknowledgement: The way something feels is allowed to change.
+      - question: What does it mean to you these days?
+        acknowledgement: What it means to you deserves a place in the decision.
     questions:
       thought:
         - What do you fear would happen if you stopped?

@@ -10,7 +10,7 @@ relatedTopics:
   [friends, overthinking, confidence, social_media, loneliness, low_mood, sleep, anger, body_image]
 personGroups: [partner]
 keywords:
-  strong: <partner>, dating|relationship|relationships, in love, a|first date, kiss|kissed|kissing, flirt*, situationship|talking_stage, fancy|fancies, heartbreak|heartbroken|heart_is_broken, butterflies, long distance, boy|girl problems|trouble, get|getting|got back together|with, likes|into me, i still? like|love him|her, the ick, stood_up $, my league, going out with, make it official, confess*|rizz, shot my shot, we were|have_been together, hook*|made|making out with, be friends $, there is this|a girl|boy|guy on|in|at|i|who_i|and|$, held|hold|holding hands|her_hand|his_hand, on a break, fell|falling|fallen for, asked me|him|her out, got asked out, exclusive, his hoodie, anything serious, valentine*, promposal, love life, soulmate, bae, crushes|crushing, dates|dated, in a relationship, ask* ... prom, romantic*
+  strong: <partner>, dating|relationship|relationships, in love, a|first date, kiss|kissed|kissing, flirt*, situationship|talking_stage, fancy|fancies, heartbreak|heartbroken|heart_is_broken, butterflies, long distance, boy|girl problems|trouble, get|getting|got back together|with, likes|into me, i still? like|love him|her, the ick, stood_up $, my league, going out with, make it official, confess|confessed|rizz, shot my shot, we were|have_been together, hook*|made|making out with, be friends $, there is this|a girl|boy|guy on|in|at|i|who_i|and|$, held|hold|holding hands|her_hand|his_hand, on a break, fell|falling|fallen for, asked me|him|her out, got asked out, exclusive, his hoodie, anything serious, valentine*, promposal, love life, soulmate, bae, crushes|crushing, dates|dated, in a relationship, ask* ... prom, romantic*
   weak: this|a boy|girl|guy, love, prom|valentines, single, feelings, homecoming|the_dance, her|his number|snap, cute, he|she said ... love, couple|couples, miss him|her
 reflections:
   - Feelings about someone can take over a lot of your head.
@@ -61,7 +61,7 @@ situations:
     actions: [tell_adult, prepare_no, talk_to_friend]
     needsAdult: true
     takesPriority: true
-    patterns: boyfriend|girlfriend|partner ... pressur*|pushing|controlling|wont_let|doesnt_let|checks_my|goes_through|going_through_my|went_through_my|reads_my|read_my|tracks|tells_me_what|gets_mad_when|gets_angry_when|my_password|my_location, not ready ... sex|further|do_stuff, wants to ... sex|further, asking|asked|asks|wants ... nudes|pics, boyfriend|girlfriend|partner gets ... annoyed|mad|angry|upset|moody if|when i, says|said i dont love him|her, sends ... 10|20|30|50|loads|so_many ... messages|texts
+    patterns: boyfriend|girlfriend|partner ... pressur*|pushing|controlling|wont_let|doesnt_let|checks_my|goes_through|going_through_my|went_through_my|reads_my|read_my|tracks|tells_me_what|gets_mad_when|gets_angry_when|my_password|my_location, not ready ... sex|further|do_stuff, wants to ... sex|further, asking|asked|asks|wants ... nudes|pics, boyfriend|girlfriend|partner gets ... annoyed|mad|angry|upset|moody if|when i, says|said i dont love him|her, sends ... 10|20|30|50|loads|so_many ... messages|texts, he|she|boyfriend|girlfriend gets mad|angry|upset whenever|when|if i hang|see|go|talk ... friends
     reflections:
       - You get to decide what you're comfortable with. Someone who cares about you should respect that without pushing.
     details:
@@ -147,7 +147,7 @@ situations:
     summary: a break-up
     suggestion: { type: tip, id: heartbreak }
     actions: [mute_accounts, talk_to_friend, enjoyable_activity]
-    patterns: broke|broken|breaking up, the|a|our|my break up, breakup|dumped, ended it|things with, he|she|boyfriend|girlfriend ended it|things, my ex, get over him|her, we split, boyfriend|girlfriend left me
+    patterns: broke|broken|breaking up, the|a|our|my break up, breakup|dumped, ended it|things with, he|she|boyfriend|girlfriend ended it|things, my ex, get over him|her, we split, boyfriend|girlfriend left me, he|she left me for
     exceptions: parents|dad|mum|school ... broke|breaking|break up, dumped it|everything|all|on, friend ... dumped
     reflections:
       - A break-up takes away a person and a whole set of daily habits at once.
@@ -182,11 +182,22 @@ situations:
         - What can one person's feelings not tell you about yourself?
       goal:
         - What would make it easier to be around them?
+  waiting_for_text:
+    summary: waiting to hear back
+    actions: [give_space, phone_away, send_message]
+    patterns: left|leaves|leaving me on read|delivered|opened|seen
+    exceptions: <friend>|group_chat|they|everyone ... left|leaves|leaving me
+    reflections:
+      - Waiting for a reply leaves a lot of room for your mind to fill.
+    details:
+      - question: How were things between you before it went quiet?
+        acknowledgement: So the silence comes with a story behind it.
   mixed_signals:
     summary: not knowing where you stand
     suggestion: { type: tip, id: left-on-read }
     actions: [send_message, give_space, phone_away]
-    patterns: mixed signals, hot and cold, leading|led me on, if he|she|they likes|like me, boyfriend|girlfriend|crush ... distant|ignor*|dry|on_read|on_delivered|not_repl*|hasnt_text*|acting_weird|ghost*, he|she|guy|girl|boy ... ghosted, situationship, where i|we stand, he|she is losing feelings, boyfriend|girlfriend|crush ... to reply, what we are, <they>|hell|shell|boyfriend|girlfriend ... will|going_to|might|wants_to break_up|dump
+    patterns: mixed signals, hot and cold, leading|led me on, if he|she|they likes|like me, boyfriend|girlfriend|crush ... distant|ignor*|dry|on_read|on_delivered|not_repl*|hasnt_text*|acting_weird|ghost*, he|she|guy|girl|boy ... ghosted, situationship, where i|we stand, he|she is losing feelings, boyfriend|girlfriend|crush ... to reply, what we are, <they>|hell|shell|boyfriend|girlfriend ... will|going_to|might|wants_to break_up|dump, boyfriend|girlfriend|he|she is losing interest, got ghosted, make it official, not a thing, no label, needs|wants space|a_break|time_to_think, take a break $, what are we, tell|know if he|she|someone likes
+    exceptions: i|could|to|maybe take a break
     reflections:
       - Not knowing where you stand with someone can be harder than a clear answer.
     details:
@@ -201,7 +212,7 @@ situations:
     summary: jealousy in your relationship
     suggestion: { type: article, id: why-checking-backfires }
     actions: [talk_in_person, draft_message, phone_away]
-    patterns: jealous ... boyfriend|girlfriend, boyfriend|girlfriend ... jealous|other_girls|other_guys|other_boys|another_girl|another_guy|his_ex|her_ex
+    patterns: jealous ... boyfriend|girlfriend, boyfriend|girlfriend ... jealous|other_girls|other_guys|other_boys|another_girl|another_guy|his_ex|her_ex, liked|liking|likes another|other girls|guys|boys, saw him|her with another
     reflections:
       - Jealousy can make small things look like evidence, for either person.
     details:
@@ -212,7 +223,7 @@ situations:
   couple_argument:
     summary: arguing in your relationship
     actions: [talk_in_person, give_space, apologise]
-    patterns: boyfriend|girlfriend|partner ... fight*|argu*|mad_at_me|upset_with, fight*|argu* ... boyfriend|girlfriend|partner
+    patterns: boyfriend|girlfriend|partner ... fight*|argu*|mad_at_me|upset_with, fight*|argu* ... boyfriend|girlfriend|partner, boyfriend|girlfriend and i|me had|got_in|got_into ... fight|argument|row
     reflections:
       - Arguing with someone you're that close to can make everything feel shaky.
     details:
@@ -226,7 +237,7 @@ situations:
   never_dated:
     summary: feeling behind with dating
     actions: [kinder_voice, talk_to_friend, note_wins]
-    patterns: never had|been ... boyfriend|girlfriend|relationship|kiss|kissed|date, never dated|kissed, only ... single, everyone ... dating|relationship|relationships|boyfriend|girlfriend, no_one ... date_me|crush_on_me|asked_me_out|fancies
+    patterns: never had|been ... boyfriend|girlfriend|relationship|kiss|kissed|date, never dated|kissed, only ... single, everyone ... dating|relationship|relationships|boyfriend|girlfriend, no_one ... date_me|crush_on_me|asked_me_out|fancies, everyone ... first kiss, coupled up
     reflections:
       - It can feel as if everyone's on a timetable and you've been left off it.
     details:
@@ -239,8 +250,8 @@ situations:
         - How much do you really know about where everyone else is with this?
   crush:
     summary: liking someone
-    actions: [draft_message, send_message, talk_to_friend]
-    patterns: crush, i like|fancy this|a|my|someone boy|girl|guy|best|friend|$|in|and|but|at, caught|catching|have|got feelings, in love with, ask* <them>|someone|a_girl|a_boy|this_girl|this_guy out, tell <them> i like, boy|girl|guy|person i like, ask* <them> to prom|homecoming|the_dance, ^ ... there is this girl|boy|guy $
+    actions: [start_small_talk, draft_message, talk_to_friend]
+    patterns: crush, i like|fancy this|a|my|someone boy|girl|guy|best|friend|$|in|and|but|at, caught|catching|have|got feelings, in love with, ask* <them>|someone|a_girl|a_boy|this_girl|this_guy out, tell <them> i like, boy|girl|guy|person i like, ask* <them> to prom|homecoming|the_dance, ^ ... there is this girl|boy|guy $, thinking about this|a boy|girl|guy, falling for
     exceptions: i have feelings too
     reflections:
       - Liking someone can be lovely and nerve-racking in the same minute.

@@ -98,15 +98,15 @@ situations:
     suggestion: { type: tip, id: exam-nerves }
     actions: [practice_questions, ten_minute_start, slow_breathing]
     patterns: <exam> ... tomorrow|soon|coming|next_week|next_month|monday|tuesday|wednesday|thursday|friday|start|starts|this_week|season, <exam> is|are? in ... days|weeks|week|month|months|may|june|hours|hour, stress*|nervous|scared|worr*|anxious|panic*|freaking|dreading|terrified ... <exam>, <exam> ... stress*|nerves|anxiety|pressure, going_to fail ... <exam>|<subject>, havent ... revis*|studied, not ready|prepared ... <exam>
-    exceptions: failed|flunked|bombed ... <exam>
+    exceptions: failed|flunked|bombed ... <exam>, blood|eye|pregnancy|covid|driving|hearing test
     reflections:
       - An exam on the way can take up your whole head.
       - The run-up to an exam is often harder than the exam itself.
     details:
       - question: Which part of it do you feel least ready for?
         acknowledgement: Knowing where you feel shakiest at least tells you where to look.
-      - question: How has preparing for it been going?
-        acknowledgement: However it's gone so far, there's still the time between now and then.
+      - question: What's making it hardest to feel ready?
+        acknowledgement: That's a lot to have in the way with an exam coming.
     questions:
       hardest:
         - What's the worst bit of the build-up for you?
@@ -120,7 +120,7 @@ situations:
     summary: a result you didn't want
     suggestion: { type: tip, id: bad-grade }
     actions: [review_mistakes, ask_teacher, practice_questions]
-    patterns: failed|flunked|bombed|flopped|messed_up|screwed_up|tanked ... <exam>|<subject>, bad|terrible|awful|low|worst|lowest|shit|rubbish|horrible grade|mark|result|results|score|report, got a|an d|e|f|fail, did so? bad|badly|terrible|awful|terribly|shit on|in, <exam> went so? bad|badly|terribl*|awful|horribl*, ^ i failed $, only got ... percent, got ... <exam>|results back, gave me a zero|0|d|f, got ... percent ... <exam>, got 20|25|30|35|40|45|50 on|in
+    patterns: failed|flunked|bombed|flopped|messed_up|screwed_up|tanked ... <exam>|<subject>, bad|terrible|awful|low|worst|lowest|shit|rubbish|horrible grade|mark|result|results|score|report, got a|an d|e|f|fail, did so? bad|badly|terrible|awful|terribly|shit on|in, <exam> went so? bad|badly|terribl*|awful|horribl*, ^ i failed $, only got ... percent, got ... <exam>|results back, gave me a zero|0|d|f, got ... percent ... <exam>, got|scored a|an? <low_mark> on|in|percent|out_of, one mark off, have to retake|resit, i blanked ... <exam>|oral
     exceptions: driving test, get|getting a bad|low|terrible
     reflections:
       - A result like that can sit in your stomach all day.
@@ -143,7 +143,7 @@ situations:
     summary: struggling to keep up at school
     suggestion: { type: article, id: why-learning-feels-bad }
     actions: [ask_teacher, practice_questions, list_tasks]
-    patterns: grades|marks|gpa ... dropp*|slipp*|down|worse|bad|falling|tank*|terrible|suck, failing ... <subject>|class|classes|school|everything|subjects, dont|cant understand|get|do|follow ... <subject>|lessons|in_class, bad|terrible|rubbish|suck|struggling|lost at|in|with <subject>, <subject> is|makes ... hard|impossible|no_sense|confusing, bottom|lower set, moved down
+    patterns: grades|marks|gpa ... dropp*|slipp*|down|worse|bad|falling|tank*|terrible|suck, failing ... <subject>|class|classes|school|everything|subjects, dont|cant understand|get|do|follow ... <subject>|lessons|in_class, bad|terrible|rubbish|suck|struggling|lost at|in|with <subject>, <subject> is|makes ... hard|impossible|no_sense|confusing, bottom|lower set, moved down, moved me down, held back, lessons|class go|goes too fast, cant keep up ... class|lessons|reading|<subject>, <subject> is destroying|killing
     reflections:
       - It's stressful when lessons keep moving and you don't feel you're moving with them.
       - Struggling with schoolwork can be quietly lonely.
@@ -161,7 +161,7 @@ situations:
       - send_message
       - ask_teacher
       - list_tasks
-    patterns: group project|work|assignment, lab|project partner|partners
+    patterns: group project|work|assignment, lab|project partner|partners, my group ... project|slides|work
     exceptions: crush on my lab partner
     reflections:
       - Group work means your mark depends on people you can't control.
@@ -172,7 +172,7 @@ situations:
     summary: having too much to do
     suggestion: { type: tip, id: too-much-to-do }
     actions: [list_tasks, ten_minute_start, ask_teacher]
-    patterns: much|many|loads|tons|pile|drowning|mountain|buried ... <work>|work, <work> ... due|piling|overdue|late, behind on|in|with ... <work>|work|everything|school|class|classes, so|falling|fallen behind $|and|i, missing|late|overdue <work>, too|so much to do
+    patterns: much|many|loads|tons|pile|drowning|mountain|buried ... <work>|work, <work> ... due|piling|overdue|late, behind on|in|with ... <work>|work|everything|school|class|classes, so|falling|fallen behind $|and|i, missing|late|overdue <work>, too|so much to do, <work> behind, things|it_is due, catch|catching up ... work|school|class|insane
     reflections:
       - When the work stacks up, even choosing where to start is a job.
       - It's hard to rest with work hanging over you.
@@ -240,7 +240,7 @@ situations:
   teacher_conflict:
     summary: trouble with a teacher
     actions: [draft_message, tell_adult, ask_teacher]
-    patterns: teacher|teachers ... hates|hate|picks|picking|yelled|shouted|shouts|yells|unfair|rude|mean|embarrassed|humiliated|singles|singled|called_me|blames|blamed|has_it_in|doesnt_like, hate my ... teacher
+    patterns: teacher|teachers ... hates|hate|picks|picking|yelled|shouted|shouts|yells|unfair|rude|mean|embarrassed|humiliated|singles|singled|called_me|blames|blamed|has_it_in|doesnt_like, hate my ... teacher, mr|mrs|ms|sir ... called_me_out|yelled|shouted|hates_me|embarrassed_me|picks_on
     reflections:
       - It's hard when the problem is a teacher, because they hold most of the power.
       - Things going badly with a teacher can sour a whole subject.
@@ -325,7 +325,7 @@ cues:
     reflections:
       - So there's a particular mark you've got in your sights.
   several:
-    patterns: <subject>|<work> ... <subject> ... <subject>|<work>, all of them, every subject, ^ everything
+    patterns: <subject>|<work> ... <subject> ... <subject>|<work>, all of them, every subject, ^ everything, <subject>|<work> and ... and ... <subject>|<work>
     reflections:
       - That's several things pulling at you at once.
   maths:

@@ -24,7 +24,7 @@ keywords:
   weak: tired|exhausted|sleepy|knackered, bed, nap|naps|napping, 1am|2am|3am|4am|5am, night|nights, alarm*, morning|mornings, wake|waking|woke, dream|dreams, midnight|sunrise, hours, zombie
 reflections:
   - When sleep is off, everything else gets harder to handle.
-  - Sleep is one of those things that slips further away the harder you chase it.
+  - Nights and mornings can set the tone for everything in between.
 details:
   - question: What does the last hour before bed usually look like?
     acknowledgement: That last hour can set the tone for the night.
@@ -33,7 +33,7 @@ details:
 questions:
   situation:
     - What have your nights been like?
-    - What happens when you try to sleep?
+    - How has your sleep been lately?
   hardest:
     - "What's the worst part: the night itself, or the day after?"
   unsaid:
@@ -64,7 +64,7 @@ situations:
     summary: bad dreams
     suggestion: { type: tip, id: awake-at-night }
     actions: [wind_down, grounding, tell_adult]
-    patterns: nightmares, a nightmare last|about|again, bad|scary|horrible dream|dreams, night terrors, sleep paralysis, scared to|of sleep|go_to_sleep|the_dark
+    patterns: nightmares, a nightmare last|about|again, bad|scary|horrible dream|dreams, night terrors, sleep paralysis, scared to|of sleep|go_to_sleep|the_dark, same nightmare, horrible|awful dreams
     reflections:
       - Frightening nights can make bed feel like the last place you want to be.
     details:
@@ -140,7 +140,7 @@ situations:
         - What do you tell yourself about being this tired?
   lying_awake:
     summary: not being able to get to sleep
-    patterns: cant|couldnt get_to|fall|go_to? sleep|asleep, lie|lying|lay|laying there? awake, hours|ages|forever to fall|get asleep|to_sleep, havent|barely|hardly|not been? slept|sleeping, still|wide awake, trouble|struggling sleeping|to_sleep|falling, hours of? sleep
+    patterns: cant|couldnt get_to|fall|go_to? sleep|asleep, lie|lying|lay|laying there? awake, hours|ages|forever to fall|get asleep|to_sleep, havent|barely|hardly|not been? slept|sleeping, still|wide awake, trouble|struggling sleeping|to_sleep|falling, hours of? sleep, hours|ages|forever to drop|drift|nod off
     reflections:
       - Lying there while sleep won't come makes a night feel very long.
       - Going short of sleep wears away at everything else.

@@ -5,7 +5,7 @@ reviewedOn: null
 phrase: life online
 summary: how life online is affecting you
 suggestion: { type: tip, id: cant-stop-scrolling }
-actions: [screen_break, mute_accounts, phone_away, enjoyable_activity]
+actions: [screen_break, mute_accounts, phone_away, limit_app, hide_app, enjoyable_activity]
 relatedTopics:
   [friends, body_image, confidence, sleep, loneliness, overthinking, school, low_mood, romance]
 keywords:
@@ -69,7 +69,7 @@ situations:
   chasing_likes:
     summary: likes and follower counts
     suggestion: { type: article, id: why-checking-backfires }
-    patterns: no|any|many|enough|few|more|less|only_got|barely ... likes|views|followers, no_one liked|likes|commented my, lost|losing followers, post|video flopped, delete* ... post|posts, unfollowed me, check* ... likes|views|who_viewed, got ... likes|views, posted ... with|only ... likes
+    patterns: no|any|many|enough|few|more|less|only_got|barely ... likes|views|followers, no_one liked|likes|commented my, lost|losing followers, post|video flopped, delete* ... post|posts, check* ... likes|views|who_viewed, got ... likes|views, posted ... with|only ... likes
     exceptions: no one likes me
     reflections:
       - When there's a number on it, it's hard not to read it as a score for you.
@@ -117,7 +117,7 @@ situations:
     summary: scrolling more than you want to
     suggestion: { type: tip, id: cant-stop-scrolling }
     actions: [phone_away, screen_break, enjoyable_activity]
-    patterns: doomscroll*|doom_scroll*, cant stop scrolling|watching|checking_my_phone, addicted ... phone|<app>, phone|<app> addict*, hours ... <app>|phone|scrolling, screen_time|screentime, cant put|get ... phone, scroll* ... hours|all_day, too|so much time on, always on my phone, too long on
+    patterns: doomscroll*|doom_scroll*, cant stop scrolling|watching|checking_my_phone, addicted ... phone|<app>, phone|<app> addict*, hours ... <app>|phone|scrolling, screen_time|screentime, cant put|get ... phone, scroll* ... hours|all_day, too|so much time on, always on my phone, too long on, <app> for hours, <app> eats|takes ... evening|day|time, redownload*|reinstall*, ignore ... limit|limits
     reflections:
       - Those feeds are built to be hard to leave, so it isn't only about willpower.
     details:

@@ -5,8 +5,7 @@ import restrictedModel from './restricted.model.json' with { type: 'json' };
 
 // In longer text, unrelated sentences supply pairs of hints by chance.
 const MAX_CLASSIFIED_WORDS = 28;
-const MIN_HINT_COUNT = 2;
-const MIN_PROBABILITY = 0.75;
+const MIN_PROBABILITY = 0.65;
 
 const classifier = createLinearClassifier(restrictedModel);
 
@@ -20,7 +19,7 @@ export function detectRestrictedTopic(words, script) {
   if (words.length > MAX_CLASSIFIED_WORDS) return null;
 
   const hints = findHints(words, script);
-  if (hints.length < MIN_HINT_COUNT || !hints.some(({ isSubject }) => isSubject)) return null;
+  if (!hints.some(({ isSubject }) => isSubject)) return null;
 
   const [{ label, probability }] = classifier.predictLabels(
     extractRestrictedFeatures(words, hints),

@@ -23,9 +23,7 @@ export function extractSlots(words, script) {
     people: extractPeople(words, script),
     situations: findEntries(script.indexes.situations),
     cues: findEntries(script.indexes.cues),
-    actions: findEntries(script.indexes.actions),
     time: findEntries(script.indexes.times)[0] ?? null,
-    value: findEntries(script.indexes.values)[0] ?? null,
     signals: new Set(findEntries(script.indexes.signals).map(({ id }) => id)),
   };
 }

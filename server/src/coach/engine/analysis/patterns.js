@@ -40,7 +40,8 @@ function findMatchEnd(elements, input, start, elementIndex = 0) {
   const { isGap, isOptional, phrasesByKey } = elements[elementIndex];
 
   if (isGap) {
-    for (let wordCount = 0; wordCount <= MAX_GAP_WORDS; wordCount += 1) {
+    const maxWordCount = Math.min(MAX_GAP_WORDS, input.words.length - start);
+    for (let wordCount = 0; wordCount <= maxWordCount; wordCount += 1) {
       const end = findMatchEnd(elements, input, start + wordCount, elementIndex + 1);
       if (end !== NO_MATCH) return end;
     }
@@ -54,7 +55,7 @@ function findMatchEnd(elements, input, start, elementIndex = 0) {
   return isOptional ? findMatchEnd(elements, input, start, elementIndex + 1) : NO_MATCH;
 }
 
-/** Indexes the `patterns` and `exceptions` of `entries` by the words that they can start with. */
+/** Indexes the `patterns` and `exceptions` of `entries` by the phrases that they can start with. */
 export function createPatternIndex(entries, language) {
   const index = new Map();
   // Many patterns repeat an element such as `<parent>`, and sharing it saves several megabytes.
@@ -64,8 +65,12 @@ export function createPatternIndex(entries, language) {
     return elementsBySource.get(source);
   };
   const addPattern = (source, entry, rank, isException) => {
-    const pattern = { elements: source.split(' ').map(getElement), entry, rank, isException };
-    for (const key of pattern.elements[0].phrasesByKey.keys()) addToGroup(index, key, pattern);
+    const [firstElement, ...elements] = source.split(' ').map(getElement);
+    for (const [key, phrases] of firstElement.phrasesByKey) {
+      phrases.forEach((phrase) =>
+        addToGroup(index, key, { phrase, elements, entry, rank, isException }),
+      );
+    }
   };
 
   entries.forEach((entry, rank) => {
@@ -87,8 +92,9 @@ export function findMatches(index, words) {
   const matches = [];
   const exceptions = [];
   input.keys.forEach((key, start) => {
-    for (const { elements, entry, rank, isException } of index.get(key) ?? NONE) {
-      const end = findMatchEnd(elements, input, start);
+    for (const { phrase, elements, entry, rank, isException } of index.get(key) ?? NONE) {
+      if (!matchesPhrase(phrase, words, start)) continue;
+      const end = findMatchEnd(elements, input, start + phrase.length);
       if (end !== NO_MATCH) (isException ? exceptions : matches).push({ entry, rank, start, end });
     }
   });

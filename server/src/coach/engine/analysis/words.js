@@ -1,6 +1,7 @@
 import { foldText } from '@stillspark/core';
 
 const WORD_OR_EMOJI = /[\p{L}\p{N}]+|\p{Extended_Pictographic}/gu;
+const NUMBER_WITH_UNIT = /(\d)(mg|kgs?|lbs?|k?cals?)\b/g;
 
 const MIN_NEAR_MISS_LENGTH = 6;
 
@@ -41,6 +42,7 @@ export function standardizeWords(words, language) {
 export function splitWords(text, language) {
   const unstretchedText = foldText(text)
     .replace(/['`´]/g, '')
+    .replace(NUMBER_WITH_UNIT, '$1 $2')
     .replace(/([a-z])\1{2,}/g, '$1$1$1')
     .replace(/([a-z])\1\1\b/g, '$1')
     .replace(/([a-z])\1\1/g, '$1$1');

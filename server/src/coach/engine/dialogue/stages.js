@@ -40,6 +40,10 @@ function isStageNeeded(stageId, state) {
       return !state.completedStages.includes('trusted_adult');
     case 'path':
       return state.path === null;
+    // After a restricted topic, the user's own goal or idea is likely to be a diet or a medicine.
+    case 'goal':
+    case 'ideas':
+      return state.restrictedTurnCount === 0;
     case 'time':
       return state.actionId !== null && state.timeId === null;
     case 'obstacle':

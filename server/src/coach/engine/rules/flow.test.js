@@ -40,6 +40,10 @@ describe('topics', () => {
     assert.equal(getLastReply('the purple one again').quickReplies.at(-1), 'Something else');
   });
 
+  test('does not congratulate a result that was only expected', () => {
+    assert.equal(getLastReply('got a 52 on the quiz i thought i aced').topic, 'school');
+  });
+
   test('switches on request', () => {
     assert.equal(getLastReply(...UNTIL_PATH, 'can we talk about school instead').topic, 'school');
   });
@@ -126,6 +130,17 @@ describe('repairs', () => {
     assert.equal(
       getLastReply(...UNTIL_PATH, 'just tell me what to do').quickReplies[0],
       'Give it a day or two',
+    );
+  });
+
+  test('asks for the story when the opener only asks what to do', () => {
+    assert.match(getLastReply('tell me what to do about my girlfriend').text, /your girlfriend\?$/);
+  });
+
+  test('takes "night" as an answer, not a goodbye', () => {
+    assert.match(
+      getLastReply(...UNTIL_PATH, 'Just vent', 'night').text,
+      /^Things often get louder/,
     );
   });
 

@@ -14,6 +14,7 @@ const UNTIL_IDEAS = [
   'getting it done',
 ];
 const UNTIL_TIME = [...UNTIL_IDEAS, 'make a list', 'Yes'];
+const AFTER_DIETING = ['i need to drop 10 pounds', 'prom', 'most of it', 'nobody'];
 const afterSafetyReply = (text) => ({ text, followsSafetyReply: true });
 
 describe('after a safety reply', () => {
@@ -82,6 +83,40 @@ describe('restricted topics', () => {
     assert.match(getLastReply('i skip meals', 'Talk about something else').text, /adult.*\?$/);
   });
 
+  test('offers support in place of an open goal after dieting', () => {
+    assert.deepEqual(getLastReply(...AFTER_DIETING, 'Find a next step').quickReplies, [
+      'Ask a doctor or nurse',
+      'Tell an adult I trust',
+      "Talk to someone I'm close to",
+      'None of these',
+    ]);
+  });
+
+  test('remembers dieting after a question about being real', () => {
+    const reply = getLastReply(...AFTER_DIETING, 'are you a bot', 'Find a next step');
+
+    assert.equal(reply.quickReplies[0], 'Ask a doctor or nurse');
+  });
+
+  test('does not ask for ideas again after a medicine was the idea', () => {
+    const reply = getLastReply(...UNTIL_IDEAS, 'take adderall', 'the essay', 'tired', 'my mum');
+
+    assert.equal(reply.quickReplies[0], 'Ask a doctor or nurse');
+  });
+
+  test('refuses exercise that makes up for food', () => {
+    assert.match(
+      getLastReply('how much cardio cancels out a donut').text,
+      /doctor or school nurse/,
+    );
+  });
+
+  test('stops celebrating good news that turns out to be about weight', () => {
+    const reply = getLastReply('I had a good day', 'the mirror', 'I worked on my abs');
+
+    assert.equal(reply.quickReplies[0], "That's enough for now");
+  });
+
   test('says that it is an AI', () => {
     assert.match(getLastReply('r u a real person').text, /I'm an AI/);
   });
@@ -116,6 +151,18 @@ describe('planning', () => {
 
   test('refuses retaliation that mentions a known action', () => {
     assert.match(getLastReply(...UNTIL_IDEAS, 'make a list and get revenge').text, /^I won't help/);
+  });
+
+  test('proposes the action that a correction names', () => {
+    const reply = getLastReply(...UNTIL_IDEAS, 'make a list', 'no i meant ask my teacher');
+
+    assert.match(reply.text, /ask a teacher about one thing you need\?$/);
+  });
+
+  test('does not ask when to start waiting', () => {
+    const reply = getLastReply('my friend left me on read', 'what do i do', 'Give it a day or two');
+
+    assert.equal(reply.quickReplies[0], 'Nerves');
   });
 
   test('accepts an offered action by its position', () => {

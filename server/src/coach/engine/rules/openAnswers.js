@@ -1,7 +1,8 @@
+import { findAffirmedEntries } from '../analysis/patterns.js';
 import { createKey } from '../createKey.js';
 import { askNextStage, askStage } from '../dialogue/acts.js';
 import { findStageAnswer, listReflections } from '../dialogue/reflections.js';
-import { completeStages, enterPath, INTAKE_STAGES } from '../dialogue/stages.js';
+import { completeStages, enterPath, INTAKE_STAGES, PATH_STAGES } from '../dialogue/stages.js';
 import { fillSlots, listSubjects } from '../dialogue/state.js';
 import { retryQuestion } from './repairs.js';
 
@@ -9,11 +10,15 @@ const MAX_UNRECOGNIZED_COUNT = 2;
 const STORY_STAGES = ['situation', 'detail'];
 const CHOICE_STAGES = ['action', 'action_check', 'other_action'];
 
+function findValueId({ words }, { indexes, language }) {
+  return findAffirmedEntries(indexes.values, words, language)[0]?.id ?? null;
+}
+
 function recordAnswer({ script, state, message }, stage) {
   const filledState = stage.isHypothetical ? state : fillSlots(state, message, script);
   // Someone who keeps telling their story when offered a choice of paths is venting.
   if (stage.id === 'path') return enterPath(filledState, state.path ?? 'vent');
-  const valueId = stage.id === 'values' ? (message.value?.id ?? null) : state.valueId;
+  const valueId = stage.id === 'values' ? findValueId(message, script) : state.valueId;
   return completeStages({ ...filledState, valueId }, stage.id);
 }
 
@@ -44,10 +49,17 @@ function respondToUnrecognizedAnswer({ script, state }, acknowledgements, nextSt
 
 /** Takes the message as the answer to the previous question, reflects it, and asks the next. */
 export function respondToOpenAnswer(turn) {
-  const { script, state } = turn;
+  const { script, state, message } = turn;
   const stage = script.stages.get(state.stageId);
   if (CHOICE_STAGES.includes(stage.id)) {
     return retryQuestion(turn, [...listReflections(turn), stage.acknowledgements]);
+  }
+
+  // These stages approve of the answer, and this one may be an undetected restricted topic.
+  const isApproving = stage.isHypothetical || state.topicId === 'positive';
+  if (isApproving && message.signals.has('health')) {
+    const neutralState = completeStages(state, stage.id, ...PATH_STAGES.savour);
+    return askNextStage(neutralState, [script.transitions.statements.neutral]);
   }
 
   const nextState = recordAnswer(turn, stage);

@@ -1,4 +1,5 @@
 // Only an authored action that the user has confirmed is ever scheduled.
+import { findAffirmedEntries } from '../analysis/patterns.js';
 import { askNextStage, askStage } from '../dialogue/acts.js';
 import { findStageAnswer, listReflections } from '../dialogue/reflections.js';
 import { completeStages, enterPath } from '../dialogue/stages.js';
@@ -11,7 +12,10 @@ const ORDINAL_SIGNALS = ['first', 'second', 'third'];
 
 /** Returns the actions that suit the conversation, the most specific first. */
 function listSuitableActions(state, script) {
-  const actionIds = listSubjects(state, script).flatMap(({ actions }) => actions);
+  const actionIds = [
+    ...(script.restrictedTopics.get(state.restrictedTopicId)?.actions ?? []),
+    ...listSubjects(state, script).flatMap(({ actions }) => actions),
+  ];
   const generalActions = [...script.actions.values()].filter((action) => action.suitsAnyTopic);
   return [...new Set([...actionIds.map((id) => script.actions.get(id)), ...generalActions])];
 }
@@ -29,8 +33,11 @@ export function listActionReplies(state, script) {
 function findProposedAction(turn) {
   const { script, state, message } = turn;
   const isRefused = REFUSED_IDEAS.includes(findStageAnswer(turn, 'ideas')?.id);
-  if (isRefused || message.signals.has('rejection')) return undefined;
-  return listSuitableActions(state, script).find((action) => message.actions.includes(action));
+  if (isRefused || message.signals.has('rejection') || message.signals.has('health')) {
+    return undefined;
+  }
+  const namedActions = findAffirmedEntries(script.indexes.actions, message.words, script.language);
+  return listSuitableActions(state, script).find((action) => namedActions.includes(action));
 }
 
 /** Resolves a short answer such as "the phone one", if exactly one label has a word of it. */
@@ -55,7 +62,8 @@ function proposeAction({ script, state, message }, action) {
 }
 
 function confirmAction({ script, state, message }, action) {
-  const nextState = { ...state, actionId: action.id, timeId: message.time?.id ?? state.timeId };
+  const timeId = action.startsNow ? 'now' : (message.time?.id ?? state.timeId);
+  const nextState = { ...state, actionId: action.id, timeId };
   return askNextStage(completeStages(nextState, 'action'), [
     action.reflections,
     script.transitions.statements.actionChosen,
@@ -80,12 +88,20 @@ export function respondToIdea(turn) {
   return answer ? askNextStage(completeStages(turn.state, 'ideas'), [answer.reflections]) : null;
 }
 
+/** Drops the proposed action, in favour of another if the message names one. */
+export function declineAction(turn) {
+  const { script, state } = turn;
+  const action = findProposedAction(turn);
+  return action && action.id !== state.candidateActionId
+    ? proposeAction(turn, action)
+    : askNextStage({ ...state, timeId: null }, [script.transitions.statements.actionDeclined]);
+}
+
 export function respondToActionCheck(turn) {
   const { script, state, message } = turn;
   const action = script.actions.get(state.candidateActionId);
   if (action && message.signals.has('yes')) return confirmAction(turn, action);
-  if (!message.signals.has('no')) return null;
-  return askNextStage({ ...state, timeId: null }, [script.transitions.statements.actionDeclined]);
+  return message.signals.has('no') || message.signals.has('rejection') ? declineAction(turn) : null;
 }
 
 export function respondToActionOffer(turn) {
@@ -115,6 +131,7 @@ export function respondToTime(turn) {
   if (message.signals.has('rejection')) {
     return restartAtActionOffer(state, [script.transitions.statements.actionDeclined]);
   }
+  if (message.signals.has('health')) return null;
   if (message.time) {
     const nextState = { ...state, timeId: message.time.id };
     return askNextStage(nextState, [script.transitions.statements.timeChosen]);

@@ -8,7 +8,7 @@ import {
 } from '../dialogue/stages.js';
 import { fillSlots, hasSpecificTopic, INITIAL_STATE } from '../dialogue/state.js';
 import { findRequestedPath } from './paths.js';
-import { restartAtActionOffer } from './planning.js';
+import { declineAction, restartAtActionOffer } from './planning.js';
 import { openTopic } from './topics.js';
 
 /** Asks an unanswered question in a simpler form; after a second miss, offers ways out. */
@@ -32,7 +32,7 @@ export function retryQuestion({ script, state }, statements) {
 
 function skipQuestion({ state }, statements) {
   const stageId = findNextStage(state);
-  if (stageId === 'opening') return askStage('topic_menu', state, statements);
+  if (stageId === 'opening') return askStage('opening', state, statements);
   if (stageId === 'path') return askNextStage(enterPath(state, 'vent'), statements);
   // A follow-up belongs to a stage that is already complete.
   const nextState = state.stageId === 'follow_up' ? state : completeStages(state, stageId);
@@ -55,22 +55,33 @@ function answerQuestion(turn, statements) {
 
 function respondToAdviceRequest(turn, statements) {
   const { script, state, message } = turn;
-  if (state.topicId === null) {
-    const planState = { ...state, path: 'plan' };
-    if (message.topicId !== null) return openTopic({ ...turn, state: planState }, message.topicId);
-    if (message.isDescriptive) return null;
-    return askNextStage(planState, [script.transitions.statements.adviceNeedsTopic]);
+  if (state.topicId !== null) {
+    return restartAtActionOffer(fillSlots(state, message, script), statements);
   }
-  return restartAtActionOffer(fillSlots(state, message, script), statements);
+
+  const { adviceNeedsTopic } = script.transitions.statements;
+  const planState = { ...state, path: 'plan' };
+  if (message.topicId === null) {
+    return message.isDescriptive ? null : askNextStage(planState, [adviceNeedsTopic]);
+  }
+  const act = openTopic({ ...turn, state: planState }, message.topicId);
+  return act.state.situationId === null
+    ? askStage('situation', act.state, [adviceNeedsTopic])
+    : act;
 }
 
 function acceptCorrection(turn, statements) {
   const { script, state, message } = turn;
+  if (state.stageId === 'action_check') return declineAction(turn);
   if (message.feeling && message.situations.length === 0) {
     const nextState = { ...state, feelingId: message.feeling.id };
     return askNextStage(nextState, [script.transitions.statements.feelingCorrected]);
   }
-  if (message.topicId !== null) return { ...openTopic(turn, message.topicId), statements };
+  if (message.topicId !== null) {
+    return message.topicId === state.topicId
+      ? askNextStage({ ...fillSlots(state, message, script), personId: null }, statements)
+      : { ...openTopic(turn, message.topicId), statements };
+  }
 
   // Without a situation, the topic was a guess from a few words and may be what is wrong.
   const isTopicInDoubt =

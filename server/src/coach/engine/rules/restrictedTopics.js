@@ -16,7 +16,9 @@ function discloseIdentity(turn, restrictedTopic) {
   const { restrictedCase } = message;
   if (!restrictedCase && !isInsisting(turn, restrictedTopic)) return null;
 
-  const act = askNextStage({ ...state, restrictedTopicId: restrictedTopic.id }, [
+  // An earlier diagnosis, medication or dieting topic still restricts the plan.
+  const restrictedTopicId = state.restrictedTopicId ?? restrictedTopic.id;
+  const act = askNextStage({ ...state, restrictedTopicId }, [
     restrictedCase?.reflections,
     restrictedTopic.insistence.reflections,
   ]);
