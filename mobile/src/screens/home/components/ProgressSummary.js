@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { countSparksToLevel } from '@stillspark/core';
 import Flame from 'lucide-react-native/icons/flame';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
@@ -15,12 +16,18 @@ const ProgressSummary = () => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { level, sparkCount, streakDays } = useSelector(selectProgress);
+  const remainingSparks = countSparksToLevel(sparkCount, level + 1);
   const sparkText = t('common.sparkCount', { count: sparkCount });
   const streakText = t('home.streak', { count: streakDays });
 
   return (
     <Touchable
-      label={[sparkText, streakText, t('common.level', { level })]}
+      label={[
+        sparkText,
+        streakText,
+        t('common.level', { level }),
+        t('common.sparksToLevel', { remainingSparks, level: level + 1 }),
+      ]}
       onPress={() => navigation.navigate('Progress')}
     >
       <Stack>
