@@ -26,6 +26,10 @@ const AppText = ({ variant = 'body', color = 'text', isCentered = false, style, 
 };
 
 const createStyles = ({ typography }) =>
-  StyleSheet.create({ ...typography, text: { flexShrink: 1 }, centered: { textAlign: 'center' } });
+  StyleSheet.create({
+    ...typography,
+    text: { flexShrink: 1, maxWidth: '100%' },
+    centered: { textAlign: 'center' },
+  });
 
 export default AppText;

@@ -10,7 +10,6 @@ import { useThemedStyles } from '../theme/useTheme.js';
 import AppText from './AppText.js';
 import Pill from './Pill.js';
 import Row from './Row.js';
-import SparkIcon from './SparkIcon.js';
 
 // Clears the tab bar, and a footer with one button.
 const BOTTOM_OFFSET = 92;
@@ -37,7 +36,7 @@ const Toast = ({ toast }) => {
         <AppText variant="label" color="background">
           {text}
         </AppText>
-        {sparkText && <Pill text={sparkText} tone="spark" icon={SparkIcon} isSmall />}
+        {sparkText && <Pill text={sparkText} tone="spark" isSmall />}
       </Row>
     </Animated.View>
   );

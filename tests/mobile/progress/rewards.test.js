@@ -141,7 +141,7 @@ describe('a theme', () => {
     await openTab('Progress');
 
     await pressButton('Dusk');
-    await screen.findByText('Unlocks at level 2, 5 sparks from here');
+    await screen.findByText('Unlocks at level 2, in 5 more sparks');
 
     expect(screen.queryByText('Use this theme')).toBeNull();
   });
