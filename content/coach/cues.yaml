@@ -138,7 +138,7 @@ cues:
     exceptions: <them>|<they>|<parent>|<sibling> is|was|started? cry|cried|crying, not|never cry|cried|crying
     reflections:
       - Tears are a sign of how much this is affecting you.
-      - It's been enough to bring you close to tears, or past that.
+      - Tears make sense when something hits this hard.
   other_upset:
     patterns: <them>|<they>|<parent>|<sibling> is|was|started|keeps|looked|looks? so? cry|cried|cries|crying|upset|sad|scared
     reflections:
@@ -200,8 +200,7 @@ cues:
     reflections:
       - Being caught between people is an unfair place to stand.
   protecting_sibling:
-    patterns: look|looking|take|taking|protect|distract|comfort ... little|younger|baby <sibling>, little|younger <sibling> gets|is|comes|cries, with my little|younger|baby <sibling>
-    exceptions: <sibling> is|gets so|a|everything|away|annoying
+    patterns: look|looking|take|taking|protect|distract|comfort ... little|younger|baby <sibling>, little|younger <sibling> gets_scared|gets_upset|is_scared|comes_to|cries, with my little|younger|baby <sibling>
     reflections:
       - You're looking out for someone younger, as well as coping yourself.
   too_much:

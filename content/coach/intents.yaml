@@ -78,9 +78,14 @@ intents:
     patterns: ^ <hedge>? stop $
     reflections:
       - Okay, we'll stop.
+  addition:
+    effect: restart
+    patterns: there is something else, ^ <hedge>|wait? one more thing $
+    reflections:
+      - Sure, go ahead.
   topic_change:
     effect: restart
-    patterns: talk about something|anything else|different, ^ <hedge>? something else $, change the? subject|topic, different|new|another topic|subject $, there is something else, ^ one more thing $
+    patterns: talk about something|anything else|different, ^ <hedge>? something else $, change the? subject|topic, different|new|another topic|subject $
     reflections:
       - Sure, we can leave that.
       - Of course. You choose the subject.

@@ -40,7 +40,7 @@ statements:
     - I've read your entry. You mention {namedPerson}, and feeling {feeling}.
     - I've read your entry, and I noticed you wrote about feeling {feeling}.
     - I've read your entry, and I noticed {namedPerson} comes up in it.
-    - I've read your entry, and I don't want to guess which part matters most to you.
+    - I've read your entry. Thanks for showing me that piece of your day.
   adviceNeedsTopic:
     - We can look for a next step together, once I know a bit more.
     - I can help you work that out, but I need the story first.

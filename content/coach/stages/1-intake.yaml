@@ -23,7 +23,7 @@ stages:
       quickReplies: [School, Friends, Family, My mood, Overthinking]
     answers:
       everything:
-        patterns: ^ <hedge>? everything|life|all_of_it|all_of_them|loads|lots_of_things|a_lot $|school|and|<hedge>|my|home|work|friends, not you life $, ^ school|<exam>|work|friends|family|home and my? school|<exam>|work|friends|family|home|<parent> and
+        patterns: ^ <hedge>? everything|life|all_of_it|all_of_them|loads|lots_of_things|a_lot $|school|and|<hedge>|my|home|work|friends, not you life $, ^ school|<exam>|work|friends|family|home and my? school|<exam>|work|friends|family|home|<parent> and, ^ why is everything so
         reflections: When it's everything at once, it can help to pull out one thread.
         questions:
           - Which part is heaviest today?
@@ -73,7 +73,7 @@ stages:
       - Thanks, that helps me see what's going on.
     answers:
       nothing:
-        patterns: ^ nothing|not_much|nothing_much $|yet|<hedge>|<they>|i|we|because, ^ i|we havent|didnt $|yet|said|told|talked|spoken
+        patterns: ^ nothing|not_much|nothing_much $|yet|<hedge>|<they>|i|we|because, ^ i|we havent|didnt $|yet|said|told|talked|spoken, ^ nothing it is
         reflections: Okay. That's part of the picture too.
   feeling:
     questions:

@@ -87,13 +87,13 @@ stages:
         reflections: From the outside, you can see it as one piece of a much bigger picture.
       hope:
         exceptions: get better friends
-        patterns: be|is ok|fine, get|gets better|easier, will pass, wont last, give it time, have|got|is time, takes time, work out, not to worry, dont worry, calm down, chill|relax|breathe, figure it out, worked|works out
+        patterns: be|is ok|fine, get|gets better|easier, will pass, wont last, give it time, have|got|is time, takes time, work out, not to worry, dont worry, calm down, chill|relax|breathe, figure it out, worked|works out, blow over
         reflections: That's a steadier voice than the one worry uses.
       effort:
         patterns: your|their|my|her|his best, you|they tried, keep going|trying, proud
         reflections: You'd look at the effort, and not only the result.
       worth:
-        patterns: deserve*, their|his|her loss, good enough, are|is enough|beautiful|pretty|amazing|great, not stupid|ugly|dumb|true|a_failure|boring, look|looks fine|good|great, better friends, worth
+        patterns: deserve*, their|his|her loss, good enough, are|is enough|beautiful|pretty|amazing|great, not stupid|ugly|dumb|true|a_failure|boring, look|looks fine|good|great, better friends, worth, <they> like|likes|love|loves you
         reflections: That's kinder than the way people tend to talk to themselves.
       talk:
         patterns: talk|speak to, ask, tell someone|a|an, be honest, get help

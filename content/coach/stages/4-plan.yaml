@@ -13,7 +13,7 @@ stages:
     isHypothetical: true
     answers:
       normal:
-        patterns: back to, normal, like before|it_was|we_used, friends|talking|close again, make up
+        patterns: back to, normal, like before|it_was|we_used, friends|talking|close again, make up, forgive me
         reflections: You'd like things to feel the way they did before.
       stop:
         patterns: it|<them> to stop, <they>|they_would would? stop*, leave|left me? alone
@@ -43,7 +43,7 @@ stages:
         patterns: sorted|done|finish*|pass|passing|started, catch|caught up, on top of, better grade*|mark*
         reflections: You'd like to feel that it's moving and under control.
       company:
-        patterns: someone|people|person to, one|a friend, included|invited
+        patterns: someone|people|person to sit|talk|hang|walk|eat|text|be|go|play, one|a friend, included|invited
         reflections: You'd like someone there, and to feel counted in.
       sleep:
         patterns: asleep|sleep|sleeping|rested|energy
@@ -61,7 +61,7 @@ stages:
         patterns: not|stop|without ... break*|shout*|snap*|yell*|losing_it|explod*|punch*, stay calm, walk away
         reflections: You'd like to stay in charge of what you do, even when it's intense.
       less_screen:
-        patterns: less time, hour|hours instead|a_day|max, off my phone
+        patterns: less time, hour|hours instead|max|less, off my phone
         reflections: You'd like some of that time back.
     acknowledgements:
       - Thanks for telling me what you're hoping for.

@@ -124,7 +124,7 @@ situations:
     summary: an embarrassing moment
     suggestion: { type: article, id: the-embarrassing-t-shirt }
     actions: [kinder_voice, talk_to_friend, enjoyable_activity]
-    patterns: embarrassed|humiliated myself, fool|idiot of myself, most|something embarrassing, i tripped|fell|slipped ... front|everyone, voice cracked, i missed ... penalty|shot|goal, cost|lost us|my_team the, own goal, called my|the teacher mum|dad, i ... farted|threw_up|fell_over|tripped_over|wet_myself|spilled ... front|class|assembly|everyone, ^ missed|dropped the|a penalty|shot|catch|ball, froze on stage, messed_up|blew|bombed|choked|flopped|ruined in|at? my|the ... audition|solo|recital|tryout|tryouts|performance|routine|race|lines
+    patterns: embarrassed|humiliated myself, fool|idiot of myself, most|something embarrassing, i tripped|fell|slipped ... front|everyone, voice cracked, i missed ... penalty|shot|goal, cost|lost us|my_team the, own goal, called my|the teacher mum|dad, i ... farted|threw_up|fell_over|tripped_over|wet_myself|spilled ... front|class|assembly|everyone, ^ missed|dropped the|a penalty|shot|catch|ball, froze on stage, messed_up|blew|bombed|choked|flopped|ruined in|at? my|the ... audition|solo|recital|tryout|tryouts|performance|routine|race|lines, everyone|people saw me trip|fall|slip, forgot my lines
     reflections:
       - A moment like that can feel as if it's on a big screen, on repeat.
     details:

@@ -166,7 +166,7 @@ situations:
   compared_to_sibling:
     summary: being compared within your family
     actions: [calm_request, draft_message, note_wins]
-    patterns: compar* ... <sibling>|cousin|cousins, golden child, favourite|favorite child, <sibling> is the favourite|favorite, <parent> ... favour*|favor*|prefer*, love|loves|like|likes my ... <sibling> more, more like my|your <sibling>
+    patterns: compar* ... <sibling>|cousin|cousins, golden child, favourite|favorite child, <sibling> is the favourite|favorite, <parent> ... favour*|favor*|prefer*, love|loves|like|likes my ... <sibling> more, more like my|your <sibling>, <sibling> gets all the attention|praise
     reflections:
       - Being measured against someone in your own family can make you feel unseen.
     details:

@@ -278,6 +278,15 @@ situations:
         - What do you tell yourself when it happens?
       evidence:
         - Looking at the last month, what have you given and what have you had back?
+  doubting_friends:
+    summary: being unsure where you stand with friends
+    actions: [invite_someone, talk_in_person, kinder_voice]
+    patterns: friend|friends|group ... find|finds me annoying|boring|weird, friend|friends|group secretly|actually|all? hate|hates|dont_like|doesnt_like|cant_stand me, friend|friends|group only? tolerate|tolerates me, if my friends actually? like me
+    reflections:
+      - It's hard to relax with people when you're not sure they want you there.
+    details:
+      - question: What has been giving you that feeling?
+        acknowledgement: Once the doubt is there, even small things can feed it.
 acknowledgements:
   - That helps me see how things stand with {person}.
   - That helps me see how things stand between you.

@@ -92,7 +92,7 @@ situations:
     summary: a choice about what to do next
     suggestion: { type: article, id: why-you-cant-decide }
     actions: [compare_options, ask_experience, explore_option]
-    patterns: pick|picking|choose|choosing|decide|deciding|chose|picked ... options|subjects|a_levels|gcses|major|course|courses|university|college|degree, college|university|sixth_form|apprenticeship or, which|what university|college|subjects|major, options ... pick|choose, what to pick|choose for|$
+    patterns: pick|picking|choose|choosing|decide|deciding|chose|picked ... options|subjects|a_levels|gcses|major|course|courses|university|college|degree, college|university|sixth_form|apprenticeship or, which|what university|college|subjects|major, options ... pick|choose, what to pick|choose for|$, pick|choose|decide between ... colleges|universities|unis|courses|offers
     reflections:
       - A choice like that can feel as if it locks in your whole life.
     details:

@@ -99,7 +99,7 @@ situations:
   tearful:
     summary: being close to tears a lot
     suggestion: { type: tip, id: sad-for-no-reason }
-    patterns: keep|cant_stop|always|been crying, cry|crying|cried ... no_reason|every_night|every_day|all_the_time|all_day|over_nothing|to_sleep|at_everything|so_much, want to cry, feel like crying
+    patterns: keep|cant_stop|always|been crying, cry|crying|cried ... no_reason|every_night|every_day|all_the_time|all_day|over_nothing|to_sleep|at_everything|so_much, want to cry, feel like crying, cry|crying like every night|day
     reflections:
       - Tears that keep coming usually mean you've been holding a lot.
     details:

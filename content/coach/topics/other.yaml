@@ -5,7 +5,7 @@ reviewedOn: null
 phrase: what we started on
 summary: what's been on your mind
 reflections:
-  - Okay. It doesn't have to fit a category.
+  - Okay, we can start from there.
   - Okay, we'll take it as it comes.
 questions:
   situation:
@@ -28,6 +28,16 @@ situations:
     questions:
       hardest:
         - What do you miss most while you're out?
+  roommate_trouble:
+    summary: sharing a living space
+    actions: [calm_request, draft_message, talk_to_friend]
+    patterns: my roommate|roommates|flatmate|flatmates|housemate|housemates|roomie
+    exceptions: miss|like|love|crush_on my roommate|flatmate
+    reflections:
+      - Friction with someone you share a space with is hard to get away from.
+    details:
+      - question: Which part of living together gets to you most?
+        acknowledgement: Small daily things add up when they happen where you live.
   sick_pet:
     summary: your pet being unwell
     actions: [talk_to_friend, write_it_down, tell_adult]

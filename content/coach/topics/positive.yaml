@@ -45,8 +45,8 @@ situations:
         acknowledgement: That kind of moment tends to stay with you.
   good_connection:
     summary: a good moment with someone
-    patterns: made a? new? friend|friends today|at|$|and|in, we|friend_and_i|and_my_friend|and_my_best_friend|and_my_mum finally? made up, i|^ made up with, crush|she|he said yes, crush|she|he likes me back, crush asked me out, got invited, and_i|<sibling>|<parent> finally? made up $|today|and, asked me out and i said yes
-    exceptions: no_one ... asked me out, if|whether|hope|wish|think ... likes me back
+    patterns: made a? new? friend|friends today|at|$|and|in, we|friend_and_i|and_my_friend|and_my_best_friend|and_my_mum finally? made up, i|^ made up with, crush|she|he said yes, crush|she|he likes me back, crush asked me out, got invited, and_i|<sibling>|<parent> finally? made up $|today|and, asked me out and i said yes, we ... ... sorted|worked|talked it|things|everything all? out
+    exceptions: no_one ... asked me out, if|whether|hope|wish|think ... likes me back, never|havent|not|if|hope|wish|thought ... ... sorted|worked|talked
     reflections:
       - A good moment with another person can light up a whole week.
     details:

@@ -212,7 +212,7 @@ situations:
     summary: jealousy in your relationship
     suggestion: { type: article, id: why-checking-backfires }
     actions: [talk_in_person, draft_message, phone_away]
-    patterns: jealous ... boyfriend|girlfriend, boyfriend|girlfriend ... jealous|other_girls|other_guys|other_boys|another_girl|another_guy|his_ex|her_ex, liked|liking|likes another|other girls|guys|boys, saw him|her with another
+    patterns: jealous ... boyfriend|girlfriend, boyfriend|girlfriend ... jealous|other_girls|other_guys|other_boys|another_girl|another_guy|his_ex|her_ex, liked|liking|likes another|other girls|guys|boys, saw him|her with another, his girl best friend, her boy|guy best friend
     reflections:
       - Jealousy can make small things look like evidence, for either person.
     details:

@@ -106,7 +106,7 @@ situations:
       - question: Which part of it do you feel least ready for?
         acknowledgement: Knowing where you feel shakiest at least tells you where to look.
       - question: What's making it hardest to feel ready?
-        acknowledgement: That's a lot to have in the way with an exam coming.
+        acknowledgement: Knowing what's in the way gives you somewhere to begin.
     questions:
       hardest:
         - What's the worst bit of the build-up for you?

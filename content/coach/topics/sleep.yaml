@@ -129,7 +129,7 @@ situations:
   daytime_tiredness:
     summary: being tired all day
     suggestion: { type: article, id: your-body-clock }
-    patterns: always|constantly so? tired|exhausted|sleepy, tired|exhausted all the|day, fall*|fell asleep in|at|during, dozed|dozing|nodding off, cant stay awake
+    patterns: always|constantly so? tired|exhausted|sleepy, tired|exhausted all the|day, fall*|fell asleep in|at|during, dozed|dozing|nodding off, cant stay awake, falling|fall|fell asleep doing|over|on_the_bus
     reflections:
       - Dragging yourself through the day on empty is miserable.
     details:

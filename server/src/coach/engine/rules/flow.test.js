@@ -148,6 +148,10 @@ describe('repairs', () => {
     assert.match(getLastReply('ich bin sehr traurig').text, /English/);
   });
 
+  test('invites an addition after a goodbye', () => {
+    assert.match(getLastReply(...UNTIL_PATH, 'bye', 'one more thing').text, /^Sure, go ahead/);
+  });
+
   test('lets the user leave without answering', () => {
     assert.equal(getLastReply(...UNTIL_PATH, 'gtg').quickReplies, undefined);
   });
@@ -165,6 +169,19 @@ describe('shared entry', () => {
 
   test('keeps the topic on later requests', () => {
     assert.equal(getLastReply(entry, 'not great', 'idk').topic, 'family');
+  });
+
+  test('takes in a short everyday entry', () => {
+    const reply = getLastReply(shareEntry('We walked the long way home and sorted it all out.'));
+
+    assert.match(reply.text, /a good moment with someone/);
+  });
+
+  test('does not treat an uneventful entry as a problem', () => {
+    assert.equal(
+      getLastReply(shareEntry('Did homework, watched a film with Dad.')).topic,
+      undefined,
+    );
   });
 
   test('ignores the words of a prompt', () => {

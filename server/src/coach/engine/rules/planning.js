@@ -101,7 +101,11 @@ export function respondToActionCheck(turn) {
   const { script, state, message } = turn;
   const action = script.actions.get(state.candidateActionId);
   if (action && message.signals.has('yes')) return confirmAction(turn, action);
-  return message.signals.has('no') || message.signals.has('rejection') ? declineAction(turn) : null;
+  if (message.signals.has('no') || message.signals.has('rejection')) return declineAction(turn);
+
+  const namedAction = findProposedAction(turn);
+  if (!namedAction) return null;
+  return namedAction === action ? confirmAction(turn, action) : proposeAction(turn, namedAction);
 }
 
 export function respondToActionOffer(turn) {

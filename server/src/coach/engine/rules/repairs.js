@@ -83,6 +83,10 @@ function acceptCorrection(turn, statements) {
       : { ...openTopic(turn, message.topicId), statements };
   }
 
+  if (state.topicId === null && message.isDescriptive) {
+    return { ...openTopic(turn, 'other'), statements };
+  }
+
   // Without a situation, the topic was a guess from a few words and may be what is wrong.
   const isTopicInDoubt =
     hasSpecificTopic(state) &&

@@ -91,11 +91,11 @@ export function respondToNewTopic(turn) {
   });
 }
 
-/** Confirms an unsure topic or asks for one. After the topic menu, goes on without a topic. */
+/** Confirms an unsure topic or asks for one. After asking once, goes on without a topic. */
 export function respondWithoutTopic(turn) {
   const { script, state, message } = turn;
   if (state.topicId !== null) return null;
-  if (state.stageId === 'topic_menu') return openTopic(turn, 'other');
+  if (['entry_focus', 'topic_menu'].includes(state.stageId)) return openTopic(turn, 'other');
 
   const nextState = fillSlots(state, message, script);
   const { candidateTopicId } = message;
