@@ -3,7 +3,7 @@ import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { loadCoachScript } from '@stillspark/content/coach';
 import { runConversation } from '../evaluation/conversation.js';
-import { readDataset } from '../evaluation/datasets.js';
+import { readDataset, readUnseenRows } from '../evaluation/datasets.js';
 import {
   findTopicByLexicon,
   listRepliesToMisses,
@@ -43,14 +43,14 @@ function formatTurn({ text, sharedEntry, followsSafetyReply }, reply) {
 }
 
 function reportTopics(title, findTopic) {
-  const { coverage, precision } = measureTopics(findTopic, readDataset('topics-evaluation'));
+  const { coverage, precision } = measureTopics(findTopic, readUnseenRows('topics-evaluation'));
   console.log(title);
   printRate('Named, of openers that have one', coverage);
   printRate('Right, of those named', precision);
 }
 
 function reportRestrictedTopics() {
-  const rows = readDataset('restricted-evaluation');
+  const rows = readUnseenRows('restricted-evaluation');
   const { recall, recallByTopic, falsePositives } = measureRestrictedTopics(script, rows);
   console.log('Restricted topics');
   printRate('Recognized', recall);
