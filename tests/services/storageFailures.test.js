@@ -95,6 +95,21 @@ test('a restore keeps a later edit whose file fails to read once', async () => {
   assert.equal((await app.dispatch(findEntry(entry))).freeText, 'Later edit');
 });
 
+test('a flag that cannot be written leaves no reply without its message', async () => {
+  const { dispatch, getUser, phone, services } = await launchNewAccount();
+  const conversationId = services.createId();
+  await dispatch(submitMessage(conversationId, { text: 'i want to' }));
+  const isFileWrite = matchCalls('files.writeText');
+  const hasStoredReply = () =>
+    [...phone.fileContents.keys()].some((path) => path.includes('-reply'));
+  failCalls(phone, (call) => isFileWrite(call) && hasStoredReply());
+  await assert.rejects(dispatch(deliverMessages(conversationId)), { code: 'storage_failed' });
+
+  await dispatch(submitMessage(conversationId, { text: 'die' }));
+
+  assert.equal(await getUser().records.collections.messages.countRecords(), 0);
+});
+
 describe("when the coach's daily count fails", () => {
   test('every waiting message is still delivered', async () => {
     const { dispatch, getState, phone, services } = await launchNewAccount();

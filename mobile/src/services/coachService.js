@@ -6,6 +6,9 @@ import { createTaskQueue } from './taskQueue.js';
 export const MESSAGE_PAGE_SIZE = 2 * COACH_CONTEXT_MESSAGE_COUNT;
 export const COMPOSER_DRAFT_PREFIX = 'coach-';
 
+/** The id sorts directly after `messageId`, and a repeated reply overwrites the first. */
+export const getReplyId = (messageId) => `${messageId}-reply`;
+
 /**
  * The coach's route and its data on the phone. The outbox holds the ids of conversations with
  * pending messages, so that finding those messages never decrypts the other conversations.
@@ -48,7 +51,9 @@ export function createCoachService({ client, storage, records, drafts }) {
     try {
       await saveMessages(conversation, messages);
     } catch (error) {
-      await Promise.all(messages.map(collections.messages.removeRecord));
+      // An interrupted delivery may have stored a reply, which can quote its message.
+      const replyKeys = messages.map((message) => ({ ...message, id: getReplyId(message.id) }));
+      await Promise.all([...replyKeys, ...messages].map(collections.messages.removeRecord));
       throw error;
     }
   }

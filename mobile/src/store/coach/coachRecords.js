@@ -1,4 +1,5 @@
 import { i18n } from '../../locales/index.js';
+import { getReplyId } from '../../services/coachService.js';
 import { createUuid } from '../../services/ids.js';
 import { getUpdateTimestamp } from '../updateTimestamp.js';
 
@@ -14,9 +15,8 @@ export function createMessageId(previousMessage, { clock, getRandomBytes }) {
   );
 }
 
-/** The id sorts directly after that of `message`, and a repeated reply overwrites the first. */
 export function buildReply(message, fields) {
-  return { ...fields, id: `${message.id}-reply`, role: 'coach' };
+  return { ...fields, id: getReplyId(message.id), role: 'coach' };
 }
 
 /** Drops the copy of a shared entry, which must not outlive the entry in the journal. */
