@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
+import { setImmediate as flushMicrotasks } from 'node:timers/promises';
 
 import { selectHasLock } from '@stillspark/mobile/src/store/appLock/appLockSlice.js';
 import { setPin } from '@stillspark/mobile/src/store/appLock/appLockThunks.js';
@@ -108,6 +109,29 @@ test('a flag that cannot be written leaves no reply without its message', async 
   await dispatch(submitMessage(conversationId, { text: 'die' }));
 
   assert.equal(await getUser().records.collections.messages.countRecords(), 0);
+});
+
+test('a flag that cannot be written waits for every removal after one has failed', async () => {
+  const { dispatch, phone, services } = await launchNewAccount();
+  const conversationId = services.createId();
+  const listMessagePaths = () =>
+    [...phone.fileContents.keys()].filter((path) => path.includes('/messages/'));
+  await dispatch(submitMessage(conversationId, { text: 'hello' }));
+  const [undeletablePath] = listMessagePaths();
+  await dispatch(submitMessage(conversationId, { text: 'i want to' }));
+  const failingCalls = [
+    matchCalls('files.writeText'),
+    matchCalls('files.deleteFile', undeletablePath),
+  ];
+  phone.interceptCalls(async (call, runOriginal) => {
+    await flushMicrotasks();
+    if (failingCalls.some((isMatch) => isMatch(call))) throw new Error('EIO');
+    return runOriginal();
+  });
+
+  await dispatch(submitMessage(conversationId, { text: 'die' }));
+
+  assert.deepEqual(listMessagePaths(), [undeletablePath]);
 });
 
 describe("when the coach's daily count fails", () => {

@@ -53,7 +53,7 @@ export function createCoachService({ client, storage, records, drafts }) {
     } catch (error) {
       // An interrupted delivery may have stored a reply, which can quote its message.
       const replyKeys = messages.map((message) => ({ ...message, id: getReplyId(message.id) }));
-      await Promise.all([...replyKeys, ...messages].map(collections.messages.removeRecord));
+      await Promise.allSettled([...replyKeys, ...messages].map(collections.messages.removeRecord));
       throw error;
     }
   }
