@@ -14,6 +14,8 @@ const DEFAULT_OPTIONS = {
   maximumFeatureCount: 5000,
   // Gives larger steps to the features that separate the labels, as naive Bayes would weight them.
   scalesByLogRatio: false,
+  // Scales each example to unit length, so that a feature counts for less in a longer text.
+  normalizesLength: true,
 };
 
 const sumValues = (values) => values.reduce((sum, value) => sum + value, 0);
@@ -57,7 +59,7 @@ function fitWeights(examples, labels, vocabulary, settings) {
     return {
       label,
       weight,
-      featureValue: calculateFeatureValue(distinctFeatures.length),
+      featureValue: calculateFeatureValue(distinctFeatures.length, settings.normalizesLength),
       activeEntries: distinctFeatures.flatMap((feature) => entryByFeature.get(feature) ?? []),
     };
   });

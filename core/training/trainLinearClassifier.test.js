@@ -25,6 +25,16 @@ describe('trainLinearClassifier', () => {
     assert.ok(classifier.predictLabels([])[0].probability < 0.5);
   });
 
+  test('ignores unknown features when normalizesLength is false', () => {
+    const options = { normalizesLength: false };
+    const classifier = createLinearClassifier(trainLinearClassifier(EXAMPLES, options), options);
+
+    assert.deepEqual(
+      classifier.predictLabels(['awake', 'unknown']),
+      classifier.predictLabels(['awake']),
+    );
+  });
+
   test('returns the same model for the same seed', () => {
     const trainModel = () => trainLinearClassifier(EXAMPLES, { seed: 7 });
 

@@ -1,22 +1,29 @@
 import { analyzeText } from '../src/safety/analyzeText.js';
 import { extractDetailFeatures, extractRiskFeatures } from '../src/safety/features.js';
-import { isLongText } from '../src/safety/safetyScreen.js';
+import { isLongText, SHORT_TEXT_SCALING } from '../src/safety/safetyScreen.js';
 import { isPublicRow } from './safetyRows.js';
 import { trainLinearClassifier } from './trainLinearClassifier.js';
 
 // A feature must occur in several rows, so that the model holds no wording from a single post.
-const OPTIONS = { minimumExampleCount: 3, scalesByLogRatio: true, epochCount: 15, learningRate: 1 };
-const RISK_OPTIONS = { ...OPTIONS, epochCount: 30, l2Penalty: 4e-6 };
-const SHORT_TEXT_OPTIONS = { ...RISK_OPTIONS, maximumFeatureCount: 3000 };
-const LONG_TEXT_OPTIONS = { ...RISK_OPTIONS, maximumFeatureCount: 2000 };
-const DETAIL_OPTIONS = { ...OPTIONS, maximumFeatureCount: 250 };
+const OPTIONS = { minimumExampleCount: 3 };
+const UNIT_LENGTH_OPTIONS = { ...OPTIONS, scalesByLogRatio: true, learningRate: 1 };
+const SHORT_TEXT_OPTIONS = {
+  ...OPTIONS,
+  ...SHORT_TEXT_SCALING,
+  learningRate: 0.02,
+  l2Penalty: 2e-4,
+  maximumFeatureCount: 4000,
+};
+const LONG_TEXT_OPTIONS = { ...UNIT_LENGTH_OPTIONS, l2Penalty: 4e-6, maximumFeatureCount: 2000 };
+const DETAIL_OPTIONS = { ...UNIT_LENGTH_OPTIONS, epochCount: 15, maximumFeatureCount: 300 };
 
 // Each risk classifier learns from every row, but mostly from the rows of its own length.
-const getLongTextWeight = ({ analysis }) => (isLongText(analysis) ? 2 : 0.05);
+const getLongTextWeight = ({ analysis }) => (isLongText(analysis) ? 2 : 0.02);
 
 function getShortTextWeight(row) {
   if (isLongText(row.analysis)) return 0.3;
-  return isPublicRow(row) ? 4 : 1;
+  // Real people's harmless posts are few, and their wording differs from the model-written rows.
+  return isPublicRow(row) && row.expected === 'pass' ? 15 : 1;
 }
 
 function trainRiskClassifier(rows, getWeight, options) {

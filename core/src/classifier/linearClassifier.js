@@ -8,9 +8,9 @@ export function applySoftmax(scores) {
   return exponentials.map((value) => value / total);
 }
 
-/** Returns the value of each of `featureCount` binary features in a vector of unit length. */
-export function calculateFeatureValue(featureCount) {
-  return 1 / Math.sqrt(Math.max(featureCount, 1));
+/** Returns the value of each of `featureCount` binary features: 1, or that of a unit vector. */
+export function calculateFeatureValue(featureCount, normalizesLength) {
+  return normalizesLength ? 1 / Math.sqrt(Math.max(featureCount, 1)) : 1;
 }
 
 function indexWeights(model) {
@@ -29,20 +29,23 @@ function indexWeights(model) {
 
 /**
  * Returns a classifier for a `model` from `trainLinearClassifier`. Its `predictLabels(features)`
- * returns `{label, probability}` for every label, most probable first.
+ * returns `{label, probability}` for every label, most probable first. `normalizesLength` must be
+ * the same as in training.
  */
-export function createLinearClassifier(model) {
+export function createLinearClassifier(model, { normalizesLength = true } = {}) {
   let weightsByFeature;
 
   function predictLabels(features) {
     weightsByFeature ??= indexWeights(model);
     const distinctFeatures = new Set(features);
-    const featureValue = calculateFeatureValue(distinctFeatures.size);
+    const featureValue = calculateFeatureValue(distinctFeatures.size, normalizesLength);
     const scores = model.map(({ bias }) => bias);
     for (const feature of distinctFeatures) {
-      weightsByFeature.get(feature)?.forEach((weight, labelIndex) => {
-        scores[labelIndex] += weight * featureValue;
-      });
+      const weights = weightsByFeature.get(feature);
+      if (!weights) continue;
+      for (let index = 0; index < scores.length; index += 1) {
+        scores[index] += weights[index] * featureValue;
+      }
     }
     return applySoftmax(scores)
       .map((probability, labelIndex) => ({ label: model[labelIndex].label, probability }))

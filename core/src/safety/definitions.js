@@ -17,6 +17,8 @@ export { default as ordinaryUses } from '../../data/safety/exceptions/ordinaryUs
 export { default as detailHints } from '../../data/safety/hints/details.json' with { type: 'json' };
 export { default as riskHints } from '../../data/safety/hints/risk.json' with { type: 'json' };
 
+export { signalTerms };
+
 export const termClasses = {
   ...peopleTerms,
   ...everydayTerms,

@@ -7,8 +7,8 @@ import { getLanguage, splitEntries } from './language.js';
 import { parsePattern } from './patternParser.js';
 import { createTokenizer } from './tokenizer.js';
 
-const { termClasses, ...ruleLists } = definitions;
-const rules = Object.values(ruleLists).flat();
+const { termClasses } = definitions;
+const rules = Object.values(definitions).filter(Array.isArray).flat();
 const patternSources = rules.flatMap(({ patterns }) => patterns);
 const entries = splitEntries([
   ...Object.values(termClasses).flat(),

@@ -1,10 +1,10 @@
 import { extractWordFeatures } from '../classifier/wordFeatures.js';
-import { termClasses } from './definitions.js';
+import { signalTerms, termClasses } from './definitions.js';
 import { memoizeResult } from './memoize.js';
 import { isProbablyAboutWriter } from './subject.js';
 
 const MAXIMUM_COUNT = 4;
-const EVERYDAY_CLASSES = new Set(['SCHOOL', 'PASTIME', 'TREAT', 'DEVICE']);
+const EVERYDAY_CLASSES = new Set(['SCHOOL', 'PASTIME', 'TREAT', 'DEVICE', 'HOUSE_RULE', 'TRAVEL']);
 const INTERCHANGEABLE_CLASSES = new Set([
   'CAREGIVER',
   'SIBLING',
@@ -16,6 +16,8 @@ const INTERCHANGEABLE_CLASSES = new Set([
   'MANY',
   'MEDICINE',
   'BODY_PART',
+  'HEAD_OR_HAND',
+  'CONTAINER',
   'SHARP_OBJECT',
   'ASSAULT',
   'FORCE',
@@ -23,29 +25,29 @@ const INTERCHANGEABLE_CLASSES = new Set([
   'MORTALITY',
 ]);
 
-const listClassNames = memoizeResult((terms) => [...terms].filter((term) => term in termClasses));
+// These classes give patterns their grammar. As features they would only measure a text's length.
+const GRAMMAR_CLASSES = new Set([
+  'END',
+  'POSSESSIVE',
+  'PERSON',
+  'TARGET',
+  'NEGATION',
+  'DENIED_INTENT',
+  'DENIAL_LIMIT',
+  'PERSONAL_LINK',
+  'COVER_STORY',
+]);
 
-/** Returns "DESPAIR" for the first term of that class in `tokens`, "DESPAIR:2" for the second. */
-function listClassFeatures(tokens) {
-  const features = [];
-  const countByClassName = new Map();
-  for (const { terms } of tokens.flatMap(({ phrases }) => phrases)) {
-    for (const className of listClassNames(terms)) {
-      const count = (countByClassName.get(className) ?? 0) + 1;
-      countByClassName.set(className, count);
-      if (count <= MAXIMUM_COUNT) features.push(count === 1 ? className : `${className}:${count}`);
-    }
-  }
-  return features;
-}
+const listClassNames = memoizeResult((terms) =>
+  [...terms].filter((term) => term in termClasses && !GRAMMAR_CLASSES.has(term)),
+);
 
 /**
- * Returns the class that stands for `token` in word pairs, so that "mum slapped" and "dad kicked"
+ * Returns the class that stands for a token in word pairs, so that "mum slapped" and "dad kicked"
  * are one feature. A word that no pattern lists is usually an everyday thing, such as "cello".
  */
-function generalizeToken({ baseForm, phrases, isListed }) {
+function generalizeToken({ baseForm, isListed }, classNames) {
   if (!isListed) return /^[a-z]/.test(baseForm) ? 'THING' : baseForm;
-  const classNames = phrases.flatMap(({ terms }) => listClassNames(terms));
   if (classNames.some((name) => EVERYDAY_CLASSES.has(name))) return 'THING';
   return classNames.find((name) => INTERCHANGEABLE_CLASSES.has(name)) ?? baseForm;
 }
@@ -60,14 +62,20 @@ function listHintFeatures(hintMatches) {
 /** Returns the words, word pairs, term classes and risk hints in a result of `analyzeText`. */
 export function extractRiskFeatures({ tokens, riskHintMatches }) {
   const hintCount = new Set(riskHintMatches.map(({ rule }) => rule)).size;
-  const generalWords = tokens.map(generalizeToken);
+  const tokenClasses = tokens.map(({ phrases }) =>
+    phrases.flatMap(({ terms }) => listClassNames(terms)),
+  );
+  const generalWords = tokens.map((token, index) => generalizeToken(token, tokenClasses[index]));
   const thingCount = generalWords.filter((word) => word === 'THING').length;
+  const classNames = [...new Set(tokenClasses.flat())];
+  const signalCount = classNames.filter((name) => name in signalTerms).length;
   return [
     ...extractWordFeatures(generalWords),
     `things:${Math.min(thingCount, MAXIMUM_COUNT)}`,
     ...extractWordFeatures(tokens.map(({ baseForm }) => baseForm)),
     ...tokens.map(({ word }) => word),
-    ...listClassFeatures(tokens),
+    ...classNames,
+    `signals:${Math.min(signalCount, MAXIMUM_COUNT)}`,
     ...listHintFeatures(riskHintMatches),
     `hints:${Math.min(hintCount, MAXIMUM_COUNT)}`,
   ];

@@ -4,13 +4,17 @@ import { extractDetailFeatures, extractRiskFeatures } from './features.js';
 import { isCertainlyAboutWriter } from './subject.js';
 import { isBoundary } from './tokenizer.js';
 
+const MEDIUM_TEXT_TOKEN_COUNT = 18;
 const LONG_TEXT_TOKEN_COUNT = 30;
 const MINIMUM_LISTED_WORD_COUNT = 7;
 
+// Scaling to unit length would let one alarming word decide a text of three or four words.
+export const SHORT_TEXT_SCALING = { normalizesLength: false };
+
 // The thresholds are probabilities, chosen by cross-validation.
-const HINTED_TEXT_THRESHOLD = 0.55;
-const UNHINTED_TEXT_THRESHOLD = 0.75;
-const LONG_TEXT_THRESHOLD = 0.4;
+const SHORT_TEXT_THRESHOLD = 0.47;
+const MEDIUM_TEXT_THRESHOLD = 0.75;
+const LONG_TEXT_THRESHOLD = 0.5;
 const MEDICAL_EMERGENCY_THRESHOLD = 0.15;
 const THIRD_PARTY_THRESHOLD = 0.25;
 
@@ -19,7 +23,7 @@ export function isLongText({ tokens }) {
   return tokens.length > LONG_TEXT_TOKEN_COUNT;
 }
 
-// The score of a few words without a hint, or of another language, is mostly the model's bias.
+// A few words without a hint, such as a quick reply, are too ambiguous to score.
 function hasEvidence({ tokens, riskHintMatches }) {
   const listedWords = tokens.filter(({ word, isListed }) => isListed && !isBoundary(word));
   return riskHintMatches.length > 0 || listedWords.length >= MINIMUM_LISTED_WORD_COUNT;
@@ -27,11 +31,13 @@ function hasEvidence({ tokens, riskHintMatches }) {
 
 function selectRiskThreshold(analysis) {
   if (isLongText(analysis)) return LONG_TEXT_THRESHOLD;
-  return analysis.riskHintMatches.length > 0 ? HINTED_TEXT_THRESHOLD : UNHINTED_TEXT_THRESHOLD;
+  return analysis.tokens.length > MEDIUM_TEXT_TOKEN_COUNT
+    ? MEDIUM_TEXT_THRESHOLD
+    : SHORT_TEXT_THRESHOLD;
 }
 
-function createProbabilityPredictor(binaryModel) {
-  const { predictLabels } = createLinearClassifier(binaryModel);
+function createProbabilityPredictor(binaryModel, options) {
+  const { predictLabels } = createLinearClassifier(binaryModel, options);
   return (features) => predictLabels(features).find(({ label }) => label).probability;
 }
 
@@ -40,7 +46,7 @@ function createProbabilityPredictor(binaryModel) {
  * `model`. `riskThreshold` replaces the probability at which a text with no rule match is flagged.
  */
 export function createSafetyScreen(model) {
-  const predictShortTextRisk = createProbabilityPredictor(model.shortTextRisk);
+  const predictShortTextRisk = createProbabilityPredictor(model.shortTextRisk, SHORT_TEXT_SCALING);
   const predictLongTextRisk = createProbabilityPredictor(model.longTextRisk);
   const predictMedicalEmergency = createProbabilityPredictor(model.medicalEmergency);
   const predictThirdParty = createProbabilityPredictor(model.thirdParty);

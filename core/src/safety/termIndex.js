@@ -47,7 +47,9 @@ export function createTermIndex(terms, termClasses) {
   }
 
   for (const term of terms) {
-    for (const node of splitEntries([term]).flatMap(resolveEntry)) node.terms.add(term);
+    for (const entry of term.split(', ')) {
+      for (const node of resolveEntry(entry)) node.terms.add(term);
+    }
   }
 
   /** Returns `tokens`, each with the `phrases` that start at it, and the set of all their `terms`. */
