@@ -41,7 +41,7 @@ function buildHistory({ courses, steps, articles }, currentDate) {
 async function addHistory(dependencies, user) {
   const { entitlementService, sparkService } = createServices(dependencies);
   const { contentBundles } = dependencies.repositories;
-  const now = dependencies.clock.now();
+  const now = dependencies.clock.getNow();
 
   const { library } = await contentBundles.findByVersion(await contentBundles.findLatestVersion());
   await sparkService.recordEvents(user, buildHistory(library, toLocalDate(now)));
@@ -53,8 +53,8 @@ async function addHistory(dependencies, user) {
 
 async function seedTestLogin(dependencies, { id, email, password }) {
   const { age, accountAgeDays, guardianEmail, hasHistory } = PROFILES[id];
-  const signUpTime = new Date(dependencies.clock.now().getTime() - accountAgeDays * DAY_MS);
-  const pastServices = createServices({ ...dependencies, clock: { now: () => signUpTime } });
+  const signUpTime = new Date(dependencies.clock.getNow().getTime() - accountAgeDays * DAY_MS);
+  const pastServices = createServices({ ...dependencies, clock: { getNow: () => signUpTime } });
 
   const { user } = await pastServices.signUpService.createAccount({
     email,

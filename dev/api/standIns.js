@@ -9,7 +9,7 @@ const receiptSchema = z.object({
 
 /** A clock that runs `offsetMs` ahead of the system clock. */
 export function createOffsetClock() {
-  const clock = { offsetMs: 0, now: () => new Date(Date.now() + clock.offsetMs) };
+  const clock = { offsetMs: 0, getNow: () => new Date(Date.now() + clock.offsetMs) };
   return clock;
 }
 

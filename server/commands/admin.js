@@ -42,7 +42,7 @@ function grantSubscription(email, plan) {
   return runWithUser(email, async ({ repositories, clock }, user) => {
     const entitlement = await repositories.entitlements.findByUserId(user.id);
     // A grant adds to the time that is left, so it never shortens a subscription.
-    const startTime = Math.max(clock.now(), new Date(entitlement?.periodEndsAt ?? 0));
+    const startTime = Math.max(clock.getNow(), new Date(entitlement?.periodEndsAt ?? 0));
     const periodEndsAt = new Date(startTime + periodDays * DAY_MS).toISOString();
     const subscription = { plan, periodEndsAt, willRenew: false, introUsed: false };
     await saveSubscription(repositories, user.id, subscription);

@@ -11,7 +11,7 @@ function getDateFormatter(timeZone) {
   return formattersByTimeZone.get(cacheKey);
 }
 
-export const systemClock = { now: () => new Date() };
+export const systemClock = { getNow: () => new Date() };
 
 export function isTimeZone(timeZone) {
   try {

@@ -91,6 +91,15 @@ describeOnEachStore('the entitlement', (api) => {
       assert.equal(await getState(client), 'active');
     });
 
+    test('is not shortened by an older receipt', async () => {
+      const { client } = await createOnboardedUser(api.client);
+      await syncReceipt(client);
+
+      await syncReceipt(client, { periodEndsAt: '2027-01-01T12:00:00.000Z' });
+
+      assert.equal(await getState(client), 'active');
+    });
+
     test('keeps the introductory offer used', async () => {
       const { client } = await createOnboardedUser(api.client);
       await syncReceipt(client);

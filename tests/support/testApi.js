@@ -15,7 +15,7 @@ const START_TIME = '2027-03-01T12:00:00.000Z';
  */
 export function setUpTestApi(createOverrides = () => ({})) {
   let currentTime = Date.parse(START_TIME);
-  const clock = { now: () => new Date(currentTime) };
+  const clock = { getNow: () => new Date(currentTime) };
 
   const api = {
     setTime: (timestamp) => (currentTime = Date.parse(timestamp)),

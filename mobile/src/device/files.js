@@ -14,10 +14,13 @@ export const files = {
     return directory.exists ? directory.list().map((entry) => entry.name) : [];
   },
   readText: async (path) => getFile(path).text(),
+  /** Creates a new file. It appears by an atomic rename, so a kill leaves no partial one. */
   async writeText(path, text) {
+    const temporaryFile = getFile('incomplete-write');
+    temporaryFile.write(text);
     const file = getFile(path);
-    file.create({ intermediates: true });
-    file.write(text);
+    file.parentDirectory.create({ intermediates: true, idempotent: true });
+    temporaryFile.moveSync(file);
   },
   deleteFile: async (path) => deleteIfPresent(getFile(path)),
   deleteDirectory: async (path) => deleteIfPresent(getDirectory(path)),

@@ -46,6 +46,9 @@ export function createCoachService({ client, storage, records, drafts }) {
       for (const message of messages) await collections.messages.saveRecord(message);
     });
 
+  const removeMessageWithRetry = (key) =>
+    collections.messages.removeRecord(key).catch(() => collections.messages.removeRecord(key));
+
   /** When the flag cannot be written, removes the stored versions, which a launch would send. */
   async function saveFlaggedMessages(conversation, messages) {
     try {
@@ -53,7 +56,7 @@ export function createCoachService({ client, storage, records, drafts }) {
     } catch (error) {
       // An interrupted delivery may have stored a reply, which can quote its message.
       const replyKeys = messages.map((message) => ({ ...message, id: getReplyId(message.id) }));
-      await Promise.allSettled([...replyKeys, ...messages].map(collections.messages.removeRecord));
+      await Promise.allSettled([...replyKeys, ...messages].map(removeMessageWithRetry));
       throw error;
     }
   }

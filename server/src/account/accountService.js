@@ -72,7 +72,7 @@ export function createAccountService(context) {
       // The session can be revoked, or consent granted, while this request waits for the lock.
       const isSignedIn = (await transaction.sessions.findCaller(session.tokenHash)) !== null;
       if (!isSignedIn) throw new ApiError('unauthorized');
-      assertChangesAllowed({ user, session }, changes, clock.now());
+      assertChangesAllowed({ user, session }, changes, clock.getNow());
 
       const updatedUser = await applyChanges(user, changes);
       const wasUpdated = await transaction.users.update(updatedUser);
@@ -86,20 +86,20 @@ export function createAccountService(context) {
     getUser,
 
     async getAccount(caller) {
-      return serializeAccount({ ...caller, user: await getUser(caller) }, clock.now());
+      return serializeAccount({ ...caller, user: await getUser(caller) }, clock.getNow());
     },
 
     async updateAccount(caller, changes) {
       const user = await getUser(caller);
       // Checked before the mail limit as well, so that a refused request does not use it up.
-      assertChangesAllowed({ user, session: caller.session }, changes, clock.now());
+      assertChangesAllowed({ user, session: caller.session }, changes, clock.getNow());
       const mails = listRequestedMails(user, changes);
       if (mails.length > 0) await rateLimits.addressChanges.enforceLimit(user.id);
       for (const { recipient } of mails) await rateLimits.mailRequests.enforceLimit(recipient);
 
       const updatedUser = await saveChanges(caller, changes);
       for (const { mailType } of mails) await mailQueue.enqueueMail(mailType, user.id);
-      return serializeAccount({ ...caller, user: updatedUser }, clock.now());
+      return serializeAccount({ ...caller, user: updatedUser }, clock.getNow());
     },
 
     /** Saves the preferences, and starts the trial unless the account has had one. */
@@ -107,9 +107,11 @@ export function createAccountService(context) {
       return runWithUserLock({ repositories, userId }, async (transaction, lockedUser) => {
         const user = { ...lockedUser, ...preferences };
         await transaction.users.update(user);
-        await transaction.entitlements.insertIfAbsent(createTrialEntitlement(userId, clock.now()));
+        await transaction.entitlements.insertIfAbsent(
+          createTrialEntitlement(userId, clock.getNow()),
+        );
         const entitlement = await transaction.entitlements.findByUserId(userId);
-        return serializeAccount({ user, entitlement }, clock.now());
+        return serializeAccount({ user, entitlement }, clock.getNow());
       });
     },
 
@@ -120,7 +122,7 @@ export function createAccountService(context) {
       return emailTokenService.redeemToken(token, 'verify_email', async (transaction, user) => {
         const verifiedUser = { ...user, isEmailVerified: true };
         await transaction.users.update(verifiedUser);
-        return serializeAccount({ ...caller, user: verifiedUser }, clock.now());
+        return serializeAccount({ ...caller, user: verifiedUser }, clock.getNow());
       });
     },
   };

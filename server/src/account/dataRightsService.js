@@ -4,7 +4,7 @@ import { serializeAccount, serializeConsent } from './serializers.js';
 export async function exportUserData({ repositories, clock }, user) {
   const entitlement = await repositories.entitlements.findByUserId(user.id);
   return {
-    ...serializeAccount({ user, entitlement }, clock.now()),
+    ...serializeAccount({ user, entitlement }, clock.getNow()),
     consent: serializeConsent(user),
     signIns: await repositories.sessions.listTimesByUserId(user.id),
     sparkEvents: await repositories.sparkEvents.listByUserId(user.id),

@@ -41,7 +41,7 @@ export async function registerAccountRoutes(app, { accountService, dataRightsSer
   });
 
   // The app lock's reset waits by this clock, because a phone's clock can be set forward.
-  app.get('/time', async () => ({ now: clock.now() }));
+  app.get('/time', async () => ({ now: clock.getNow() }));
 
   app.get('/export', async (request) =>
     dataRightsService.exportData(await accountService.getUser(request.caller)),

@@ -8,7 +8,7 @@ import { getElapsedMs, getOffsetTimestamp } from '../time.js';
 export function createEmailTokenService({ repositories, clock }) {
   async function getUnexpiredToken(token, purpose) {
     const record = await repositories.emailTokens.findByHash(hashSecret(token));
-    if (record?.purpose !== purpose || getElapsedMs(record.expiresAt, clock.now()) >= 0) {
+    if (record?.purpose !== purpose || getElapsedMs(record.expiresAt, clock.getNow()) >= 0) {
       throw new ApiError('invalid_token');
     }
     return record;
@@ -29,7 +29,7 @@ export function createEmailTokenService({ repositories, clock }) {
         userId: user.id,
         purpose,
         recipient: getRecipient(purpose, user),
-        expiresAt: getOffsetTimestamp(clock.now(), MAIL_TYPES[purpose].lifetimeMs),
+        expiresAt: getOffsetTimestamp(clock.getNow(), MAIL_TYPES[purpose].lifetimeMs),
       });
       return token;
     },

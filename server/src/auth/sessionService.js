@@ -13,7 +13,7 @@ export function createSessionService({ repositories, clock }) {
   return {
     /** Returns the response to a sign-in: the account and its new `sessionToken`. */
     async startSession(transaction, user) {
-      const now = clock.now();
+      const now = clock.getNow();
       const sessionToken = generateSecret();
       await transaction.sessions.insert({
         tokenHash: hashSecret(sessionToken),
@@ -30,7 +30,7 @@ export function createSessionService({ repositories, clock }) {
      * runs this, so `user` has only `id`, `consentState`, `timezone` and `createdAt`.
      */
     async authenticateToken(sessionToken) {
-      const now = clock.now();
+      const now = clock.getNow();
       const tokenHash = hashSecret(sessionToken);
       const caller = await repositories.sessions.findCaller(tokenHash);
       if (!caller) throw new ApiError('unauthorized');

@@ -36,7 +36,7 @@ export function createSignUpService(context) {
   return {
     /** Returns the account with a session, or null without a password: a link then signs in. */
     async createAccount(signUp) {
-      const user = await buildUser(signUp, clock.now());
+      const user = await buildUser(signUp, clock.getNow());
       const signedInAccount = await repositories.runInTransaction(async (transaction) => {
         const wasInserted = await transaction.users.insert(user);
         if (!wasInserted) throw new ApiError('email_taken', { field: 'email' });

@@ -28,7 +28,7 @@ function assertValidTexts({ messages, sharedEntry }) {
 export function createCoachService({ repositories, coach, clock }) {
   /** Counts `messageId` against the user's day. A known id is a retry, and is free. */
   async function chargeQuota(user, messageId) {
-    const localDate = getDateInTimeZone(clock.now(), user.timezone);
+    const localDate = getDateInTimeZone(clock.getNow(), user.timezone);
     const isWithinLimit = await repositories.coachRequests.insertWithinLimit(
       { userId: user.id, messageId, localDate },
       COACH_DAILY_MESSAGE_LIMIT,
@@ -46,7 +46,8 @@ export function createCoachService({ repositories, coach, clock }) {
       }
 
       assertValidTexts(conversation);
-      if (!hasPremiumAccess(entitlement, clock.now())) throw new ApiError('subscription_required');
+      if (!hasPremiumAccess(entitlement, clock.getNow()))
+        throw new ApiError('subscription_required');
       await chargeQuota(user, messageId);
       return { ...(await coach.createReply(conversation)), flagged: false };
     },

@@ -26,7 +26,9 @@ export function createConsentService(context) {
         token,
         'consent',
         async (transaction, user) => {
-          await transaction.users.update(applyDecision(user, decision, clock.now().toISOString()));
+          await transaction.users.update(
+            applyDecision(user, decision, clock.getNow().toISOString()),
+          );
           await transaction.emailTokens.deleteByPurposes(user.id, ['consent']);
           return user.id;
         },

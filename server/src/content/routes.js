@@ -13,7 +13,7 @@ export async function registerContentRoutes(app, { contentService, clock }) {
   app.get('/content/bundle', { schema: { querystring: bundleQuery } }, async (request, reply) => {
     const body = await contentService.findBundleBody({
       clientVersion: request.query.since,
-      includesPremium: hasPremiumAccess(request.caller.entitlement, clock.now()),
+      includesPremium: hasPremiumAccess(request.caller.entitlement, clock.getNow()),
     });
     if (!body) return reply.code(204).send();
 

@@ -7,6 +7,9 @@ export function saveSubscription(repositories, userId, subscription) {
   return runWithUserLock({ repositories, userId }, async (transaction) => {
     const entitlement = await transaction.entitlements.findByUserId(userId);
     if (!entitlement) throw new ApiError('onboarding_required');
+    // A second phone can hold an older receipt, which must not shorten the access.
+    if (new Date(subscription.periodEndsAt) < new Date(entitlement.periodEndsAt))
+      return entitlement;
 
     const updatedEntitlement = {
       ...entitlement,
@@ -27,7 +30,7 @@ export function createEntitlementService({ repositories, verifyReceipt, clock })
       const subscription = await verifyReceipt(receipt);
       if (!subscription) throw new ApiError('invalid_receipt', { field: 'receipt' });
       const entitlement = await saveSubscription(repositories, userId, subscription);
-      return serializeEntitlement(entitlement, clock.now());
+      return serializeEntitlement(entitlement, clock.getNow());
     },
   };
 }

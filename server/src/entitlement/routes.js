@@ -7,7 +7,7 @@ const syncBody = z.object({ receipt: textField.min(1) });
 
 export async function registerEntitlementRoutes(app, { entitlementService, clock }) {
   app.get('/entitlement', async (request) =>
-    serializeEntitlement(request.caller.entitlement, clock.now()),
+    serializeEntitlement(request.caller.entitlement, clock.getNow()),
   );
 
   app.post('/entitlement/sync', { schema: { body: syncBody } }, async (request) =>

@@ -9,7 +9,7 @@ const COACH_REQUEST_RETENTION_MS = 30 * DAY_MS;
 
 async function purgeExpiredRecords({ repositories, clock }) {
   const { users, sessions, emailTokens, pendingMails, coachRequests } = repositories;
-  const now = clock.now();
+  const now = clock.getNow();
   const getCutoff = (retentionMs) => getOffsetTimestamp(now, -retentionMs);
 
   // This comes first, so that a pending user who has reached the age of consent keeps the account.

@@ -6,7 +6,7 @@ import { MAIL_TYPES } from './mailTypes.js';
 export function createMailQueue({ repositories, jobQueue, rateLimits, clock }) {
   // The job names a row that is deleted with the user, so no user id stays behind in the queue.
   async function enqueueMail(mailType, userId) {
-    const expiresAt = getOffsetTimestamp(clock.now(), MAIL_TYPES[mailType].lifetimeMs);
+    const expiresAt = getOffsetTimestamp(clock.getNow(), MAIL_TYPES[mailType].lifetimeMs);
     const pendingMail = { id: randomUUID(), userId, mailType, expiresAt };
     await repositories.pendingMails.insert(pendingMail);
     await jobQueue.addJob('send_mail', { pendingMailId: pendingMail.id });

@@ -29,7 +29,7 @@ export function createSendMailTask({ repositories, mailer, rateLimits, clock, co
 
   return async function sendPendingMail({ pendingMailId }) {
     const pendingMail = await repositories.pendingMails.findById(pendingMailId);
-    if (!pendingMail || getElapsedMs(pendingMail.expiresAt, clock.now()) >= 0) return;
+    if (!pendingMail || getElapsedMs(pendingMail.expiresAt, clock.getNow()) >= 0) return;
 
     const user = await repositories.users.findById(pendingMail.userId);
     if (user) await deliverMail(pendingMail.mailType, user);

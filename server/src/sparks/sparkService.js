@@ -52,7 +52,7 @@ export function createSparkService({ repositories, contentService, clock }) {
     async recordEvents(user, uploads) {
       const contentKeys = uploads.map((upload) => upload.dedupeKey).filter(isContentKey);
       const unknownContentKeys = await contentService.findUnknownKeys(contentKeys);
-      const batch = { user, uploads, unknownContentKeys, now: clock.now() };
+      const batch = { user, uploads, unknownContentKeys, now: clock.getNow() };
 
       // One user's uploads rarely overlap, so the first attempt saves the round trips of a lock.
       const response = await tryRecordEvents(repositories, batch);

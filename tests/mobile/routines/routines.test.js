@@ -216,3 +216,14 @@ test('a launch reads no check of an earlier date', async () => {
     expect.stringContaining('2027-03-08'),
   ]);
 });
+
+test('says when a routine cannot be opened', async () => {
+  const { phone } = await createPhoneWithRoutines([{}]);
+  const [routinePath] = phone.fileContents.keys();
+  phone.fileContents.set(routinePath, 'corrupted');
+  await launchApp(phone);
+
+  await pressButton('Routines');
+
+  expect(await screen.findByText(/^1 routine couldn't be opened/)).toBeOnTheScreen();
+});

@@ -14,6 +14,7 @@ import {
   selectCanAddRoutine,
   selectReminderProblem,
   selectRoutines,
+  selectUnreadableRoutineCount,
 } from '../../store/routines/routinesSlice.js';
 import ReminderProblemRow from './components/ReminderProblemRow.js';
 import RoutineChecklist from './components/RoutineChecklist.js';
@@ -24,6 +25,7 @@ const RoutinesScreen = ({ navigation }) => {
   const { t } = useTranslation();
   const routines = useSelector(selectRoutines);
   const areRoutinesLoaded = useSelector(selectAreRoutinesLoaded);
+  const unreadableCount = useSelector(selectUnreadableRoutineCount);
   const canAddRoutine = useSelector(selectCanAddRoutine);
   const reminderProblem = useSelector(selectReminderProblem);
 
@@ -40,6 +42,9 @@ const RoutinesScreen = ({ navigation }) => {
   return (
     <Screen header={<Header title={t('routines.title')} />} footer={areRoutinesLoaded && footer}>
       <RecordsNotice />
+      {unreadableCount > 0 && (
+        <Notice tone="spark" text={t('routines.unreadable', { count: unreadableCount })} />
+      )}
       {areRoutinesLoaded && routines.length === 0 && <RoutineIdeas />}
       {routines.length > 0 && (
         <>

@@ -31,7 +31,7 @@ export const getRoutineDraftId = (routineId = 'new') => `routine-${routineId}`;
 export const loadRoutines = defineUserThunk(async ({ dispatch, services, user }) => {
   const { collections } = user.records;
   const checkDate = services.device.clock.getLocalDate();
-  const { records: routines } = await collections.routines.readAll();
+  const routines = await collections.routines.readAll();
   // Dispatched before the next read, or it would undo a change that is saved during that read.
   dispatch(routinesLoaded(routines));
   const { records: checks } = await collections.routineChecks.readAll({

@@ -16,11 +16,15 @@ export const routinesSlice = createSlice({
     // Null until the routines have been decrypted.
     checkDate: null,
     checks: [],
+    unreadableCount: 0,
     // The outcome of the last sync: 'granted', 'requestable', 'denied' or 'failed'.
     reminderStatus: null,
   }),
   reducers: {
-    routinesLoaded: routineAdapter.setAll,
+    routinesLoaded(state, { payload: { records, unreadableCount } }) {
+      routineAdapter.setAll(state, records);
+      state.unreadableCount = unreadableCount;
+    },
     checksLoaded(state, { payload: { checkDate, checks } }) {
       state.checkDate = checkDate;
       state.checks = checks;
@@ -40,6 +44,7 @@ export const routinesSlice = createSlice({
   selectors: {
     selectCheckDate: (state) => state.checkDate,
     selectAreRoutinesLoaded: (state) => state.checkDate !== null,
+    selectUnreadableRoutineCount: (state) => state.unreadableCount,
     selectCanAddRoutine: (state) => state.ids.length < MAX_ROUTINE_COUNT,
     /** Returns why reminders do not arrive, or null when they do. */
     selectReminderProblem: ({ reminderStatus }) =>
@@ -60,6 +65,7 @@ export const {
 export const {
   selectCheckDate,
   selectAreRoutinesLoaded,
+  selectUnreadableRoutineCount,
   selectCanAddRoutine,
   selectReminderProblem,
 } = routinesSlice.selectors;
