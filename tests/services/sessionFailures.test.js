@@ -3,6 +3,7 @@ import { describe, test } from 'node:test';
 
 import { setPin } from '@stillspark/mobile/src/store/appLock/appLockThunks.js';
 import { launchApp } from '@stillspark/mobile/src/store/lifecycleThunks.js';
+import { applyAccount } from '@stillspark/mobile/src/store/session/accountThunks.js';
 import { signIn } from '@stillspark/mobile/src/store/session/authThunks.js';
 import {
   selectAccountStage,
@@ -151,4 +152,15 @@ describe('an erasure', () => {
 
     assert.deepEqual(session.getState().expiredUsers, []);
   });
+});
+
+test('an account that arrives while a sign-in is still loading is refused', async () => {
+  const { credentials, dispatch, phone, services } = await launchNewAccount();
+  const { account } = services.session.getState();
+  await dispatch(signOut({ shouldErase: false }));
+  const contentRead = suspendCall(phone, matchCalls('keyValueStore.getItem', 'content.index'));
+  dispatch(signIn(credentials));
+  await contentRead;
+
+  await assert.rejects(dispatch(applyAccount(account)), { code: 'session_closed' });
 });

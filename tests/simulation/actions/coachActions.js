@@ -34,8 +34,9 @@ const listMessageKeys = ({ recordModel }, conversationId) =>
 /** Submits `text` and starts its delivery, as the chat screen does. Resolves to the outcome. */
 async function sendText({ phone, reader, recordModel }, conversationId, text) {
   const outcome = await phone.runThunk(submitMessage(conversationId, { text }));
-  // The message is the newest record, or the one before its safety reply.
-  const messages = await reader.listRecords('messages', { partition: conversationId, limit: 2 });
+  // The message is among the newest records, unless it was flagged while those could not be read.
+  const limit = outcome.hadStorageError ? Infinity : 2;
+  const messages = await reader.listRecords('messages', { partition: conversationId, limit });
   const id = messages.find((message) => message.text === text)?.id ?? 'not-stored';
   const key = { collectionName: 'messages', id, conversationId };
   // A flagged message gets its reply even when it cannot be saved.

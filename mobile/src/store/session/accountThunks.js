@@ -1,9 +1,11 @@
-import { ignoreAppError } from '../../services/appError.js';
+import { AppError, ignoreAppError } from '../../services/appError.js';
 import { defineUserThunk } from '../defineUserThunk.js';
 import { accountReceived, selectEntitlement, selectUser } from './sessionSlice.js';
 
 /** Shows and caches an `{ user, entitlement }` from the server. */
-export const applyAccount = defineUserThunk(async ({ dispatch, services }, account) => {
+export const applyAccount = defineUserThunk(async ({ dispatch, getState, services }, account) => {
+  // A response from the user's previous session can arrive during a sign-in, before the lock has loaded.
+  if (selectUser(getState()) === null) throw new AppError('session_closed');
   dispatch(accountReceived(account));
   // The server has made the change, so it must not be reported as failed. The next sync caches it.
   await services.session.saveAccount(account).catch(ignoreAppError);
