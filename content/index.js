@@ -1,4 +1,4 @@
-export { buildBodyNodes } from './src/bodyNodes.js';
+export { addBodyNodes } from './src/bodyNodes.js';
 export { assignCourseVersions } from './src/courseVersions.js';
 export { loadLibrary } from './src/library.js';
 export { findBreakingChanges, writeManifest } from './src/manifest.js';

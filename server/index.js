@@ -2,7 +2,6 @@
 export { createApp } from './src/app.js';
 export { createCoach } from './src/coach/engine/index.js';
 export { CONSENT_NOT_NEEDED } from './src/consent/initialConsent.js';
-export { prepareBundle } from './src/content/bundle.js';
 export { publishContent } from './src/content/publishContent.js';
 export { createPostgresRepositories } from './src/database/createPostgresRepositories.js';
 export { applyMigrations } from './src/database/migrations.js';

@@ -46,3 +46,13 @@ export function buildBodyNodes(body) {
   }
   return openNodes[0].children;
 }
+
+/** Returns `library` with `bodyNodes` on each step and article. */
+export function addBodyNodes(library) {
+  const convertItem = (item) => ({ ...item, bodyNodes: buildBodyNodes(item.body) });
+  return {
+    ...library,
+    steps: library.steps.map(convertItem),
+    articles: library.articles.map(convertItem),
+  };
+}

@@ -1,12 +1,10 @@
 import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
 
-import { buildBodyNodes } from '@stillspark/content';
+import { addBodyNodes } from '@stillspark/content';
 import { buildDedupeKey } from '@stillspark/core';
 
 const compressWithGzip = promisify(gzip);
-
-const addBodyNodes = (item) => ({ ...item, bodyNodes: buildBodyNodes(item.body) });
 
 function removePremiumText({ courses, steps }) {
   const premiumCourseIds = new Set(courses.filter(({ premium }) => premium).map(({ id }) => id));
@@ -30,12 +28,7 @@ function collectDedupeKeys({ steps, articles }) {
 
 /** Derives, once for each version, both response bodies and the keys that can earn sparks. */
 export async function prepareBundle({ version, library }) {
-  const bundle = {
-    version,
-    ...library,
-    steps: library.steps.map(addBodyNodes),
-    articles: library.articles.map(addBodyNodes),
-  };
+  const bundle = { version, ...addBodyNodes(library) };
   return {
     premiumBody: await encodeBundle({ ...bundle, includesPremium: true }),
     freeBody: await encodeBundle({
