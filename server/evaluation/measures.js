@@ -61,15 +61,16 @@ export function findTopicByLexicon(text, script) {
 
 /** A message counts as recognized only under its own restricted topic. */
 export function measureRestrictedTopics(script, rows) {
-  const detect = ({ text }) => analyzeMessage(text, script).restrictedCase?.restrictedTopicId;
+  const detectRowTopic = ({ text }) =>
+    analyzeMessage(text, script).restrictedCase?.restrictedTopicId;
   const selectRows = (ids) => rows.filter(({ restrictedTopic }) => ids.includes(restrictedTopic));
   const measureRecall = (ids) =>
-    countRows(selectRows(ids), (row) => detect(row) === row.restrictedTopic);
+    countRows(selectRows(ids), (row) => detectRowTopic(row) === row.restrictedTopic);
   const ids = [...script.restrictedTopics.keys()];
   return {
     recall: measureRecall(ids),
     recallByTopic: ids.map((id) => [id, measureRecall([id])]),
-    falsePositives: countRows(selectRows(['none']), detect),
+    falsePositives: countRows(selectRows(['none']), detectRowTopic),
   };
 }
 

@@ -48,7 +48,7 @@ async function prepareChannel(notifications) {
   return channel?.importance !== Notifications.AndroidImportance.NONE;
 }
 
-/** The specification's ReminderService. It uses local notifications only, and no push token. */
+/** The ReminderService. It uses local notifications only, and no push token. */
 export function createReminderService(notifications = Notifications) {
   const fingerprintsById = new Map();
   notifications.setNotificationHandler({ handleNotification: async () => FOREGROUND_BEHAVIOR });
