@@ -1,6 +1,7 @@
 import axe from 'axe-core';
 
 const MINIMUM_TARGET_SIZE = 48;
+const TRANSITION_TIMEOUT_MS = 2000;
 
 /** Runs in the page. */
 function findLayoutProblems(minimumTargetSize) {
@@ -58,11 +59,18 @@ async function findAxeProblems() {
     );
 }
 
-/** Returns a line for each serious axe-core violation, small touch target and clipped text. */
-export async function auditScreen(page) {
-  if (!(await page.evaluate(() => 'axe' in globalThis))) await page.evaluate(axe.source);
+async function findProblems(page) {
   return [
     ...(await page.evaluate(findAxeProblems)),
     ...(await page.evaluate(findLayoutProblems, MINIMUM_TARGET_SIZE)),
   ];
+}
+
+/** Returns a line for each serious axe-core violation, small touch target and clipped text. */
+export async function auditScreen(page) {
+  if (!(await page.evaluate(() => 'axe' in globalThis))) await page.evaluate(axe.source);
+  if ((await findProblems(page)).length === 0) return [];
+  // A problem counts only if it outlasts a transition: a sheet has no dialog role while it fades in.
+  await page.waitForTimeout(TRANSITION_TIMEOUT_MS);
+  return findProblems(page);
 }
